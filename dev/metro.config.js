@@ -1,0 +1,11 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
+
+const config = getDefaultConfig(__dirname);
+
+// Metro watches only the project root, which is this directory.
+config.watchFolders = ['src', 'assets', 'node_modules'].map((name) =>
+  path.resolve(__dirname, '..', name),
+);
+
+module.exports = config;

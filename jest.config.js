@@ -1,0 +1,31 @@
+const transformedPackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  'rn-emoji-keyboard',
+  'standard-navigation',
+];
+
+/** @param {'ios' | 'android'} platform */
+function createProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transformIgnorePatterns: [`node_modules/(?!(${transformedPackages.join('|')}))`],
+    moduleNameMapper: {
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  testTimeout: 60_000,
+};
