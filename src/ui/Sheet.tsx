@@ -1,0 +1,81 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Freeze } from './Freeze';
+import { Overlay, type OverlayProps } from './Overlay';
+import { SheetBackground } from './SheetBackground';
+import { SheetContext, type SheetSlots } from './SheetContext';
+import { SheetFooter } from './SheetFooter';
+import { SheetHeader } from './SheetHeader';
+import { durationMs, spacing } from '../theme/tokens';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const openingConfig = { duration: durationMs.sheetIn, easing: Easing.out(Easing.cubic) };
+const closingConfig = { duration: durationMs.sheetOut, easing: Easing.in(Easing.quad) };
+
+export type SheetProps = OverlayProps &
+  Omit<SheetSlots, 'onClose'> & {
+    /** Removes the content's gutter and gap, for rows that reach the sheet's edges. */
+    isFlush?: boolean;
+    /** Fills the screen instead of fitting the content, which keeps `header` above the keyboard. */
+    isFullHeight?: boolean;
+  };
+
+export function Sheet({ isOpen, onClosed, isFlush, isFullHeight, children, ...slots }: SheetProps) {
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const isOpenRef = useRef(isOpen);
+  const hasFooter = Boolean(slots.footer);
+  const paddingBottom = hasFooter ? spacing.sm : insets.bottom + spacing.md;
+
+  useEffect(() => {
+    isOpenRef.current = isOpen;
+    if (isOpen) sheetRef.current?.expand();
+    else sheetRef.current?.close(closingConfig);
+  }, [isOpen]);
+
+  // BottomSheet also reports the close() call above. Only a drag occurs while isOpen is true.
+  function handleSheetClose() {
+    if (isOpenRef.current) slots.onClose();
+  }
+
+  return (
+    <Overlay isOpen={isOpen} onClose={slots.onClose} onClosed={onClosed} hasContentFade={false}>
+      <Freeze isFrozen={!isOpen}>
+        <SheetContext value={slots}>
+          <BottomSheet
+            ref={sheetRef}
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            enablePanDownToClose
+            enableOverDrag={false}
+            enableDynamicSizing={!isFullHeight}
+            snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+            topInset={insets.top + spacing.xxl}
+            animationConfigs={openingConfig}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHeader}
+            footerComponent={hasFooter ? SheetFooter : undefined}
+            onClose={handleSheetClose}
+          >
+            <BottomSheetScrollView
+              enableFooterMarginAdjustment={hasFooter}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{ ...(!isFlush && styles.paddedContent), paddingBottom }}
+            >
+              {children}
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </SheetContext>
+      </Freeze>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  paddedContent: { gap: spacing.lg, paddingTop: spacing.sm, paddingHorizontal: spacing.xl },
+});

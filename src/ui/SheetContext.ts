@@ -1,0 +1,14 @@
+import { createContext, type ReactNode } from 'react';
+
+export type SheetSlots = {
+  title: string;
+  subtitle?: string;
+  /** Fixed below the title, such as a search field. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  onClose?: () => void;
+};
+
+// BottomSheet takes its handle and footer as component types, which remount when their identity
+// changes. They read their content from this context to keep one identity.
+export const SheetContext = createContext<SheetSlots>({ title: '' });

@@ -1,0 +1,21 @@
+import { act, render, screen } from '@testing-library/react-native';
+
+import { showToast } from './toast';
+import { ToastHost } from './ToastHost';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test.each([
+  ['success', 2600],
+  ['error', 5000],
+])('shows a %s toast for %i ms', (tone, durationMs) => {
+  render(<ToastHost />);
+  act(() => showToast({ tone, title: 'Deal moved' }));
+
+  act(() => jest.advanceTimersByTime(durationMs - 1));
+  expect(screen.getByRole('alert')).toHaveTextContent('Deal moved');
+
+  act(() => jest.advanceTimersByTime(1));
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+});

@@ -1,0 +1,22 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+const DURATION_MS = 2600;
+const ERROR_DURATION_MS = 5000;
+
+export type ToastContent = {
+  tone: 'success' | 'error' | 'warning' | 'info';
+  title: string;
+  detail?: string;
+  onPress?: () => void;
+};
+
+export function showToast(content: ToastContent): void {
+  const { tone, title, detail } = content;
+  Toast.show({
+    type: 'card',
+    props: content,
+    visibilityTime: tone === 'error' ? ERROR_DURATION_MS : DURATION_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(detail ? `${title}. ${detail}` : title);
+}
