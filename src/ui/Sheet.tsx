@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,7 +17,7 @@ const openingConfig = { duration: durationMs.sheetIn, easing: Easing.out(Easing.
 const closingConfig = { duration: durationMs.sheetOut, easing: Easing.in(Easing.quad) };
 
 export type SheetProps = OverlayProps &
-  Omit<SheetSlots, 'onClose'> & {
+  SheetSlots & {
     /** Removes the content's gutter and gap, for rows that reach the sheet's edges. */
     isFlush?: boolean;
     /** Fills the screen instead of fitting the content, which keeps `header` above the keyboard. */
@@ -28,8 +28,9 @@ export function Sheet({ isOpen, onClosed, isFlush, isFullHeight, children, ...sl
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const isOpenRef = useRef(isOpen);
+  const [footerHeight, setFooterHeight] = useState(0);
   const hasFooter = Boolean(slots.footer);
-  const paddingBottom = hasFooter ? spacing.sm : insets.bottom + spacing.md;
+  const paddingBottom = hasFooter ? footerHeight + spacing.sm : insets.bottom + spacing.md;
 
   useEffect(() => {
     isOpenRef.current = isOpen;
@@ -45,7 +46,7 @@ export function Sheet({ isOpen, onClosed, isFlush, isFullHeight, children, ...sl
   return (
     <Overlay isOpen={isOpen} onClose={slots.onClose} onClosed={onClosed} hasContentFade={false}>
       <Freeze isFrozen={!isOpen}>
-        <SheetContext value={slots}>
+        <SheetContext value={{ ...slots, onFooterResize: setFooterHeight }}>
           <BottomSheet
             ref={sheetRef}
             accessible={false}
@@ -53,6 +54,7 @@ export function Sheet({ isOpen, onClosed, isFlush, isFullHeight, children, ...sl
             accessibilityLabel={null}
             enablePanDownToClose
             enableOverDrag={false}
+            overDragResistanceFactor={0}
             enableDynamicSizing={!isFullHeight}
             snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
             topInset={insets.top + spacing.xxl}
@@ -62,12 +64,8 @@ export function Sheet({ isOpen, onClosed, isFlush, isFullHeight, children, ...sl
             footerComponent={hasFooter ? SheetFooter : undefined}
             onClose={handleSheetClose}
           >
-            <BottomSheetScrollView
-              enableFooterMarginAdjustment={hasFooter}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ ...(!isFlush && styles.paddedContent), paddingBottom }}
-            >
-              {children}
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={[!isFlush && styles.paddedContent, { paddingBottom }]}>{children}</View>
             </BottomSheetScrollView>
           </BottomSheet>
         </SheetContext>
