@@ -1,0 +1,71 @@
+from collections.abc import AsyncIterator
+from datetime import datetime
+from typing import Annotated
+
+from fastapi import Depends, Request, Security
+from fastapi.requests import HTTPConnection
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer, SecurityScopes
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ansero.core.context import AppContext
+from ansero.core.enums import Role
+from ansero.core.transactions import open_transaction
+from ansero.features.auth.roles import require_role
+from ansero.features.auth.sessions import authenticate_token
+from ansero.features.idempotency.service import record_idempotency_key
+from ansero.models.users import User
+
+BearerDep = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+
+
+async def get_context(connection: HTTPConnection) -> AppContext:
+    context: AppContext = connection.app.state.context
+    return context
+
+
+ContextDep = Annotated[AppContext, Depends(get_context)]
+
+
+async def get_now(context: ContextDep) -> datetime:
+    return context.clock()
+
+
+NowDep = Annotated[datetime, Depends(get_now)]
+
+
+async def open_session(context: ContextDep) -> AsyncIterator[AsyncSession]:
+    async with open_transaction(context) as session:
+        yield session
+
+
+# scope="function" commits before the response is sent, so a failed commit returns 500.
+SessionDep = Annotated[AsyncSession, Depends(open_session, scope="function")]
+
+
+async def get_token(credentials: BearerDep) -> str:
+    return credentials.credentials if credentials else ""
+
+
+TokenDep = Annotated[str, Depends(get_token)]
+
+
+async def authorize_request(
+    request: Request,
+    security_scopes: SecurityScopes,
+    token: TokenDep,
+    session: SessionDep,
+    context: ContextDep,
+) -> User:
+    now = context.clock()
+    user = await authenticate_token(session, context.settings, token, now)
+    [min_role] = security_scopes.scopes
+    require_role(user, Role(min_role))
+    if request.method != "GET" and (key := request.headers.get("Idempotency-Key")):
+        await record_idempotency_key(session, user, key, now)
+    return user
+
+
+# The scope is the least role that may call the route. It is published in openapi.json.
+UserDep = Annotated[User, Security(authorize_request, scopes=[Role.AGENT])]
+SupervisorDep = Annotated[User, Security(authorize_request, scopes=[Role.SUPERVISOR])]
+AdminDep = Annotated[User, Security(authorize_request, scopes=[Role.ADMIN])]

@@ -1,0 +1,49 @@
+from http import HTTPStatus
+
+from fastapi import FastAPI, Request, Response
+from fastapi.exceptions import RequestValidationError
+from starlette.exceptions import HTTPException
+
+from ansero.core.errors import DomainError, ErrorCode
+from ansero.core.schemas import ErrorRead
+from ansero.features.idempotency.service import ReplayedRequestError
+
+REPLAY_HEADER = "Idempotent-Replayed"
+
+
+def add_error_handlers(app: FastAPI) -> None:
+    app.exception_handler(DomainError)(handle_domain_error)
+    app.exception_handler(RequestValidationError)(handle_validation_error)
+    app.exception_handler(HTTPException)(handle_http_error)
+    app.exception_handler(ReplayedRequestError)(handle_replayed_request)
+
+
+def build_error_response(status_code: int, error: ErrorRead) -> Response:
+    return Response(error.model_dump_json(), status_code, media_type="application/json")
+
+
+async def handle_domain_error(request: Request, error: DomainError) -> Response:
+    body = ErrorRead.model_validate(error)
+    return build_error_response(error.status_code, body)
+
+
+async def handle_validation_error(request: Request, error: RequestValidationError) -> Response:
+    first_error = error.errors()[0]
+    source, *path = first_error["loc"]
+    field = ".".join(map(str, path))
+    body = ErrorRead(
+        code=ErrorCode.VALIDATION_ERROR,
+        detail=f"{field or source}: {first_error['msg']}",
+        field=field or None,
+    )
+    return build_error_response(HTTPStatus.UNPROCESSABLE_ENTITY, body)
+
+
+async def handle_http_error(request: Request, error: HTTPException) -> Response:
+    is_not_found = error.status_code == HTTPStatus.NOT_FOUND
+    code = ErrorCode.NOT_FOUND if is_not_found else ErrorCode.VALIDATION_ERROR
+    return build_error_response(error.status_code, ErrorRead(code=code, detail=error.detail))
+
+
+async def handle_replayed_request(request: Request, error: ReplayedRequestError) -> Response:
+    return Response(status_code=HTTPStatus.NO_CONTENT, headers={REPLAY_HEADER: "true"})

@@ -1,0 +1,79 @@
+"""The WebSocket plumbing: the first frame authenticates, then frames flow both ways."""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+from contextlib import suppress
+
+from fastapi import WebSocket, WebSocketDisconnect
+from pydantic import ValidationError
+
+from ansero.realtime.frames import AuthFrame, CloseCode, ControlFrame
+from ansero.realtime.hub import Hub
+from ansero.realtime.subscriber import Subscriber
+
+MAX_FRAME_SIZE_BYTES = 16 * 1024
+AUTH_TIMEOUT_SECONDS = 10
+CLOSE_TIMEOUT_SECONDS = 5
+
+READY_FRAME = ControlFrame(type="ready").model_dump_json()
+
+SubscriberFactory = Callable[[str], Awaitable[Subscriber | CloseCode]]
+
+
+async def serve_socket(websocket: WebSocket, create_subscriber: SubscriberFactory) -> None:
+    """create_subscriber receives the token and returns a close code to refuse it."""
+    await websocket.accept()
+    with suppress(WebSocketDisconnect, TimeoutError):
+        subscriber = await create_subscriber(await _receive_token(websocket))
+        if isinstance(subscriber, CloseCode):
+            close_code = subscriber
+        else:
+            close_code = await _exchange_frames(websocket, subscriber)
+        await asyncio.wait_for(websocket.close(close_code), CLOSE_TIMEOUT_SECONDS)
+
+
+async def _receive_token(websocket: WebSocket) -> str:
+    try:
+        text = await asyncio.wait_for(_receive_text(websocket), AUTH_TIMEOUT_SECONDS)
+        return AuthFrame.model_validate_json(text).token
+    except (TimeoutError, ValidationError):
+        return ""
+
+
+async def _exchange_frames(websocket: WebSocket, subscriber: Subscriber) -> CloseCode:
+    hub: Hub = websocket.app.state.hub
+    async with hub.add_subscriber(subscriber):
+        subscriber.queue_frame(READY_FRAME)
+        futures = [
+            asyncio.ensure_future(_send_frames(websocket, subscriber)),
+            asyncio.ensure_future(_receive_frames(websocket, subscriber)),
+            subscriber.close_code,
+        ]
+        try:
+            done, _ = await asyncio.wait(futures, return_when=asyncio.FIRST_COMPLETED)
+            return done.pop().result()
+        finally:
+            for future in futures:
+                future.cancel()
+            await asyncio.gather(*futures, return_exceptions=True)
+
+
+async def _send_frames(websocket: WebSocket, subscriber: Subscriber) -> CloseCode:
+    while True:
+        await websocket.send_text(await subscriber.get_next_frame())
+
+
+async def _receive_frames(websocket: WebSocket, subscriber: Subscriber) -> CloseCode:
+    try:
+        while True:
+            await subscriber.handle_frame(await _receive_text(websocket))
+    except ValidationError:
+        return CloseCode.INVALID_FRAME
+
+
+async def _receive_text(websocket: WebSocket) -> str:
+    """A binary frame reads as empty text, which fails validation."""
+    message = await websocket.receive()
+    if message["type"] == "websocket.disconnect":
+        raise WebSocketDisconnect(message["code"])
+    return message.get("text") or ""

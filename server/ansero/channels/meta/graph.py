@@ -1,0 +1,63 @@
+from collections.abc import Callable
+from dataclasses import dataclass
+from http import HTTPStatus
+from typing import Any, TypeVar
+
+import httpx
+from pydantic import AliasPath, BaseModel, Field, ValidationError
+
+from ansero.channels.errors import ChannelError, ChannelFailure, FailureKind
+from ansero.channels.transport import send_request
+
+ResponseT = TypeVar("ResponseT", bound=BaseModel)
+
+REFUSED_STATUS_CODES = {HTTPStatus.TOO_MANY_REQUESTS, HTTPStatus.SERVICE_UNAVAILABLE}
+
+
+class GraphError(BaseModel):
+    code: int
+    error_subcode: int | None = None
+    message: str | None = None
+    details: str | None = Field(default=None, validation_alias=AliasPath("error_data", "details"))
+
+
+class ErrorResponse(BaseModel):
+    error: GraphError
+
+
+class EmptyResponse(BaseModel):
+    pass
+
+
+@dataclass(frozen=True)
+class GraphClient:
+    http_client: httpx.AsyncClient
+    base_url: str
+    access_token: str
+    classify_error: Callable[[GraphError], ChannelFailure]
+
+    async def call_api(
+        self, method: str, path: str, response_type: type[ResponseT], **request_options: Any
+    ) -> ResponseT:
+        request = self.http_client.build_request(
+            method,
+            f"{self.base_url}/{path}",
+            headers={"Authorization": f"Bearer {self.access_token}"},
+            **request_options,
+        )
+        response = await send_request(self.http_client, request)
+        try:
+            if response.is_success:
+                return response_type.model_validate_json(response.content)
+            failure = self.classify_error(ErrorResponse.model_validate_json(response.content).error)
+        except ValidationError:
+            failure = _classify_unreadable_response(response)
+        raise ChannelError(failure.kind, failure.reason)
+
+
+def _classify_unreadable_response(response: httpx.Response) -> ChannelFailure:
+    is_refused = response.status_code in REFUSED_STATUS_CODES
+    return ChannelFailure(
+        kind=FailureKind.RETRYABLE if is_refused else FailureKind.UNKNOWN_OUTCOME,
+        reason="Meta is not answering normally",
+    )

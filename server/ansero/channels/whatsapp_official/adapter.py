@@ -1,0 +1,83 @@
+from typing import ClassVar
+
+import httpx
+from pydantic import AliasPath, BaseModel, Field
+
+from ansero.channels.adapter import AccountState, ChannelAccount
+from ansero.channels.capabilities import Capabilities
+from ansero.channels.errors import ChannelError, FailureKind
+from ansero.channels.meta.graph import EmptyResponse, GraphClient
+from ansero.channels.outbound import MessageReference, OutboundMessage, Recipient
+from ansero.channels.whatsapp_official import requests
+from ansero.channels.whatsapp_official.capabilities import CAPABILITIES
+from ansero.channels.whatsapp_official.errors import classify_error
+from ansero.core.enums import ConnectionStatus
+from ansero.core.settings import Settings
+
+
+class PhoneNumber(BaseModel):
+    id: str | None = None
+    display_phone_number: str | None = None
+
+
+class PhoneNumberList(BaseModel):
+    data: list[PhoneNumber]
+
+
+class SendResponse(BaseModel):
+    message_id: str = Field(validation_alias=AliasPath("messages", 0, "id"))
+
+
+class WhatsAppOfficialAdapter:
+    capabilities: ClassVar[Capabilities] = CAPABILITIES
+    credential_names: ClassVar[tuple[str, ...]] = (
+        "access_token",
+        "app_secret",
+        "business_account_id",
+    )
+
+    def __init__(
+        self, account: ChannelAccount, http_client: httpx.AsyncClient, settings: Settings
+    ) -> None:
+        self._phone_number_id = account.external_id
+        self._business_account_id = account.credentials["business_account_id"]
+        self._messages_path = f"{account.external_id}/messages"
+        self._graph = GraphClient(
+            http_client,
+            settings.meta_graph_url,
+            account.credentials["access_token"],
+            classify_error,
+        )
+
+    async def connect_account(self) -> AccountState:
+        phone_number = await self._graph.call_api(
+            "GET", self._phone_number_id, PhoneNumber, params={"fields": "display_phone_number"}
+        )
+        account_numbers = await self._graph.call_api(
+            "GET", f"{self._business_account_id}/phone_numbers", PhoneNumberList
+        )
+        if all(number.id != self._phone_number_id for number in account_numbers.data):
+            reason = "this number does not belong to that business account"
+            raise ChannelError(FailureKind.CONNECTION, reason)
+        await self._graph.call_api(
+            "POST", f"{self._business_account_id}/subscribed_apps", EmptyResponse
+        )
+        return AccountState(ConnectionStatus.CONNECTED, handle=phone_number.display_phone_number)
+
+    async def send_message(self, recipient: Recipient, message: OutboundMessage) -> str:
+        body = requests.build_message_body(recipient, message)
+        response = await self._graph.call_api("POST", self._messages_path, SendResponse, json=body)
+        return response.message_id
+
+    async def send_edit(self, recipient: Recipient, target: MessageReference, body: str) -> None:
+        raise ChannelError(FailureKind.MESSAGE, "WhatsApp does not let businesses edit messages")
+
+    async def send_reaction(
+        self, recipient: Recipient, target: MessageReference, emoji: str | None
+    ) -> None:
+        body = requests.build_reaction_body(recipient, target, emoji)
+        await self._graph.call_api("POST", self._messages_path, EmptyResponse, json=body)
+
+    async def send_read_receipt(self, recipient: Recipient, target: MessageReference) -> None:
+        body = requests.build_read_receipt_body(target)
+        await self._graph.call_api("POST", self._messages_path, EmptyResponse, json=body)

@@ -1,0 +1,40 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from dataclasses import dataclass, field
+
+import httpx
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from ansero.core.background import BackgroundTasks
+from ansero.core.clock import Clock, get_utc_now
+from ansero.core.database import create_engine
+from ansero.core.settings import Settings
+
+HTTP_TIMEOUT = httpx.Timeout(20, connect=5)
+
+
+@dataclass(frozen=True)
+class AppContext:
+    """A process's resources. Tests build their own, with stand-ins."""
+
+    settings: Settings
+    engine: AsyncEngine
+    clock: Clock
+    http_client: httpx.AsyncClient
+    background: BackgroundTasks = field(default_factory=BackgroundTasks)
+
+
+@asynccontextmanager
+async def open_context(settings: Settings) -> AsyncIterator[AppContext]:
+    async with httpx.AsyncClient(timeout=HTTP_TIMEOUT) as http_client:
+        context = AppContext(
+            settings=settings,
+            engine=create_engine(settings.database_url),
+            clock=get_utc_now,
+            http_client=http_client,
+        )
+        try:
+            yield context
+        finally:
+            await context.background.wait_until_idle()
+            await context.engine.dispose()

@@ -1,0 +1,56 @@
+"""Look-ups scoped to a company. Another company's record and an archived one are not found."""
+
+from collections.abc import Collection
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import Select, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ansero.core.errors import NotFoundError
+from ansero.models.base import Archivable, CompanyRecord
+
+RecordT = TypeVar("RecordT", bound=CompanyRecord)
+
+
+def select_records(model: type[RecordT], company_id: UUID) -> Select[RecordT]:
+    statement = select(model).where(model.company_id == company_id)
+    if issubclass(model, Archivable):
+        return statement.where(model.archived_at.is_(None))
+    return statement
+
+
+async def get_records(
+    session: AsyncSession, model: type[RecordT], company_id: UUID, record_ids: Collection[UUID]
+) -> list[RecordT]:
+    if not record_ids:
+        return []
+    statement = select_records(model, company_id).where(model.id.in_(record_ids))
+    records = list(await session.scalars(statement))
+    if missing_ids := set(record_ids) - {record.id for record in records}:
+        raise NotFoundError(f"{model.__name__} {missing_ids.pop()} not found")
+    return records
+
+
+async def get_record(
+    session: AsyncSession, model: type[RecordT], company_id: UUID, record_id: UUID
+) -> RecordT:
+    [record] = await get_records(session, model, company_id, [record_id])
+    return record
+
+
+async def lock_record(
+    session: AsyncSession, model: type[RecordT], company_id: UUID, record_id: UUID
+) -> RecordT:
+    statement = select_records(model, company_id).where(model.id == record_id)
+    record = await session.scalar(add_row_lock(statement, model))
+    if record is None:
+        raise NotFoundError(f"{model.__name__} {record_id} not found")
+    return record
+
+
+def add_row_lock(statement: Select[RecordT], model: type[RecordT]) -> Select[RecordT]:
+    """FOR NO KEY UPDATE does not block inserts that reference the row."""
+    return statement.with_for_update(of=model, key_share=True).execution_options(
+        populate_existing=True
+    )

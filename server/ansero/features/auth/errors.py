@@ -1,0 +1,16 @@
+from http import HTTPStatus
+
+from ansero.core.errors import DomainError, ErrorCode, ForbiddenError
+
+
+class UnauthenticatedError(DomainError):
+    code = ErrorCode.UNAUTHENTICATED
+    status_code = HTTPStatus.UNAUTHORIZED
+
+
+class InvalidCredentialsError(UnauthenticatedError):
+    code = ErrorCode.INVALID_CREDENTIALS
+
+
+class UserDisabledError(ForbiddenError):
+    code = ErrorCode.USER_DISABLED

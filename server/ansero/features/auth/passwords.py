@@ -1,0 +1,34 @@
+import asyncio
+from typing import Annotated
+
+from passlib.context import CryptContext
+from pydantic import AfterValidator, Field
+
+MIN_PASSWORD_LENGTH = 8
+# bcrypt reads no more than this.
+MAX_PASSWORD_BYTES = 72
+
+CRYPT_CONTEXT = CryptContext(schemes=["bcrypt"])
+
+
+def validate_password_size(password: str) -> str:
+    size_bytes = len(password.encode())
+    if size_bytes > MAX_PASSWORD_BYTES:
+        raise ValueError(f"password must be <= {MAX_PASSWORD_BYTES} bytes, got {size_bytes}")
+    return password
+
+
+NewPassword = Annotated[
+    str, Field(min_length=MIN_PASSWORD_LENGTH), AfterValidator(validate_password_size)
+]
+
+
+async def hash_password(password: str) -> str:
+    return await asyncio.to_thread(CRYPT_CONTEXT.hash, password)
+
+
+async def verify_password(password: str, password_hash: str | None) -> bool:
+    """A missing hash takes as long as a wrong password, so timing does not reveal accounts."""
+    if len(password.encode()) > MAX_PASSWORD_BYTES:
+        return False
+    return await asyncio.to_thread(CRYPT_CONTEXT.verify, password, password_hash)

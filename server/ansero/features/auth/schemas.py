@@ -1,0 +1,18 @@
+from typing import Annotated
+
+from pydantic import StringConstraints
+
+from ansero.core.schemas import RequestModel, ResponseModel
+from ansero.features.companies.schemas import CompanyRead
+from ansero.features.users.schemas import UserRead
+
+
+class LoginRequest(RequestModel):
+    email: Annotated[str, StringConstraints(strip_whitespace=True, to_lower=True, max_length=320)]
+    password: str
+
+
+class LoginResponse(ResponseModel):
+    token: str
+    user: UserRead
+    company: CompanyRead

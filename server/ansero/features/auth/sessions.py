@@ -1,0 +1,66 @@
+"""A token names a session row, so deleting the row revokes the token."""
+
+from datetime import datetime, timedelta
+from uuid import UUID, uuid4
+
+from jose import JWTError, jwt
+from pydantic import BaseModel
+from sqlalchemy import bindparam, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ansero.core.encryption import derive_key
+from ansero.core.settings import Settings
+from ansero.features.auth.errors import UnauthenticatedError, UserDisabledError
+from ansero.models.users import User, UserSession
+
+SESSION_LIFETIME = timedelta(days=30)
+LAST_USED_RESOLUTION = timedelta(minutes=2)
+ALGORITHM = "HS256"
+
+SELECT_SESSION_USER = (
+    select(User, UserSession.last_used_at)
+    .outerjoin(UserSession, UserSession.id == bindparam("session_id"))
+    .where(User.id == bindparam("user_id"))
+)
+
+
+class TokenClaims(BaseModel):
+    user_id: UUID
+    session_id: UUID
+
+
+def create_session_token(
+    session: AsyncSession, settings: Settings, user: User, now: datetime
+) -> str:
+    claims = TokenClaims(user_id=user.id, session_id=uuid4())
+    session.add(UserSession(id=claims.session_id, user_id=user.id, last_used_at=now))
+    user.last_seen_at = now
+    return jwt.encode(claims.model_dump(mode="json"), derive_key(settings, "session"), ALGORITHM)
+
+
+def decode_token(settings: Settings, token: str) -> TokenClaims:
+    try:
+        claims = jwt.decode(token, derive_key(settings, "session"), algorithms=[ALGORITHM])
+    except JWTError as error:
+        raise UnauthenticatedError("bearer token is missing or invalid") from error
+    return TokenClaims.model_validate(claims)
+
+
+async def authenticate_token(
+    session: AsyncSession, settings: Settings, token: str, now: datetime
+) -> User:
+    claims = decode_token(settings, token)
+    row = (await session.execute(SELECT_SESSION_USER, claims.model_dump())).one_or_none()
+    if row is None:
+        raise UnauthenticatedError(f"User {claims.user_id} does not exist")
+    user, last_used_at = row
+    if not user.active:
+        raise UserDisabledError("user disabled")
+    if last_used_at is None or now - last_used_at > SESSION_LIFETIME:
+        raise UnauthenticatedError("session has expired or was revoked")
+    if now - last_used_at > LAST_USED_RESOLUTION:
+        user.last_seen_at = now
+        await session.execute(
+            update(UserSession).where(UserSession.id == claims.session_id).values(last_used_at=now)
+        )
+    return user

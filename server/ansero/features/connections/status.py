@@ -1,0 +1,25 @@
+from datetime import datetime, timedelta
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ansero.core.enums import ConnectionStatus, EventType
+from ansero.models.connections import Connection
+from ansero.realtime.change_log import record_change
+
+# Updating the row for every event would serialize a connection's webhooks.
+LAST_EVENT_RESOLUTION = timedelta(seconds=30)
+
+
+def set_connection_status(
+    session: AsyncSession, connection: Connection, status: ConnectionStatus, error: str | None
+) -> None:
+    if (connection.status, connection.error) != (status, error):
+        connection.status = status
+        connection.error = error
+        record_change(session, EventType.CONNECTION_STATUS, connection)
+
+
+def record_event_time(session: AsyncSession, connection: Connection, now: datetime) -> None:
+    if connection.last_event_at is None or now - connection.last_event_at > LAST_EVENT_RESOLUTION:
+        connection.last_event_at = now
+        record_change(session, EventType.CONNECTION_STATUS, connection)

@@ -1,0 +1,3 @@
+from ansero.realtime.event_source import EventSource
+
+EVENT_SOURCES: list[EventSource] = []

@@ -1,0 +1,112 @@
+from collections.abc import Awaitable, Callable
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ansero.channels.events import InboundContent, MessageReceived
+from ansero.core.enums import ConversationStatus, Direction, MessageStatus, MessageType
+from ansero.features.conversations.state import reopen_for_customer, update_cycle
+from ansero.features.inbound.choices import Choice, find_choice
+from ansero.features.inbound.conversations import lock_or_create_conversation
+from ansero.features.inbound.updates import apply_retained_updates
+from ansero.features.messages import store
+from ansero.features.messages.queries import find_message, lock_message_unscoped
+from ansero.models.conversations import Conversation
+from ansero.models.messages import Message
+
+# A handler returns True when it has dealt with the choice, so that no agent needs to.
+ChoiceHandler = Callable[[AsyncSession, Conversation, Choice, datetime], Awaitable[bool]]
+
+CHOICE_HANDLERS: list[ChoiceHandler] = []
+
+
+async def store_inbound_message(
+    session: AsyncSession, connection_id: UUID, event: MessageReceived, now: datetime
+) -> None:
+    if await _handle_redelivery(session, connection_id, event, now):
+        return
+    sent_at = min(event.timestamp, now)
+    conversation = await lock_or_create_conversation(
+        session, connection_id, event.customer, sent_at
+    )
+    conversation.last_customer_message_at = max(
+        conversation.last_customer_message_at or sent_at, sent_at
+    )
+
+    choice = await find_choice(session, conversation, event.content)
+    needs_agent = choice is None or not await _handle_choice(session, conversation, choice, now)
+    if needs_agent and conversation.status == ConversationStatus.RESOLVED:
+        await reopen_for_customer(session, conversation, sent_at)
+
+    quoted_message = choice.prompt if choice else await _find_quoted(session, conversation, event)
+    message = store.build_message(
+        conversation,
+        direction=Direction.IN,
+        status=MessageStatus.RECEIVED,
+        external_id=event.external_id,
+        quoted_message=quoted_message,
+        body=None,
+    )
+    set_inbound_content(session, message, event.content, now)
+    store.append_to_thread(session, message, sent_at)
+    if needs_agent:
+        await _mark_unanswered(session, conversation, sent_at)
+    await apply_retained_updates(session, message, now)
+
+
+def set_inbound_content(
+    session: AsyncSession, message: Message, content: InboundContent, now: datetime
+) -> None:
+    message.type = content.type
+    message.details = content.details
+    store.set_body(message, content.body)
+
+
+async def _handle_redelivery(
+    session: AsyncSession, connection_id: UUID, event: MessageReceived, now: datetime
+) -> bool:
+    """Return whether the message is already stored. Real content replaces a placeholder.
+
+    Concurrent deliveries both pass this check; the unique constraint then makes one of them retry.
+    """
+    is_same = (Message.connection_id == connection_id) & (Message.external_id == event.external_id)
+    if not await session.scalar(select(exists().where(is_same))):
+        return False
+    if event.content.type != MessageType.UNSUPPORTED:
+        is_placeholder = Message.type == MessageType.UNSUPPORTED
+        if message := await lock_message_unscoped(session, is_same & is_placeholder):
+            set_inbound_content(session, message, event.content, now)
+            store.record_message_change(session, message)
+    return True
+
+
+async def _handle_choice(
+    session: AsyncSession, conversation: Conversation, choice: Choice, now: datetime
+) -> bool:
+    for handle_choice in CHOICE_HANDLERS:
+        if await handle_choice(session, conversation, choice, now):
+            return True
+    return False
+
+
+async def _find_quoted(
+    session: AsyncSession, conversation: Conversation, event: MessageReceived
+) -> Message | None:
+    if event.reply_to_external_id is None:
+        return None
+    is_quoted = Message.external_id == event.reply_to_external_id
+    is_on_connection = Message.connection_id == conversation.connection_id
+    return await find_message(session, conversation, is_on_connection & is_quoted)
+
+
+async def _mark_unanswered(
+    session: AsyncSession, conversation: Conversation, sent_at: datetime
+) -> None:
+    conversation.unread += 1
+    conversation.is_unanswered = True
+    conversation.last_inbound_sequence_number = conversation.last_sequence_number
+    if conversation.first_inbound_at is None or sent_at < conversation.first_inbound_at:
+        conversation.first_inbound_at = sent_at
+        await update_cycle(session, conversation.cycle_id, first_inbound_at=sent_at)

@@ -1,0 +1,42 @@
+"""Converts stored records to what an adapter takes."""
+
+from ansero.channels.capabilities import Capabilities
+from ansero.channels.outbound import MessageReference, OutboundMessage, Recipient
+from ansero.core.content import Interactive
+from ansero.core.enums import Direction, MessageType
+from ansero.models.conversations import Conversation
+from ansero.models.messages import Message
+
+
+def build_recipient(conversation: Conversation) -> Recipient:
+    return Recipient(conversation.identity.external_id, conversation.identity.phone)
+
+
+def build_reference(message: Message | None) -> MessageReference | None:
+    """Return None for a message that the channel does not know."""
+    if message is None or message.external_id is None:
+        return None
+    return MessageReference(message.external_id, is_outbound=message.direction == Direction.OUT)
+
+
+def build_outbound_message(message: Message, capabilities: Capabilities) -> OutboundMessage:
+    reply_to = build_reference(message.quoted_message)
+    interactive = message.interactive
+    if interactive and not _is_supported(interactive, capabilities):
+        body = format_numbered_options(message.body or "", interactive)
+        return OutboundMessage(message.id, MessageType.TEXT, body, reply_to)
+    return OutboundMessage(
+        message.id, message.type, message.body, reply_to, interactive=interactive
+    )
+
+
+def format_numbered_options(body: str, interactive: Interactive) -> str:
+    lines = [
+        f"{number}. " + " – ".join(filter(None, [option.title, option.description]))
+        for number, option in enumerate(interactive.options, start=1)
+    ]
+    return "\n".join([body, "", *lines])
+
+
+def _is_supported(interactive: Interactive, capabilities: Capabilities) -> bool:
+    return capabilities.has_lists if interactive.kind == "list" else capabilities.has_buttons

@@ -1,0 +1,23 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ansero.core.enums import EventType
+from ansero.core.errors import DuplicateNameError
+from ansero.core.queries import select_records
+from ansero.core.transactions import flush_unique
+from ansero.models.companies import Queue
+from ansero.realtime.change_log import record_change
+
+
+async def list_queues(session: AsyncSession, company_id: UUID) -> Sequence[Queue]:
+    return (await session.scalars(select_records(Queue, company_id).order_by(Queue.name))).all()
+
+
+async def create_queue(session: AsyncSession, company_id: UUID, *, name: str) -> Queue:
+    queue = Queue(company_id=company_id, name=name)
+    session.add(queue)
+    await flush_unique(session, DuplicateNameError(f"queue name {name!r} is already in use"))
+    record_change(session, EventType.QUEUE_UPDATED, queue)
+    return queue

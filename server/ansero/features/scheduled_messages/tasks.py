@@ -1,0 +1,3 @@
+from ansero.core.periodic import PeriodicTask
+
+PERIODIC_TASKS: list[PeriodicTask] = []

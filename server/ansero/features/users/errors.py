@@ -1,0 +1,6 @@
+from ansero.core.errors import ConflictError, ErrorCode
+
+
+class DuplicateEmailError(ConflictError):
+    code = ErrorCode.DUPLICATE_EMAIL
+    field = "email"

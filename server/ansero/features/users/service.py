@@ -1,0 +1,36 @@
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ansero.core.enums import Availability, EventType
+from ansero.core.queries import get_records
+from ansero.core.transactions import flush_unique
+from ansero.features.auth.passwords import hash_password
+from ansero.features.users.errors import DuplicateEmailError
+from ansero.features.users.schemas import UserCreate
+from ansero.models.companies import Queue
+from ansero.models.users import User
+from ansero.realtime.change_log import record_change
+
+
+async def create_user(session: AsyncSession, company_id: UUID, request: UserCreate) -> User:
+    queues = await get_records(session, Queue, company_id, request.queue_ids)
+    user = User(
+        company_id=company_id,
+        name=request.name,
+        email=request.email,
+        role=request.role,
+        queue_ids=[queue.id for queue in queues],
+        password_hash=await hash_password(request.password) if request.password else None,
+    )
+    session.add(user)
+    await flush_unique(session, DuplicateEmailError(f"email {request.email!r} is already in use"))
+    record_change(session, EventType.USER_UPDATED, user)
+    return user
+
+
+async def set_availability(session: AsyncSession, user: User, availability: Availability) -> User:
+    user.availability = availability
+    record_change(session, EventType.PRESENCE, user)
+    await session.flush()
+    return user

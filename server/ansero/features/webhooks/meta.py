@@ -1,0 +1,78 @@
+import hmac
+from collections.abc import Sequence
+
+from sqlalchemy import ARRAY, Text, any_, literal, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ansero.channels.events import AccountEvents, ChannelEvent
+from ansero.channels.meta.signature import is_signature_valid
+from ansero.channels.meta.webhook import parse_webhook
+from ansero.core.context import AppContext
+from ansero.core.encryption import decrypt_credentials, derive_key
+from ansero.core.enums import Channel
+from ansero.core.errors import ForbiddenError
+from ansero.core.settings import Settings
+from ansero.core.transactions import open_transaction
+from ansero.features.inbound.service import process_events_with_timeout, store_events
+from ansero.models.connections import Connection
+
+VERIFY_TOKEN_LENGTH = 32
+
+
+def get_verify_token(settings: Settings) -> str:
+    if settings.meta_verify_token:
+        return settings.meta_verify_token.get_secret_value()
+    return derive_key(settings, "meta_verify_token")[:VERIFY_TOKEN_LENGTH]
+
+
+def verify_subscription(settings: Settings, mode: str, verify_token: str) -> None:
+    is_token_valid = hmac.compare_digest(verify_token.encode(), get_verify_token(settings).encode())
+    if mode != "subscribe" or not is_token_valid:
+        raise ForbiddenError("hub.mode must be subscribe and hub.verify_token must match")
+
+
+async def receive_webhook(context: AppContext, body: bytes, signature: str) -> None:
+    """Each connection takes its entries only if its own app secret signed the body."""
+    webhook = parse_webhook(body)
+    if webhook is None:
+        return
+    channel, batches = webhook
+    event_ids = []
+    async with open_transaction(context) as session:
+        connections = await _find_connections(session, channel, batches)
+        verified_connections = [
+            connection
+            for connection in connections
+            if is_signature_valid(body, signature, _get_app_secret(context.settings, connection))
+        ]
+        if connections and not verified_connections:
+            raise ForbiddenError("X-Hub-Signature-256 does not match the body")
+        for connection in verified_connections:
+            events = _select_events(connection, batches)
+            event_ids += await store_events(session, connection, events, context.clock())
+    await process_events_with_timeout(context, event_ids)
+
+
+async def _find_connections(
+    session: AsyncSession, channel: Channel, batches: list[AccountEvents]
+) -> Sequence[Connection]:
+    account_ids = literal(list({batch.account_id for batch in batches}), ARRAY(Text))
+    is_addressed = or_(
+        Connection.external_id == any_(account_ids),
+        Connection.business_account_id == any_(account_ids),
+    )
+    statement = (
+        select(Connection)
+        .where(Connection.channel == channel, Connection.archived_at.is_(None), is_addressed)
+        .order_by(Connection.id)
+    )
+    return (await session.scalars(statement)).all()
+
+
+def _get_app_secret(settings: Settings, connection: Connection) -> str:
+    return decrypt_credentials(settings, connection.encrypted_credentials)["app_secret"]
+
+
+def _select_events(connection: Connection, batches: list[AccountEvents]) -> list[ChannelEvent]:
+    account_ids = (connection.external_id, connection.business_account_id)
+    return [event for batch in batches if batch.account_id in account_ids for event in batch.events]

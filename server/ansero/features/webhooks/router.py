@@ -1,0 +1,30 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Header, Query, Request
+from fastapi.responses import PlainTextResponse
+
+from ansero.api.dependencies import ContextDep
+from ansero.features.webhooks import meta
+
+# Meta sends at most 3 MB.
+MAX_WEBHOOK_SIZE_BYTES = 4 * 1024 * 1024
+
+router = APIRouter(prefix="/webhooks", tags=["webhooks"], max_body_size=MAX_WEBHOOK_SIZE_BYTES)
+
+
+@router.get("/meta", response_class=PlainTextResponse)
+async def verify_meta_subscription(
+    context: ContextDep,
+    mode: Annotated[str, Query(alias="hub.mode")] = "",
+    verify_token: Annotated[str, Query(alias="hub.verify_token")] = "",
+    challenge: Annotated[str, Query(alias="hub.challenge")] = "",
+) -> str:
+    meta.verify_subscription(context.settings, mode, verify_token)
+    return challenge
+
+
+@router.post("/meta")
+async def receive_meta_webhook(
+    request: Request, context: ContextDep, x_hub_signature_256: Annotated[str, Header()] = ""
+) -> None:
+    await meta.receive_webhook(context, await request.body(), x_hub_signature_256)

@@ -1,0 +1,36 @@
+"""The WhatsApp Cloud API. A business account's id is its phone number id with a suffix."""
+
+from typing import Any
+from uuid import uuid4
+
+from fastapi import APIRouter
+
+BUSINESS_ACCOUNT_SUFFIX = "000"
+
+
+def get_business_account_id(phone_number_id: str) -> str:
+    return phone_number_id + BUSINESS_ACCOUNT_SUFFIX
+
+
+def create_whatsapp_router() -> APIRouter:
+    router = APIRouter()
+
+    @router.get("/{phone_number_id}")
+    async def get_phone_number(phone_number_id: str) -> dict[str, Any]:
+        return {"id": phone_number_id, "display_phone_number": "+1 415-555-0100"}
+
+    @router.get("/{business_account_id}/phone_numbers")
+    async def list_phone_numbers(business_account_id: str) -> dict[str, Any]:
+        return {"data": [{"id": business_account_id.removesuffix(BUSINESS_ACCOUNT_SUFFIX)}]}
+
+    @router.post("/{business_account_id}/subscribed_apps")
+    async def subscribe_app() -> dict[str, Any]:
+        return {"success": True}
+
+    @router.post("/{phone_number_id}/messages")
+    async def send_message(body: dict[str, Any]) -> dict[str, Any]:
+        if body.get("status") == "read":
+            return {"success": True}
+        return {"messaging_product": "whatsapp", "messages": [{"id": f"wamid.{uuid4().hex}"}]}
+
+    return router
