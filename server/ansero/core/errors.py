@@ -10,6 +10,7 @@ class ErrorCode(StrEnum):
     CONNECTION_ARCHIVED = auto()
     CURSOR_EXPIRED = auto()
     CUSTOMER_REPLIED = auto()
+    DESTINATION_REQUIRED = auto()
     DUPLICATE_CONNECTION = auto()
     DUPLICATE_EMAIL = auto()
     DUPLICATE_NAME = auto()
@@ -19,6 +20,9 @@ class ErrorCode(StrEnum):
     INVALID_MENTION = auto()
     INVALID_PHONE = auto()
     INVALID_SCHEDULE = auto()
+    LAST_ADMIN = auto()
+    LAST_STAGE = auto()
+    MAIL_NOT_CONFIGURED = auto()
     MESSAGE_NOT_EDITABLE = auto()
     NOT_FOUND = auto()
     NOTE_IS_INTERNAL = auto()
@@ -29,7 +33,9 @@ class ErrorCode(StrEnum):
     UNSUPPORTED_MESSAGE_TYPE = auto()
     USER_DISABLED = auto()
     VALIDATION_ERROR = auto()
+    WEAK_PASSWORD = auto()
     WINDOW_CLOSED = auto()
+    WRONG_PASSWORD = auto()
 
 
 class DomainError(Exception):
@@ -67,6 +73,11 @@ class ConflictError(DomainError):
 class DuplicateNameError(ConflictError):
     code = ErrorCode.DUPLICATE_NAME
     field = "name"
+
+
+class DestinationRequiredError(ConflictError):
+    code = ErrorCode.DESTINATION_REQUIRED
+    field = "destination_id"
 
 
 class RateLimitedError(DomainError):

@@ -1,0 +1,5 @@
+from ansero.core.errors import ConflictError, ErrorCode
+
+
+class LastStageError(ConflictError):
+    code = ErrorCode.LAST_STAGE
