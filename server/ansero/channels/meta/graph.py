@@ -1,3 +1,4 @@
+import re
 from collections.abc import Callable
 from dataclasses import dataclass
 from http import HTTPStatus
@@ -11,6 +12,7 @@ from ansero.channels.transport import send_request
 
 ResponseT = TypeVar("ResponseT", bound=BaseModel)
 
+CODE_PREFIX = re.compile(r"^\(#\d+\) *")
 REFUSED_STATUS_CODES = {HTTPStatus.TOO_MANY_REQUESTS, HTTPStatus.SERVICE_UNAVAILABLE}
 
 
@@ -19,6 +21,11 @@ class GraphError(BaseModel):
     error_subcode: int | None = None
     message: str | None = None
     details: str | None = Field(default=None, validation_alias=AliasPath("error_data", "details"))
+
+    @property
+    def reason(self) -> str:
+        """Meta's own explanation, without the error code that it starts with."""
+        return CODE_PREFIX.sub("", self.details or self.message or "")
 
 
 class ErrorResponse(BaseModel):

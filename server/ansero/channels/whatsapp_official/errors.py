@@ -31,5 +31,5 @@ def classify_error(error: GraphError) -> ChannelFailure:
         return ChannelFailure(kind=FailureKind.RETRYABLE, reason="WhatsApp is busy")
     if error.code in CONNECTION_REASONS:
         return ChannelFailure(kind=FailureKind.CONNECTION, reason=CONNECTION_REASONS[error.code])
-    reason = MESSAGE_REASONS.get(error.code) or error.details or error.message
+    reason = MESSAGE_REASONS.get(error.code) or error.reason
     return ChannelFailure(kind=FailureKind.MESSAGE, reason=reason or "WhatsApp refused it")
