@@ -5,6 +5,7 @@ from http import HTTPStatus
 class ErrorCode(StrEnum):
     ALREADY_CLAIMED = auto()
     BODY_TOO_LARGE = auto()
+    CANNOT_START_CONVERSATION = auto()
     CHANNEL_REJECTED = auto()
     CONFLICT = auto()
     CONNECTION_ARCHIVED = auto()
@@ -14,6 +15,7 @@ class ErrorCode(StrEnum):
     DUPLICATE_CONNECTION = auto()
     DUPLICATE_EMAIL = auto()
     DUPLICATE_NAME = auto()
+    DUPLICATE_PHONE = auto()
     FORBIDDEN = auto()
     INTERNAL_ERROR = auto()
     INVALID_CREDENTIALS = auto()
@@ -28,6 +30,7 @@ class ErrorCode(StrEnum):
     NOTE_IS_INTERNAL = auto()
     RATE_LIMITED = auto()
     REASSIGN_FORBIDDEN = auto()
+    SUPERVISOR_REQUIRED = auto()
     TEXT_TOO_LONG = auto()
     UNAUTHENTICATED = auto()
     UNSUPPORTED_MESSAGE_TYPE = auto()

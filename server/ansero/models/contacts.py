@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -10,7 +10,11 @@ from ansero.models.base import CompanyRecord, Record, Versioned, WithPhoto, crea
 
 class Contact(CompanyRecord, Versioned, WithPhoto):
     __tablename__ = "contacts"
-    __table_args__ = (UniqueConstraint("company_id", "phone"), create_search_index("contacts"))
+    __table_args__ = (
+        UniqueConstraint("company_id", "phone"),
+        Index(None, "company_id", "sort_key", "id"),
+        create_search_index("contacts"),
+    )
 
     name: Mapped[str]
     # Set when an agent types the name; a channel profile then never overwrites it.
@@ -20,6 +24,7 @@ class Contact(CompanyRecord, Versioned, WithPhoto):
     channel_handles: Mapped[dict[str, str]] = mapped_column(JSONB, default=dict)
     notes: Mapped[str] = mapped_column(default="")
     search_text: Mapped[str] = mapped_column(deferred=True, deferred_raiseload=True)
+    sort_key: Mapped[str] = mapped_column(Computed("left(search_text, 64)", persisted=True))
     created_at: Mapped[datetime]
 
 

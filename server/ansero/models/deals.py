@@ -2,10 +2,11 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Numeric
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, Numeric
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ansero.models.base import Archivable, CompanyRecord, Record, Versioned
+from ansero.models.contacts import Contact
 
 
 class PipelineStage(CompanyRecord, Archivable):
@@ -21,6 +22,13 @@ class PipelineStage(CompanyRecord, Archivable):
 
 class Deal(CompanyRecord, Versioned):
     __tablename__ = "deals"
+    # Each index serves a column's pages and, without reading the table, the board's totals.
+    __table_args__ = (
+        Index(
+            None, "company_id", "stage_id", "stage_entered_at", "id", postgresql_include=["value"]
+        ),
+        Index(None, "owner_id", "stage_id", "stage_entered_at", "id", postgresql_include=["value"]),
+    )
 
     contact_id: Mapped[UUID] = mapped_column(
         ForeignKey("contacts.id", ondelete="CASCADE"), index=True
@@ -31,14 +39,26 @@ class Deal(CompanyRecord, Versioned):
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     notes: Mapped[str] = mapped_column(default="")
     created_at: Mapped[datetime]
+    stage_entered_at: Mapped[datetime]
     closed_at: Mapped[datetime | None]
+
+    contact: Mapped[Contact] = relationship(lazy="joined", innerjoin=True)
+    history: Mapped[list["DealEvent"]] = relationship(
+        lazy="raise", viewonly=True, order_by="DealEvent.sequence_number.desc()"
+    )
 
 
 class DealEvent(Record):
     __tablename__ = "deal_events"
 
     deal_id: Mapped[UUID] = mapped_column(ForeignKey("deals.id", ondelete="CASCADE"), index=True)
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     from_stage_id: Mapped[UUID | None] = mapped_column(ForeignKey("pipeline_stages.id"))
     to_stage_id: Mapped[UUID] = mapped_column(ForeignKey("pipeline_stages.id"))
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     at: Mapped[datetime]
+
+    from_stage: Mapped[PipelineStage | None] = relationship(
+        foreign_keys=from_stage_id, lazy="joined"
+    )
+    to_stage: Mapped[PipelineStage] = relationship(foreign_keys=to_stage_id, lazy="joined")

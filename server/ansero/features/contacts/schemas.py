@@ -1,8 +1,42 @@
 from datetime import datetime
-from uuid import UUID
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from pydantic import Field, StringConstraints
 
 from ansero.core.enums import Channel
-from ansero.core.schemas import ResponseModel
+from ansero.core.schemas import Name, Page, PageQuery, RequestModel, ResponseModel
+
+Notes = Annotated[str, StringConstraints(strip_whitespace=True, max_length=5000)]
+TypedPhone = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, max_length=50),
+    Field(description="In international format, or the national format of the company's country."),
+]
+
+
+class ContactQuery(PageQuery):
+    q: str = Field(default="", max_length=200)
+    phone: TypedPhone = ""
+
+
+class ContactCreate(RequestModel):
+    id: UUID = Field(default_factory=uuid4, description="Repeating it returns the stored contact.")
+    name: Name
+    phone: TypedPhone | None = None
+    notes: Notes = ""
+
+
+class ContactUpdate(RequestModel):
+    """An omitted field keeps its value. Null removes the phone or the photo."""
+
+    name: Name | None = None
+    phone: TypedPhone | None = None
+    notes: Notes | None = None
+
+
+class ConversationStart(RequestModel):
+    connection_id: UUID
 
 
 class ContactSummary(ResponseModel):
@@ -21,3 +55,15 @@ class ContactRead(ContactSummary):
     channel_handles: dict[Channel, str]
     notes: str
     created_at: datetime
+
+
+class ContactPage(Page[ContactRead]):
+    total_count: int
+
+
+class ContactDeletionPreview(ResponseModel):
+    conversation_count: int
+    message_count: int
+    scheduled_message_count: int
+    deal_count: int
+    appointment_count: int

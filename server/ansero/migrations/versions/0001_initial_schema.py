@@ -198,6 +198,12 @@ def upgrade() -> None:
         sa.Column("channel_handles", postgresql.JSONB(), nullable=False),
         sa.Column("notes", sa.Text(), nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column(
+            "sort_key",
+            sa.Text(),
+            sa.Computed("left(search_text, 64)", persisted=True),
+            nullable=False,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("photo_media_id", sa.Uuid(), nullable=True),
@@ -218,6 +224,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_contacts")),
         sa.UniqueConstraint("company_id", "phone", name=op.f("uq_contacts_company_id_phone")),
+    )
+    op.create_index(
+        op.f("ix_contacts_company_id_sort_key_id"),
+        "contacts",
+        ["company_id", "sort_key", "id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_contacts_photo_media_id"), "contacts", ["photo_media_id"], unique=False
@@ -341,6 +353,7 @@ def upgrade() -> None:
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("notes", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("stage_entered_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_deals_company_id")),
@@ -353,7 +366,21 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_deals")),
     )
+    op.create_index(
+        op.f("ix_deals_company_id_stage_id_stage_entered_at_id"),
+        "deals",
+        ["company_id", "stage_id", "stage_entered_at", "id"],
+        unique=False,
+        postgresql_include=["value"],
+    )
     op.create_index(op.f("ix_deals_contact_id"), "deals", ["contact_id"], unique=False)
+    op.create_index(
+        op.f("ix_deals_owner_id_stage_id_stage_entered_at_id"),
+        "deals",
+        ["owner_id", "stage_id", "stage_entered_at", "id"],
+        unique=False,
+        postgresql_include=["value"],
+    )
     op.create_table(
         "idempotency_keys",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -494,6 +521,7 @@ def upgrade() -> None:
         "deal_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("deal_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("from_stage_id", sa.Uuid(), nullable=True),
         sa.Column("to_stage_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),

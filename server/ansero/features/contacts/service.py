@@ -1,0 +1,106 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import func, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ansero.core.enums import EventType
+from ansero.core.errors import ConflictError
+from ansero.core.pagination import CursorCodec
+from ansero.core.phones import get_phone_variants, parse_phone
+from ansero.core.queries import lock_record, select_records
+from ansero.core.transactions import flush_unique
+from ansero.features.contacts.errors import DuplicatePhoneError
+from ansero.features.contacts.fields import set_contact_name, set_contact_phone
+from ansero.features.contacts.identities import find_contact_by_phone
+from ansero.features.contacts.schemas import ContactCreate, ContactPage, ContactQuery, ContactUpdate
+from ansero.features.contacts.search import build_contact_search_condition
+from ansero.models.companies import Company
+from ansero.models.contacts import Contact
+from ansero.realtime.change_log import record_change
+
+CURSOR_CODEC = CursorCodec(tuple[str, UUID])
+
+
+async def list_contacts(
+    session: AsyncSession, company_id: UUID, query: ContactQuery
+) -> ContactPage:
+    statement = select_records(Contact, company_id)
+    if search_query := query.q.strip():
+        statement = statement.where(build_contact_search_condition(search_query))
+    if phone := await _parse_typed_phone(session, company_id, query.phone):
+        statement = statement.where(Contact.phone.in_(get_phone_variants(phone)))
+    total_count = await session.scalar(statement.with_only_columns(func.count()))
+
+    if query.cursor:
+        cursor_key = CURSOR_CODEC.decode_cursor(query.cursor)
+        statement = statement.where(tuple_(Contact.sort_key, Contact.id) > cursor_key)
+    statement = statement.order_by(Contact.sort_key, Contact.id).limit(query.limit + 1)
+    contacts, next_cursor = CURSOR_CODEC.split_page(
+        (await session.scalars(statement)).all(),
+        query.limit,
+        lambda contact: (contact.sort_key, contact.id),
+    )
+    return ContactPage(items=contacts, next_cursor=next_cursor, total_count=total_count)
+
+
+async def create_contact(
+    session: AsyncSession, company_id: UUID, request: ContactCreate, now: datetime
+) -> Contact:
+    if stored_contact := await session.get(Contact, request.id):
+        if stored_contact.company_id != company_id:
+            raise ConflictError(f"id {request.id} is already in use")
+        return stored_contact
+    contact = Contact(
+        id=request.id,
+        company_id=company_id,
+        name=request.name,
+        is_name_edited=True,
+        notes=request.notes,
+        created_at=now,
+    )
+    await _set_typed_phone(session, contact, request.phone)
+    session.add(contact)
+    await _save_contact(session, contact)
+    return contact
+
+
+async def update_contact(
+    session: AsyncSession, company_id: UUID, contact_id: UUID, request: ContactUpdate
+) -> Contact:
+    contact = await lock_record(session, Contact, company_id, contact_id)
+    if "phone" in request.model_fields_set:
+        await _set_typed_phone(session, contact, request.phone)
+    if request.name is not None and request.name != contact.name:
+        set_contact_name(contact, request.name)
+        contact.is_name_edited = True
+    if request.notes is not None:
+        contact.notes = request.notes
+    await _save_contact(session, contact)
+    return contact
+
+
+async def _parse_typed_phone(
+    session: AsyncSession, company_id: UUID, text: str | None
+) -> str | None:
+    if not text:
+        return None
+    company = await session.get_one(Company, company_id)
+    return parse_phone(text, company.country_code)
+
+
+async def _set_typed_phone(session: AsyncSession, contact: Contact, text: str | None) -> None:
+    phone = await _parse_typed_phone(session, contact.company_id, text)
+    owner = await find_contact_by_phone(session, contact.company_id, phone) if phone else None
+    if owner and owner.id != contact.id:
+        raise DuplicatePhoneError(
+            f"phone {phone} belongs to Contact {owner.id}",
+            contact_id=str(owner.id),
+            contact_name=owner.name,
+        )
+    set_contact_phone(contact, phone)
+
+
+async def _save_contact(session: AsyncSession, contact: Contact) -> None:
+    record_change(session, EventType.CONTACT_UPDATED, contact)
+    await flush_unique(session, DuplicatePhoneError(f"phone {contact.phone} is already in use"))
