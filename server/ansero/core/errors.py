@@ -4,6 +4,7 @@ from http import HTTPStatus
 
 class ErrorCode(StrEnum):
     ALREADY_CLAIMED = auto()
+    APPOINTMENT_NOT_UPCOMING = auto()
     BODY_TOO_LARGE = auto()
     CANNOT_START_CONVERSATION = auto()
     CHANNEL_REJECTED = auto()
@@ -26,6 +27,7 @@ class ErrorCode(StrEnum):
     LAST_STAGE = auto()
     MAIL_NOT_CONFIGURED = auto()
     MESSAGE_NOT_EDITABLE = auto()
+    NO_CONVERSATION = auto()
     NOT_FOUND = auto()
     NOTE_IS_INTERNAL = auto()
     RATE_LIMITED = auto()

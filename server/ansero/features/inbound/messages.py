@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.channels.events import InboundContent, MessageReceived
 from ansero.core.enums import ConversationStatus, Direction, MessageStatus, MessageType
+from ansero.features.appointments.answers import handle_confirmation_choice
 from ansero.features.conversations.state import reopen_for_customer, update_cycle
 from ansero.features.inbound.choices import Choice, find_choice
 from ansero.features.inbound.conversations import lock_or_create_conversation
@@ -19,7 +20,7 @@ from ansero.models.messages import Message
 # A handler returns True when it has dealt with the choice, so that no agent needs to.
 ChoiceHandler = Callable[[AsyncSession, Conversation, Choice, datetime], Awaitable[bool]]
 
-CHOICE_HANDLERS: list[ChoiceHandler] = []
+CHOICE_HANDLERS: list[ChoiceHandler] = [handle_confirmation_choice]
 
 
 async def store_inbound_message(

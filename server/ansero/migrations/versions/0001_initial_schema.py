@@ -277,40 +277,6 @@ def upgrade() -> None:
     op.create_index(op.f("ix_users_company_id"), "users", ["company_id"], unique=False)
     op.create_index(op.f("ix_users_photo_media_id"), "users", ["photo_media_id"], unique=False)
     op.create_table(
-        "appointments",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("company_id", sa.Uuid(), nullable=False),
-        sa.Column("contact_id", sa.Uuid(), nullable=False),
-        sa.Column("professional_id", sa.Uuid(), nullable=False),
-        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("duration_min", sa.Integer(), nullable=False),
-        sa.Column("status", sa.String(32), nullable=False),
-        sa.Column("notes", sa.Text(), nullable=False),
-        sa.Column("version", sa.Integer(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_appointments_company_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["contact_id"],
-            ["contacts.id"],
-            name=op.f("fk_appointments_contact_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["professional_id"], ["professionals.id"], name=op.f("fk_appointments_professional_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_appointments")),
-    )
-    op.create_index(
-        op.f("ix_appointments_company_id_start"),
-        "appointments",
-        ["company_id", "start"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_appointments_contact_id"), "appointments", ["contact_id"], unique=False
-    )
-    op.create_table(
         "contact_identities",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("contact_id", sa.Uuid(), nullable=False),
@@ -709,4 +675,54 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
         postgresql_with={"gin_pending_list_limit": 256},
+    )
+    op.create_table(
+        "appointments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.Column("professional_id", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("status", sa.String(32), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("confirmation_request_id", sa.Uuid(), nullable=True),
+        sa.Column("valid_request_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("is_reschedule_requested", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_appointments_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["confirmation_request_id"],
+            ["messages.id"],
+            name=op.f("fk_appointments_confirmation_request_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["contact_id"],
+            ["contacts.id"],
+            name=op.f("fk_appointments_contact_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["professional_id"], ["professionals.id"], name=op.f("fk_appointments_professional_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_appointments")),
+    )
+    op.create_index(
+        op.f("ix_appointments_company_id_start_id"),
+        "appointments",
+        ["company_id", "start", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_appointments_confirmation_request_id"),
+        "appointments",
+        ["confirmation_request_id"],
+        unique=False,
+        postgresql_where="confirmation_request_id IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_appointments_contact_id"), "appointments", ["contact_id"], unique=False
     )
