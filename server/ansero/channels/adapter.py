@@ -1,3 +1,4 @@
+from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from typing import ClassVar, Protocol
 from uuid import UUID
@@ -40,6 +41,10 @@ class ChannelAdapter(Protocol):
 
     async def send_message(self, recipient: Recipient, message: OutboundMessage) -> str:
         """Return the channel's id for the message."""
+        ...
+
+    def download_media(self, reference: str) -> AsyncIterator[bytes]:
+        """Stream the file that an InboundMedia.reference names."""
         ...
 
     async def send_edit(

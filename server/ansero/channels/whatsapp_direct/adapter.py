@@ -1,3 +1,4 @@
+from collections.abc import AsyncIterator
 from typing import ClassVar
 from urllib.parse import quote
 
@@ -62,6 +63,9 @@ class WhatsAppDirectAdapter:
         path = requests.SEND_PATHS[message.type]
         response = await self._gateway.call_api("POST", path, SendResponse, json=body)
         return identifiers.get_raw_message_id(response.id)
+
+    def download_media(self, reference: str) -> AsyncIterator[bytes]:
+        return self._gateway.download_file(reference.partition("/api/")[2])
 
     async def send_edit(self, recipient: Recipient, target: MessageReference, body: str) -> None:
         chat_id = quote(identifiers.get_chat_id(recipient), safe="")

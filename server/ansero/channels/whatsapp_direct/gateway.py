@@ -1,6 +1,7 @@
 """HTTP calls to the WAHA gateway."""
 
 import re
+from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from http import HTTPStatus
 from typing import Any, TypeVar
@@ -8,6 +9,7 @@ from typing import Any, TypeVar
 import httpx
 from pydantic import BaseModel, ValidationError
 
+from ansero.channels.downloads import AllowedHosts, stream_download
 from ansero.channels.errors import ChannelError, FailureKind
 from ansero.channels.transport import send_request
 from ansero.core.errors import InvalidRequestError
@@ -46,6 +48,11 @@ class GatewayClient:
         if not response.is_success:
             raise _classify_error(response)
         return response
+
+    def download_file(self, path: str) -> AsyncIterator[bytes]:
+        request = self.build_request("GET", path)
+        url = str(request.url)
+        return stream_download(self.http_client, url, AllowedHosts(url), dict(request.headers))
 
     async def call_api(
         self, method: str, path: str, response_type: type[ResponseT], **request_options: Any

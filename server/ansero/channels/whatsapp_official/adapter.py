@@ -1,3 +1,4 @@
+from collections.abc import AsyncIterator
 from typing import ClassVar
 
 import httpx
@@ -8,7 +9,7 @@ from ansero.channels.capabilities import Capabilities
 from ansero.channels.errors import ChannelError, FailureKind
 from ansero.channels.meta.graph import EmptyResponse, GraphClient
 from ansero.channels.outbound import MessageReference, OutboundMessage, Recipient
-from ansero.channels.whatsapp_official import requests
+from ansero.channels.whatsapp_official import media, requests
 from ansero.channels.whatsapp_official.capabilities import CAPABILITIES
 from ansero.channels.whatsapp_official.errors import classify_error
 from ansero.core.enums import ConnectionStatus
@@ -65,9 +66,15 @@ class WhatsAppOfficialAdapter:
         return AccountState(ConnectionStatus.CONNECTED, handle=phone_number.display_phone_number)
 
     async def send_message(self, recipient: Recipient, message: OutboundMessage) -> str:
-        body = requests.build_message_body(recipient, message)
+        media_id = None
+        if message.media:
+            media_id = await media.upload_media(self._graph, self._phone_number_id, message.media)
+        body = requests.build_message_body(recipient, message, media_id)
         response = await self._graph.call_api("POST", self._messages_path, SendResponse, json=body)
         return response.message_id
+
+    def download_media(self, reference: str) -> AsyncIterator[bytes]:
+        return media.download_media(self._graph, reference)
 
     async def send_edit(self, recipient: Recipient, target: MessageReference, body: str) -> None:
         raise ChannelError(FailureKind.MESSAGE, "WhatsApp does not let businesses edit messages")

@@ -3,13 +3,16 @@
 from typing import Any
 
 from ansero.channels.outbound import MessageReference, OutboundMessage, Recipient
+from ansero.channels.whatsapp_official.media import build_media_content
 from ansero.core.content import Interactive
 
 JsonObject = dict[str, Any]
 
 
-def build_message_body(recipient: Recipient, message: OutboundMessage) -> JsonObject:
-    body = _build_envelope(recipient, message.type, _build_content(message))
+def build_message_body(
+    recipient: Recipient, message: OutboundMessage, media_id: str | None
+) -> JsonObject:
+    body = _build_envelope(recipient, message.type, _build_content(message, media_id))
     body["biz_opaque_callback_data"] = str(message.id)
     if message.reply_to:
         body["context"] = {"message_id": message.reply_to.external_id}
@@ -42,7 +45,9 @@ def _build_envelope(recipient: Recipient, message_type: str, content: JsonObject
     }
 
 
-def _build_content(message: OutboundMessage) -> JsonObject:
+def _build_content(message: OutboundMessage, media_id: str | None) -> JsonObject:
+    if media_id:
+        return build_media_content(message, media_id)
     if message.interactive:
         return {"body": {"text": message.body}, **_build_action(message, message.interactive)}
     return {"body": message.body}

@@ -72,14 +72,17 @@ def upgrade() -> None:
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.String(32), nullable=False),
         sa.Column("status", sa.String(32), nullable=False),
         sa.Column("uploader_id", sa.Uuid(), nullable=True),
+        sa.Column("download_reference", sa.Text(), nullable=True),
         sa.Column("mime_type", sa.Text(), nullable=False),
         sa.Column("file_name", sa.Text(), nullable=True),
         sa.Column("size_bytes", sa.Integer(), nullable=True),
         sa.Column("width", sa.Integer(), nullable=True),
         sa.Column("height", sa.Integer(), nullable=True),
         sa.Column("duration_ms", sa.Integer(), nullable=True),
+        sa.Column("waveform", postgresql.ARRAY(sa.SmallInteger()), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_media_company_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
@@ -385,6 +388,21 @@ def upgrade() -> None:
         "inbound_events",
         ["target_external_id"],
         unique=False,
+    )
+    op.create_table(
+        "stickers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_stickers_company_id")
+        ),
+        sa.ForeignKeyConstraint(["creator_id"], ["users.id"], name=op.f("fk_stickers_creator_id")),
+        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_stickers_media_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stickers")),
+        sa.UniqueConstraint("media_id", name=op.f("uq_stickers_media_id")),
     )
     op.create_table(
         "user_sessions",

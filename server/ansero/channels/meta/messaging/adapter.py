@@ -1,8 +1,10 @@
+from collections.abc import AsyncIterator
 from typing import ClassVar
 from urllib.parse import quote
 
 from pydantic import BaseModel
 
+from ansero.channels.downloads import META_CDN_DOMAINS, AllowedHosts, stream_download
 from ansero.channels.errors import ChannelError, FailureKind
 from ansero.channels.meta.graph import EmptyResponse, GraphClient
 from ansero.channels.meta.messaging import requests
@@ -38,6 +40,10 @@ class MessagingAdapter:
         if message.media and message.body:
             await self._send_caption(recipient, message)
         return response.message_id
+
+    def download_media(self, reference: str) -> AsyncIterator[bytes]:
+        allowed_hosts = AllowedHosts(self._graph.base_url, META_CDN_DOMAINS)
+        return stream_download(self._graph.http_client, reference, allowed_hosts)
 
     async def send_edit(self, recipient: Recipient, target: MessageReference, body: str) -> None:
         raise ChannelError(FailureKind.MESSAGE, "Meta does not let businesses edit messages")
