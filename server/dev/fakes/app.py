@@ -2,10 +2,16 @@
 
 from fastapi import FastAPI
 
+from dev.fakes.files import create_files_router
+from dev.fakes.meta import InvalidTokenError, handle_invalid_token
+from dev.fakes.state import FakeState
 from dev.fakes.whatsapp.graph import create_whatsapp_router
 
 
-def create_fakes_app() -> FastAPI:
+def create_fakes_app(state: FakeState | None = None) -> FastAPI:
+    state = state or FakeState()
     app = FastAPI(openapi_url=None)
-    app.include_router(create_whatsapp_router(), prefix="/meta")
+    app.add_exception_handler(InvalidTokenError, handle_invalid_token)
+    app.include_router(create_files_router(state))
+    app.include_router(create_whatsapp_router(state), prefix="/meta")
     return app

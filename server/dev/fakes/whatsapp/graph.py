@@ -1,9 +1,12 @@
 """The WhatsApp Cloud API. A business account's id is its phone number id with a suffix."""
 
 from typing import Any
-from uuid import uuid4
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
+
+from dev.fakes.meta import require_access_token
+from dev.fakes.state import FakeState
+from dev.fakes.whatsapp.delivery import deliver_request
 
 BUSINESS_ACCOUNT_SUFFIX = "000"
 
@@ -12,8 +15,8 @@ def get_business_account_id(phone_number_id: str) -> str:
     return phone_number_id + BUSINESS_ACCOUNT_SUFFIX
 
 
-def create_whatsapp_router() -> APIRouter:
-    router = APIRouter()
+def create_whatsapp_router(state: FakeState) -> APIRouter:
+    router = APIRouter(dependencies=[Depends(require_access_token)])
 
     @router.get("/{phone_number_id}")
     async def get_phone_number(phone_number_id: str) -> dict[str, Any]:
@@ -28,9 +31,11 @@ def create_whatsapp_router() -> APIRouter:
         return {"success": True}
 
     @router.post("/{phone_number_id}/messages")
-    async def send_message(body: dict[str, Any]) -> dict[str, Any]:
+    async def send_message(phone_number_id: str, body: dict[str, Any]) -> dict[str, Any]:
         if body.get("status") == "read":
+            state.mark_read(body["message_id"])
             return {"success": True}
-        return {"messaging_product": "whatsapp", "messages": [{"id": f"wamid.{uuid4().hex}"}]}
+        message_id = deliver_request(state, phone_number_id, body)
+        return {"messaging_product": "whatsapp", "messages": [{"id": message_id}]}
 
     return router

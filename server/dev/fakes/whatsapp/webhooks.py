@@ -2,8 +2,8 @@
 
 from datetime import datetime
 from typing import Any
-from uuid import uuid4
 
+from dev.fakes.whatsapp.delivery import create_message_id
 from dev.fakes.whatsapp.graph import get_business_account_id
 
 JsonObject = dict[str, Any]
@@ -25,7 +25,7 @@ def build_contact(phone: str, name: str) -> JsonObject:
 
 def build_message(phone: str, message_type: str, content: Any, sent_at: datetime) -> JsonObject:
     return {
-        "id": f"wamid.{uuid4().hex}",
+        "id": create_message_id(),
         "from": phone.removeprefix("+"),
         "timestamp": str(int(sent_at.timestamp())),
         "type": message_type,

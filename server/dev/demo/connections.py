@@ -1,0 +1,40 @@
+from datetime import timedelta
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ansero.core.encryption import encrypt_credentials
+from ansero.core.enums import Channel, ConnectionStatus
+from ansero.models.connections import Connection
+from dev.demo.records import Demo
+from dev.simulator.registry import SIMULATORS
+
+# Label, channel, external_id, handle and default queue.
+CONNECTIONS = [
+    ("Main line", Channel.WHATSAPP_OFFICIAL, "106540352242922", "+1 415-555-0100", "Reception"),
+    ("@lumendental", Channel.INSTAGRAM, "17841405309211844", "@lumendental", "Sales"),
+    ("Facebook page", Channel.MESSENGER, "204817339562071", "Lumen Dental", "Reception"),
+    ("Billing phone", Channel.WHATSAPP_DIRECT, "demo-billing", "+1 415-555-0101", "Billing"),
+    ("Website chat", Channel.WEBCHAT, "lumendental", None, "Billing"),
+]
+
+
+async def seed_connections(session: AsyncSession, demo: Demo) -> None:
+    """The fakes are not running yet, so the rows are stored without the channels' check."""
+    for index, (label, channel, external_id, handle, queue_name) in enumerate(CONNECTIONS):
+        if channel not in SIMULATORS:
+            channel = Channel.WHATSAPP_OFFICIAL
+        credentials = SIMULATORS[channel].build_credentials(external_id)
+        demo.connections[label] = Connection(
+            company_id=demo.company.id,
+            channel=channel,
+            label=label,
+            external_id=external_id,
+            business_account_id=credentials.get("business_account_id"),
+            handle=handle,
+            status=ConnectionStatus.CONNECTED,
+            default_queue_id=demo.queues[queue_name].id,
+            encrypted_credentials=encrypt_credentials(demo.context.settings, credentials),
+            created_at=demo.company.created_at + timedelta(days=index),
+        )
+    session.add_all(demo.connections.values())
+    await session.flush()

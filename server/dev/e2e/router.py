@@ -1,0 +1,58 @@
+"""Shortcuts for the end-to-end tests' set-up. Only `python -m dev.e2e` serves them."""
+
+from secrets import randbelow, token_hex
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Body
+from sqlalchemy import select
+
+from ansero.api.dependencies import ContextDep, NowDep, SessionDep
+from ansero.core.enums import Channel, Role
+from ansero.core.schemas import ResponseModel
+from ansero.features.users.schemas import UserRead
+from ansero.models.companies import Company, Queue
+from ansero.models.users import User
+from dev.demo.seed import COMPANY_NAME, create_test_company, seed_demo
+from dev.demo.team import LOGINS, create_test_user
+from dev.simulator.registry import SIMULATORS
+
+router = APIRouter(prefix="/e2e")
+
+
+class Account(ResponseModel):
+    external_id: str
+    credentials: dict[str, str]
+
+
+@router.post("/companies")
+async def create_company(session: SessionDep, now: NowDep) -> UUID:
+    return (await create_test_company(session, COMPANY_NAME, now)).id
+
+
+@router.post("/companies/{company_id}/users", response_model=UserRead)
+async def create_user(
+    company_id: UUID,
+    name: Annotated[str, Body()],
+    role: Annotated[Role, Body()],
+    queue_ids: Annotated[list[UUID], Body()],
+    session: SessionDep,
+) -> User:
+    company = await session.get_one(Company, company_id)
+    queues = [await session.get_one(Queue, queue_id) for queue_id in queue_ids]
+    email = f"{name.split()[0].lower()}@lumen-{token_hex(4)}.example"
+    return await create_test_user(session, company, name, email, role, queues)
+
+
+@router.post("/accounts/{channel}")
+async def create_account(channel: Channel) -> Account:
+    """Return an unused account on the channel's fake. Its id is also a valid phone number."""
+    external_id = f"1628{2_000_000 + randbelow(8_000_000)}"
+    credentials = SIMULATORS[channel].build_credentials(external_id)
+    return Account(external_id=external_id, credentials=credentials)
+
+
+@router.put("/demo")
+async def ensure_demo(context: ContextDep, session: SessionDep) -> None:
+    if await session.scalar(select(User.id).where(User.email == LOGINS["Admin"])) is None:
+        await seed_demo(context)
