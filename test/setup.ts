@@ -1,3 +1,13 @@
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+import { setMaxListeners } from 'node:events';
+
+// Every timer and subscription of a session listens to one AbortSignal, and Node warns above 10.
+setMaxListeners(100);
+configure({ asyncUtilTimeout: 15_000 });
+// Queries notify their observers from a timer, which is outside any act() of the test.
+notifyManager.setNotifyFunction((notify) => void act(notify));
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual<object>('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -26,3 +36,4 @@ jest.mock(
   'react-native/Libraries/Modal/Modal',
   () => jest.requireActual<{ modalMock: object }>('./mocks/modal').modalMock,
 );
+jest.mock('expo-crypto', () => jest.requireActual<object>('node:crypto'));

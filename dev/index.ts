@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { createApp } from '../src/App';
+import { browserServices } from './browser/browserServices';
+import { phoneServices } from '../src/services/phoneServices';
+
+const isBrowser = Platform.OS === 'web';
+
+// The API runs on the machine that serves this bundle.
+const host = isBrowser ? window.location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
+const defaultServerUrl = `http://${host}:${process.env.EXPO_PUBLIC_API_PORT ?? 8000}`;
+
+registerRootComponent(
+  createApp({ ...phoneServices, ...(isBrowser && browserServices), defaultServerUrl }),
+);

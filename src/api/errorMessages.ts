@@ -1,0 +1,41 @@
+import { ApiError, type ErrorCode, NetworkError } from './errors';
+
+type Message = string | ((parameters: Record<string, string>) => string);
+
+const FALLBACK_MESSAGE = 'Something went wrong. Please try again.';
+
+const messages: Partial<Record<ErrorCode, Message>> = {
+  already_claimed: ({ assignee_name }) => `${assignee_name} has already taken this conversation.`,
+  body_too_large: 'This is too large to send.',
+  channel_rejected: ({ reason }) => `The channel refused: ${reason}.`,
+  conflict: 'Someone else has just changed this. Please try again.',
+  connection_archived: 'This channel is no longer connected.',
+  customer_replied: 'The customer wrote again in the meantime.',
+  duplicate_connection: 'This account is already connected.',
+  duplicate_email: 'Someone already uses this e-mail address.',
+  duplicate_name: 'This name is already in use.',
+  forbidden: 'Your role doesn’t allow this.',
+  invalid_credentials: 'Invalid credentials. Please try again.',
+  invalid_mention: 'Someone you mentioned can’t see this conversation.',
+  invalid_phone: 'Enter a complete phone number, with its area code.',
+  invalid_schedule: 'Pick a time at least 2 minutes from now.',
+  message_not_editable: 'This message can’t be edited.',
+  not_found: 'It was deleted, or you no longer have access to it.',
+  note_is_internal: 'Internal notes can’t be shared with a customer.',
+  rate_limited: 'Too many attempts. Please wait a few minutes.',
+  reassign_forbidden: 'Only a supervisor can move a colleague’s conversation.',
+  text_too_long: ({ max_length }) => `This channel takes up to ${max_length} characters.`,
+  unauthenticated: 'Your session has ended. Please sign in again.',
+  unsupported_message_type: 'This channel doesn’t take this kind of message.',
+  user_disabled: 'User disabled. Ask your administrator to restore your access.',
+  validation_error: 'Some of the details aren’t valid. Please check them.',
+  window_closed: 'The 24-hour window has closed.',
+};
+
+/** The reason for a failed request, in the user's words. */
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof NetworkError) return 'Can’t reach the server. Check your connection.';
+  if (!(error instanceof ApiError)) return FALLBACK_MESSAGE;
+  const message = messages[error.code] ?? FALLBACK_MESSAGE;
+  return typeof message === 'string' ? message : message(error.parameters);
+}

@@ -1,0 +1,57 @@
+// The server's rules for GET /conversations, so that a changed conversation moves between cached
+// lists without a request.
+
+import type { Conversation, InboxQuery } from './conversations';
+
+/** Search and the status and agent filters reach past the tabs. */
+export function getEffectiveTab(query: InboxQuery): InboxQuery['tab'] {
+  return query.q || query.status?.length || query.assignee_id?.length ? undefined : query.tab;
+}
+
+/** Checks everything except `q`. */
+export function matchesInboxQuery(
+  conversation: Conversation,
+  query: InboxQuery,
+  userId: string,
+): boolean {
+  return (
+    isInTab(conversation, getEffectiveTab(query), userId) &&
+    matchesAny(query.status, [conversation.status]) &&
+    matchesAny(query.channel, [conversation.channel]) &&
+    matchesAny(query.queue_id, [conversation.queue_id]) &&
+    matchesAny(query.assignee_id, [conversation.assignee_id]) &&
+    matchesAny(query.tag_id, conversation.tag_ids) &&
+    (!query.contact_id || query.contact_id === conversation.contact_id) &&
+    (!query.unread || conversation.unread > 0) &&
+    (!query.unanswered || conversation.is_unanswered)
+  );
+}
+
+export function sortConversations(
+  conversations: Conversation[],
+  query: InboxQuery,
+): Conversation[] {
+  const isLongestWaitFirst = getEffectiveTab(query) === 'queue';
+  const getSortKey = ({ waiting_since, last_message_at }: Conversation) =>
+    isLongestWaitFirst
+      ? Date.parse(waiting_since ?? last_message_at)
+      : -Date.parse(last_message_at);
+  return [...conversations].sort((first, second) => getSortKey(first) - getSortKey(second));
+}
+
+function isInTab(conversation: Conversation, tab: InboxQuery['tab'], userId: string): boolean {
+  switch (tab) {
+    case 'mine':
+      return conversation.status === 'open' && conversation.assignee_id === userId;
+    case 'queue':
+      return conversation.status === 'waiting';
+    case 'all':
+      return conversation.status !== 'resolved';
+    default:
+      return true;
+  }
+}
+
+function matchesAny(filterValues: string[] | undefined, values: (string | null)[]): boolean {
+  return !filterValues?.length || filterValues.some((value) => values.includes(value));
+}

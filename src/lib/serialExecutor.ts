@@ -1,0 +1,10 @@
+/** Returns a function that runs asynchronous tasks one at a time, in call order. */
+export function createSerialExecutor() {
+  let lastTask: Promise<unknown> = Promise.resolve();
+
+  return function runSerially<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = lastTask.then(task, task);
+    lastTask = result;
+    return result;
+  };
+}

@@ -1,0 +1,10 @@
+import { Screen } from '../../ui/Screen';
+import { TabHeader } from '../../ui/TabHeader';
+
+export function InboxScreen() {
+  return (
+    <Screen>
+      <TabHeader title="Inbox" />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+
+import { UnsentItemCard } from '../../components/sync/UnsentItemCard';
+import { useUnsentItems } from '../../hooks/sync/useOutboundQueue';
+import { EmptyView } from '../../ui/EmptyView';
+import { Screen } from '../../ui/Screen';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { StackHeader } from '../../ui/StackHeader';
+
+/** Keeps typed text reachable even when its conversation or record no longer is. */
+export function UnsentScreen() {
+  const navigation = useNavigation();
+  const items = useUnsentItems();
+
+  return (
+    <Screen background="page">
+      <StackHeader
+        variant="close"
+        title="Not sent yet"
+        subtitle="Saved on this phone"
+        onBack={() => navigation.goBack()}
+      />
+      {items.length === 0 ? (
+        <EmptyView
+          icon={CloudCheck}
+          title="Everything is sent"
+          message="Messages and changes made offline wait here until they reach the server."
+        />
+      ) : (
+        <ScrollContent>
+          {items.map((item) => (
+            <UnsentItemCard key={item.id} item={item} />
+          ))}
+        </ScrollContent>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+import { Screen } from '../../ui/Screen';
+import { TabHeader } from '../../ui/TabHeader';
+
+export function TeamChatScreen() {
+  return (
+    <Screen>
+      <TabHeader title="Team chat" />
+    </Screen>
+  );
+}

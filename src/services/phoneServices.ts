@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as SecureStore from 'expo-secure-store';
+import { Appearance } from 'react-native';
+
+import { subscribeToAppState, subscribeToNetwork } from './deviceState';
+import type { Services } from './Services';
+import { openWebSocket } from './webSocket';
+
+export const phoneServices: Services = {
+  defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '',
+  fetch: (url, init) => fetch(url, init),
+  openSocket: openWebSocket,
+  storage: AsyncStorage,
+  secureStorage: {
+    getItem: (key) => SecureStore.getItemAsync(key),
+    setItem: (key, value) => SecureStore.setItemAsync(key, value),
+    removeItem: (key) => SecureStore.deleteItemAsync(key),
+  },
+  subscribeToNetwork,
+  subscribeToAppState,
+  setNativeColorScheme: (scheme) =>
+    Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
+};

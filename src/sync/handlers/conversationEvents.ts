@@ -1,0 +1,52 @@
+import type { Conversation, InboxQuery } from '../../api/conversations';
+import { matchesInboxQuery } from '../../api/inboxQuery';
+import { mapPageItems, type Pages, removeFromPages, upsertInPages } from '../../api/pages';
+import { queryKeys } from '../../api/queryKeys';
+import { type ChangeEvent, getRemovedId } from '../../api/sync';
+import { isOlderVersion } from '../../lib/records';
+import type { CacheWriter } from '../cacheWriter';
+import { updateEmbeddedContact } from './embeddedContact';
+
+export function applyConversationEvent(cache: CacheWriter, event: ChangeEvent): void {
+  if (event.type === 'conversation.updated') storeConversation(cache, event.data);
+
+  if (event.type === 'contact.updated') {
+    const update = (conversation: Conversation) => updateEmbeddedContact(conversation, event.data);
+    cache.updateQueries(queryKeys.conversation, update);
+    updateLists(cache, (pages) => mapPageItems(pages, update));
+  }
+
+  const removedId = getRemovedId(event, 'conversation.updated');
+  if (removedId) {
+    cache.removeQueries([...queryKeys.conversation, removedId]);
+    cache.removeQueries([...queryKeys.thread, removedId]);
+    updateLists(cache, (pages) => removeFromPages(pages, removedId));
+    cache.refreshQueries(queryKeys.inboxCounts);
+  }
+}
+
+function storeConversation(cache: CacheWriter, conversation: Conversation): void {
+  const replaceIfOlder = (current: Conversation) =>
+    current.id === conversation.id && isOlderVersion(current, conversation)
+      ? { ...conversation, search_match: current.search_match }
+      : current;
+
+  cache.updateQueries([...queryKeys.conversation, conversation.id], replaceIfOlder);
+  updateLists(cache, (pages, query) => {
+    if (!matchesInboxQuery(conversation, query, cache.userId)) {
+      return removeFromPages(pages, conversation.id);
+    }
+    // Only the server can tell whether a conversation matches a search.
+    return query.q ? mapPageItems(pages, replaceIfOlder) : upsertInPages(pages, conversation);
+  });
+  cache.refreshQueries(queryKeys.inboxCounts);
+}
+
+function updateLists(
+  cache: CacheWriter,
+  update: (pages: Pages<Conversation>, query: InboxQuery) => Pages<Conversation>,
+): void {
+  cache.updateQueries<Pages<Conversation>>(queryKeys.conversationLists, (pages, [, query]) =>
+    update(pages, query as InboxQuery),
+  );
+}

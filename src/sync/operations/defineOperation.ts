@@ -1,0 +1,25 @@
+import type { ApiClient } from '../../api/client';
+import type { ChangeEvent } from '../../api/sync';
+
+/** A kind of write. Its payload is stored as JSON, so changing the payload's shape needs a migration. */
+export type OperationDefinition<Payload> = {
+  /** Completes "Couldn’t …" and, capitalized, labels the item in the list of unsent changes. */
+  actionLabel: string;
+  getPartition(payload: Payload): string;
+  /** Returning the resulting events saves the catch-up request that otherwise follows. */
+  send(client: ApiClient, payload: Payload): Promise<ChangeEvent[] | void>;
+  /** When defined, a refused item stays in the queue with Retry and Delete instead of being undone. */
+  getTypedText?(payload: Payload): string;
+  /** Adjusts a refused item for the user's Retry. */
+  prepareRetry?(payload: Payload): Payload;
+  /** Holds the item back until the failed items before it in its partition are retried or deleted. */
+  waitsForFailedItems?: boolean;
+  /** The user did not ask for this write, so it is neither counted nor reported. */
+  isSilent?: boolean;
+};
+
+export function defineOperation<Payload>(
+  definition: OperationDefinition<Payload>,
+): OperationDefinition<Payload> {
+  return definition;
+}

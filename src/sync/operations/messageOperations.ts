@@ -1,0 +1,64 @@
+import { type ConversationPayload, getConversationPartition } from './conversationOperations';
+import { defineOperation } from './defineOperation';
+import { unwrapResponse } from '../../api/client';
+import { getConversationParams } from '../../api/conversations';
+import type { MessagePreview } from '../../api/messages';
+import type { Schemas } from '../../api/types';
+
+type SendPayload = ConversationPayload<Schemas['MessageCreate']> & {
+  /** Shown as the quote until the server has stored the message. */
+  replyTo?: MessagePreview;
+};
+
+type MessageTarget = { conversationId: string; messageId: string };
+
+export const messageOperations = {
+  sendMessage: defineOperation<SendPayload>({
+    actionLabel: 'send the message',
+    getPartition: getConversationPartition,
+    getTypedText: ({ body }) => body.body ?? '',
+    // The user has now seen who took the conversation and replies all the same.
+    prepareRetry: (payload) => ({ ...payload, body: { ...payload.body, is_claim: false } }),
+    send: async (client, { conversationId, body }) => {
+      const params = getConversationParams(conversationId);
+      const result = await client.POST('/conversations/{conversation_id}/messages', {
+        params,
+        body,
+      });
+      // A claim changes the conversation too, which only a catch-up returns.
+      if (!body.is_claim) return [{ type: 'message.new', data: unwrapResponse(result) }];
+    },
+  }),
+
+  editMessage: defineOperation<MessageTarget & { body: Schemas['MessageEdit'] }>({
+    actionLabel: 'edit the message',
+    getPartition: getConversationPartition,
+    getTypedText: ({ body }) => body.body,
+    send: async (client, { messageId, body }) => {
+      const params = { path: { message_id: messageId } };
+      const result = await client.PATCH('/messages/{message_id}', { params, body });
+      return [{ type: 'message.updated', data: unwrapResponse(result) }];
+    },
+  }),
+
+  reactToMessage: defineOperation<MessageTarget & { body: Schemas['ReactionUpdate'] }>({
+    actionLabel: 'react to the message',
+    getPartition: getConversationPartition,
+    send: async (client, { messageId, body }) => {
+      const params = { path: { message_id: messageId } };
+      const result = await client.PUT('/messages/{message_id}/reaction', { params, body });
+      return [{ type: 'message.updated', data: unwrapResponse(result) }];
+    },
+  }),
+
+  /** For a message that the server stored and the channel then refused. */
+  retryMessage: defineOperation<MessageTarget>({
+    actionLabel: 'send the message again',
+    getPartition: getConversationPartition,
+    send: async (client, { messageId }) => {
+      const params = { path: { message_id: messageId } };
+      const result = await client.POST('/messages/{message_id}/retry', { params });
+      return [{ type: 'message.updated', data: unwrapResponse(result) }];
+    },
+  }),
+};

@@ -1,0 +1,69 @@
+import { buildQueuedMessage } from './optimisticMessages';
+import type { Conversation } from '../../api/conversations';
+import { buildMessagePreview } from '../../api/messages';
+import type { QueueItem } from '../operations/operations';
+
+/** Returns the same object when no queue item concerns the conversation. */
+export function applyQueueToConversation(
+  conversation: Conversation,
+  items: QueueItem[],
+  userId: string,
+): Conversation {
+  return items
+    .filter((item) => item.partition === conversation.id)
+    .reduce((result, item) => applyItem(result, item, userId), conversation);
+}
+
+function applyItem(conversation: Conversation, item: QueueItem, userId: string): Conversation {
+  switch (item.type) {
+    case 'sendMessage':
+      return applyMessage(conversation, item, userId);
+    case 'assignConversation':
+      return setAssignee(conversation, item.payload.body.assignee_id, item.createdAt);
+    case 'transferConversation':
+      return { ...setAssignee(conversation, null, item.createdAt), ...item.payload.body };
+    case 'resolveConversation':
+      return { ...conversation, status: 'resolved', unread: 0, is_unanswered: false };
+    case 'updateTags': {
+      const { added_ids = [], removed_ids = [] } = item.payload.body;
+      const tagIds = [...new Set([...conversation.tag_ids, ...added_ids])];
+      return { ...conversation, tag_ids: tagIds.filter((id) => !removed_ids.includes(id)) };
+    }
+    case 'markRead':
+      return { ...conversation, unread: 0 };
+    case 'markUnread':
+      return { ...conversation, unread: Math.max(conversation.unread, 1) };
+    default:
+      return conversation;
+  }
+}
+
+function applyMessage(
+  conversation: Conversation,
+  item: QueueItem<'sendMessage'>,
+  userId: string,
+): Conversation {
+  const message = buildQueuedMessage(item, userId);
+  if (message.scheduled_for || item.state === 'failed') return conversation;
+  const updated = {
+    ...conversation,
+    last_message: buildMessagePreview(message),
+    last_message_at: item.createdAt,
+  };
+  if (message.direction === 'note') return updated;
+  const assigneeId = conversation.status === 'open' ? conversation.assignee_id : userId;
+  return { ...setAssignee(updated, assigneeId, item.createdAt), is_unanswered: false };
+}
+
+function setAssignee(
+  conversation: Conversation,
+  assigneeId: string | null,
+  changedAt: string,
+): Conversation {
+  return {
+    ...conversation,
+    assignee_id: assigneeId,
+    status: assigneeId ? 'open' : 'waiting',
+    waiting_since: assigneeId ? null : (conversation.waiting_since ?? changedAt),
+  };
+}

@@ -1,0 +1,83 @@
+// The cache holds only what the server has confirmed. Queued writes are laid over it when it is
+// read, so a refused write needs no rollback and a restart needs no replay.
+
+import type { Message } from '../../api/messages';
+import type { QueueItem } from '../operations/operations';
+
+/** `queueItem` is set while the message exists only on this phone. */
+export type ThreadMessage = Message & { queueItem?: QueueItem<'sendMessage'> };
+
+export function buildQueuedMessage(item: QueueItem<'sendMessage'>, userId: string): ThreadMessage {
+  const { conversationId, body, replyTo } = item.payload;
+  return {
+    id: body.client_id,
+    version: 0,
+    client_id: body.client_id,
+    conversation_id: conversationId,
+    sequence_number: null,
+    direction: body.direction ?? 'out',
+    type: body.type ?? 'text',
+    author_id: userId,
+    is_automatic: false,
+    is_forwarded: false,
+    created_at: item.createdAt,
+    body: body.body ?? null,
+    media_url: null,
+    media: null,
+    reply_to_id: body.reply_to_id ?? null,
+    reply_to: replyTo ?? null,
+    template_name: null,
+    interactive: body.interactive ?? null,
+    details: null,
+    mention_ids: body.mention_ids ?? [],
+    reactions: [],
+    edited_at: null,
+    is_edit_local: false,
+    delivered_body: null,
+    deleted_at: null,
+    status: item.state,
+    external_id: null,
+    scheduled_for: body.scheduled_for ?? null,
+    failure_code: null,
+    failure_reason: item.failureReason ?? null,
+    queueItem: item,
+  };
+}
+
+/** `items` are the queue items of the messages' conversation. Untouched messages keep their identity. */
+export function applyQueueToMessages(
+  storedMessages: Message[],
+  items: QueueItem[],
+  userId: string,
+): ThreadMessage[] {
+  const messagesById = new Map(storedMessages.map((message) => [message.id, message]));
+  for (const item of items) {
+    if (item.type === 'sendMessage' && !messagesById.has(item.payload.body.client_id)) {
+      messagesById.set(item.payload.body.client_id, buildQueuedMessage(item, userId));
+    }
+    const message = 'messageId' in item.payload && messagesById.get(item.payload.messageId);
+    if (message && item.state !== 'failed') {
+      messagesById.set(message.id, applyItem(message, item, userId));
+    }
+  }
+  return [...messagesById.values()];
+}
+
+function applyItem(message: Message, item: QueueItem, userId: string): Message {
+  switch (item.type) {
+    case 'editMessage':
+      return { ...message, body: item.payload.body.body, edited_at: item.createdAt };
+    case 'reactToMessage': {
+      const { emoji } = item.payload.body;
+      const reactions = message.reactions.filter((reaction) => reaction.user_id !== userId);
+      return {
+        ...message,
+        reactions: emoji ? [...reactions, { emoji, user_id: userId }] : reactions,
+      };
+    }
+    case 'retryMessage':
+      return message.status === 'failed' ? { ...message, status: 'queued' } : message;
+    default:
+      return message;
+  }
+}

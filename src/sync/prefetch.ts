@@ -1,0 +1,48 @@
+import type { Runtime } from './runtime';
+import { getCompanyQuery } from '../api/company';
+import { getConnectionsQuery } from '../api/connections';
+import { getConversationListQuery } from '../api/conversations';
+import { getThreadQuery } from '../api/messages';
+import { flattenPages } from '../api/pages';
+import { getQueuesQuery } from '../api/queues';
+import { getTagsQuery } from '../api/tags';
+import { getUsersQuery } from '../api/users';
+import { createTimer } from '../lib/timer';
+import { isOnline } from '../stores/syncStatus';
+
+// The requests of the screen in view go first.
+const PREFETCH_DELAY_MS = 1500;
+
+/** Keeps what an agent needs offline on the phone, whether or not it has been opened. */
+export function startPrefetching({ client, queryClient, syncStatus, signal }: Runtime): void {
+  // A thread is prefetched once, so that a full cache does not evict and fetch it in a loop.
+  const prefetchedIds = new Set<string>();
+
+  async function prefetchCollections(): Promise<void> {
+    await Promise.all([
+      queryClient.prefetchQuery(getCompanyQuery(client)),
+      queryClient.prefetchQuery(getConnectionsQuery(client)),
+      queryClient.prefetchQuery(getQueuesQuery(client)),
+      queryClient.prefetchQuery(getTagsQuery(client)),
+      queryClient.prefetchQuery(getUsersQuery(client)),
+    ]);
+  }
+
+  async function prefetchOwnThreads(): Promise<void> {
+    const listQuery = getConversationListQuery(client, { tab: 'mine' });
+    await queryClient.prefetchInfiniteQuery(listQuery);
+    const pages = queryClient.getQueryData(listQuery.queryKey);
+    for (const { id } of pages ? flattenPages(pages) : []) {
+      const threadQuery = getThreadQuery(client, id);
+      const isCached = () => queryClient.getQueryData(threadQuery.queryKey) !== undefined;
+      if (signal.aborted || prefetchedIds.has(id)) continue;
+      if (!isCached()) await queryClient.prefetchInfiniteQuery(threadQuery);
+      if (isCached()) prefetchedIds.add(id);
+    }
+  }
+
+  const timer = createTimer(() => void prefetchCollections().then(prefetchOwnThreads), signal);
+  syncStatus.subscribe((status) => {
+    if (isOnline(status)) timer.start(PREFETCH_DELAY_MS);
+  });
+}

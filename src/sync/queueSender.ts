@@ -1,0 +1,119 @@
+import type { EventDispatcher } from './eventDispatcher';
+import type { ApiClient } from '../api/client';
+import { getErrorMessage } from '../api/errorMessages';
+import { isSessionError, isTransientError, ReplayedRequestError } from '../api/errors';
+import type { ChangeEvent } from '../api/sync';
+import { getRetryDelayMs } from '../lib/backoff';
+import { createTimer } from '../lib/timer';
+import type { Unsubscribe } from '../services/Services';
+import type { OutboundQueue } from '../stores/outboundQueue';
+import { isOnline, type SyncStatusStore } from '../stores/syncStatus';
+import { getDefinition, type Operation, type QueueItem } from './operations/operations';
+
+type Options = {
+  queue: OutboundQueue<Operation>;
+  syncStatus: SyncStatusStore;
+  dispatcher: EventDispatcher;
+  signal: AbortSignal;
+  createClient: (idempotencyKey: string) => ApiClient;
+  catchUp: () => Promise<boolean>;
+};
+
+type RefusalListener = (item: QueueItem, reason: string) => void;
+
+export type QueueSender = ReturnType<typeof createQueueSender>;
+
+export function createQueueSender(options: Options) {
+  const { queue, syncStatus, dispatcher, signal } = options;
+  const busyPartitions = new Set<string>();
+  const backoffPartitions = new Set<string>();
+  const refusalListeners = new Set<RefusalListener>();
+  const retryTimer = createTimer(retryNow, signal);
+
+  /** Resolves once the operation is stored on the phone, without waiting for the network. */
+  async function enqueueOperation(operation: Operation): Promise<void> {
+    await queue.addItem(operation, getDefinition(operation).getPartition(operation.payload));
+    drainQueue();
+  }
+
+  async function retryItem(item: QueueItem): Promise<void> {
+    if (item.state === 'failed') {
+      const payload = getDefinition(item).prepareRetry?.(item.payload) ?? item.payload;
+      const update = { payload, state: 'queued', attemptCount: 0, failureReason: undefined };
+      await queue.updateItem(item.id, update as Partial<QueueItem>);
+    }
+    retryNow();
+    if (!isOnline(syncStatus.getState())) await options.catchUp();
+  }
+
+  function retryNow(): void {
+    backoffPartitions.clear();
+    drainQueue();
+  }
+
+  function drainQueue(): void {
+    if (signal.aborted || !isOnline(syncStatus.getState())) return;
+    const failedPartitions = new Set<string>();
+    for (const item of queue.store.getState().items) {
+      const { partition } = item;
+      if (item.state === 'failed') failedPartitions.add(partition);
+      const isBlocked =
+        busyPartitions.has(partition) ||
+        backoffPartitions.has(partition) ||
+        (failedPartitions.has(partition) && getDefinition(item).waitsForFailedItems);
+      if (item.state === 'queued' && !isBlocked) void processItem(item);
+    }
+  }
+
+  async function processItem(item: QueueItem): Promise<void> {
+    busyPartitions.add(item.partition);
+    await queue.updateItem(item.id, { state: 'sending', attemptCount: item.attemptCount + 1 });
+    try {
+      const events = await dispatcher.applyResponse(sendItem(item), (events) => events ?? []);
+      // The item supplies its optimistic state, so it stays until the cache holds the real one.
+      if (events || (await options.catchUp())) await queue.removeItem(item.id);
+      else await postponeItem(item);
+    } catch (error) {
+      if (isTransientError(error) || isSessionError(error)) await postponeItem(item);
+      else await refuseItem(item, getErrorMessage(error));
+    }
+    busyPartitions.delete(item.partition);
+    drainQueue();
+  }
+
+  async function sendItem(item: QueueItem): Promise<ChangeEvent[] | void> {
+    try {
+      return await getDefinition(item).send(options.createClient(item.id), item.payload);
+    } catch (error) {
+      if (!(error instanceof ReplayedRequestError)) throw error;
+    }
+  }
+
+  async function postponeItem(item: QueueItem): Promise<void> {
+    if (signal.aborted) return;
+    backoffPartitions.add(item.partition);
+    retryTimer.start(getRetryDelayMs(item.attemptCount + 1));
+    await queue.updateItem(item.id, { state: 'queued' });
+  }
+
+  async function refuseItem(item: QueueItem, failureReason: string): Promise<void> {
+    if (signal.aborted) return;
+    if (getDefinition(item).getTypedText) {
+      await queue.updateItem(item.id, { state: 'failed', failureReason });
+    } else {
+      await queue.removeItem(item.id);
+    }
+    for (const listener of refusalListeners) listener(item, failureReason);
+  }
+
+  function subscribeToRefusals(listener: RefusalListener): Unsubscribe {
+    refusalListeners.add(listener);
+    return () => void refusalListeners.delete(listener);
+  }
+
+  syncStatus.subscribe((status, previousStatus) => {
+    if (isOnline(status) && !isOnline(previousStatus)) retryNow();
+  });
+
+  return { enqueueOperation, retryItem, drainQueue, subscribeToRefusals };
+}
