@@ -1,1 +1,3 @@
-export const conversationScreens = {};
+import { ConversationScreen } from '../../screens/conversation/ConversationScreen';
+
+export const conversationScreens = { Conversation: ConversationScreen };
