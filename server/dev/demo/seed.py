@@ -14,7 +14,9 @@ from ansero.features.companies.service import create_company
 from ansero.models.companies import Company
 from ansero.realtime.change_log import write_changes
 from dev.demo.connections import seed_connections
+from dev.demo.contacts import seed_contacts
 from dev.demo.conversations import seed_conversations
+from dev.demo.deals import seed_deals
 from dev.demo.records import Demo
 from dev.demo.team import EMPTY_COMPANY_EMAIL, create_test_user, seed_team
 
@@ -26,6 +28,8 @@ SEED_FUNCTIONS: list[Callable[[AsyncSession, Demo], Awaitable[None]]] = [
     seed_team,
     seed_connections,
     seed_conversations,
+    seed_contacts,
+    seed_deals,
 ]
 
 

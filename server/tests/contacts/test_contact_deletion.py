@@ -11,11 +11,6 @@ from tests.support.factories import create_message
 
 
 @pytest.fixture
-def contact_path(conversation):
-    return f"/contacts/{conversation.contact_id}"
-
-
-@pytest.fixture
 async def deal(agent_client, conversation):
     return await create_deal(agent_client, conversation.contact)
 

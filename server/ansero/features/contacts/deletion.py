@@ -8,6 +8,7 @@ from ansero.core.queries import get_record
 from ansero.features.contacts.errors import SupervisorRequiredError
 from ansero.features.contacts.schemas import ContactDeletionPreview
 from ansero.features.conversations.visibility import VIEWER_IDS, build_visibility_condition
+from ansero.features.media.erasure import release_media
 from ansero.models.appointments import Appointment
 from ansero.models.contacts import Contact
 from ansero.models.conversations import Conversation
@@ -42,6 +43,10 @@ async def delete_contact(session: AsyncSession, user: User, contact_id: UUID) ->
     await _lock_for_deletion(session, contact)
     await _require_visible_conversations(session, user, contact)
     await _record_removals(session, contact)
+    media_ids = await session.scalars(
+        select(Message.media_id).distinct().where(_build_message_condition(contact))
+    )
+    release_media(session, [contact.photo_media_id, *media_ids])
     await session.execute(delete(Contact).where(Contact.id == contact.id))
 
 

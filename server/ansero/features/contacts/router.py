@@ -46,7 +46,7 @@ async def get_contact(contact_id: UUID, session: SessionDep, user: UserDep) -> C
 async def update_contact(
     contact_id: UUID, body: ContactUpdate, session: SessionDep, user: UserDep
 ) -> Contact:
-    return await service.update_contact(session, user.company_id, contact_id, body)
+    return await service.update_contact(session, user, contact_id, body)
 
 
 @router.get("/{contact_id}/deletion-preview")

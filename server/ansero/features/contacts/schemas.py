@@ -33,6 +33,7 @@ class ContactUpdate(RequestModel):
     name: Name | None = None
     phone: TypedPhone | None = None
     notes: Notes | None = None
+    photo_media_id: UUID | None = None
 
 
 class ConversationStart(RequestModel):

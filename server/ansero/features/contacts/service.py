@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import func, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ansero.core.enums import EventType
+from ansero.core.enums import EventType, MessageType
 from ansero.core.errors import ConflictError
 from ansero.core.pagination import CursorCodec
 from ansero.core.phones import get_phone_variants, parse_phone
@@ -15,8 +15,11 @@ from ansero.features.contacts.fields import set_contact_name, set_contact_phone
 from ansero.features.contacts.identities import find_contact_by_phone
 from ansero.features.contacts.schemas import ContactCreate, ContactPage, ContactQuery, ContactUpdate
 from ansero.features.contacts.search import build_contact_search_condition
+from ansero.features.media.access import get_attachable_media
+from ansero.features.media.erasure import release_media
 from ansero.models.companies import Company
 from ansero.models.contacts import Contact
+from ansero.models.users import User
 from ansero.realtime.change_log import record_change
 
 CURSOR_CODEC = CursorCodec(tuple[str, UUID])
@@ -66,9 +69,11 @@ async def create_contact(
 
 
 async def update_contact(
-    session: AsyncSession, company_id: UUID, contact_id: UUID, request: ContactUpdate
+    session: AsyncSession, user: User, contact_id: UUID, request: ContactUpdate
 ) -> Contact:
-    contact = await lock_record(session, Contact, company_id, contact_id)
+    contact = await lock_record(session, Contact, user.company_id, contact_id)
+    if "photo_media_id" in request.model_fields_set:
+        await _set_photo(session, user, contact, request.photo_media_id)
     if "phone" in request.model_fields_set:
         await _set_typed_phone(session, contact, request.phone)
     if request.name is not None and request.name != contact.name:
@@ -99,6 +104,15 @@ async def _set_typed_phone(session: AsyncSession, contact: Contact, text: str | 
             contact_name=owner.name,
         )
     set_contact_phone(contact, phone)
+
+
+async def _set_photo(
+    session: AsyncSession, user: User, contact: Contact, media_id: UUID | None
+) -> None:
+    if media_id:
+        await get_attachable_media(session, user, media_id, MessageType.IMAGE)
+    release_media(session, [contact.photo_media_id])
+    contact.photo_media_id = media_id
 
 
 async def _save_contact(session: AsyncSession, contact: Contact) -> None:
