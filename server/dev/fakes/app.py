@@ -6,6 +6,7 @@ from dev.fakes.files import create_files_router
 from dev.fakes.meta import InvalidTokenError, handle_invalid_token
 from dev.fakes.state import FakeState
 from dev.fakes.whatsapp.graph import create_whatsapp_router
+from dev.fakes.whatsapp.media import create_whatsapp_media_router
 
 
 def create_fakes_app(state: FakeState | None = None) -> FastAPI:
@@ -13,5 +14,6 @@ def create_fakes_app(state: FakeState | None = None) -> FastAPI:
     app = FastAPI(openapi_url=None)
     app.add_exception_handler(InvalidTokenError, handle_invalid_token)
     app.include_router(create_files_router(state))
+    app.include_router(create_whatsapp_media_router(state), prefix="/meta")
     app.include_router(create_whatsapp_router(state), prefix="/meta")
     return app

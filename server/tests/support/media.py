@@ -3,6 +3,8 @@ from io import BytesIO
 
 from PIL import Image
 
+from tests.support.api import send_message
+
 
 def build_image(size=(64, 48), image_format="JPEG", mode="RGB", **options):
     return encode_image(Image.new(mode, size, "teal"), image_format, **options)
@@ -35,6 +37,11 @@ async def upload_media(client, content=None, file_name="upload", **params):
     """Upload a small photo, unless content is given."""
     response = await post_media(client, content or build_image(), file_name, **params)
     return response.raise_for_status().json()
+
+
+async def send_media(client, conversation, media, caption=None, **fields):
+    content = {"type": media["type"], "media_id": media["id"]}
+    return await send_message(client, conversation, caption, **content, **fields)
 
 
 async def download_file(client, url):

@@ -12,6 +12,7 @@ from ansero.features.conversations.state import reopen_for_customer, update_cycl
 from ansero.features.inbound.choices import Choice, find_choice
 from ansero.features.inbound.conversations import lock_or_create_conversation
 from ansero.features.inbound.updates import apply_retained_updates
+from ansero.features.media.inbound import attach_inbound_media
 from ansero.features.messages import store
 from ansero.features.messages.queries import find_message, lock_message_unscoped
 from ansero.models.conversations import Conversation
@@ -63,6 +64,8 @@ def set_inbound_content(
     message.type = content.type
     message.details = content.details
     store.set_body(message, content.body)
+    if content.media:
+        attach_inbound_media(session, message, content.media, now)
 
 
 async def _handle_redelivery(

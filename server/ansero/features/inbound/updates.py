@@ -17,6 +17,7 @@ from ansero.channels.events import (
     StatusChanged,
 )
 from ansero.core.enums import Direction, MessageStatus
+from ansero.features.media.erasure import release_media
 from ansero.features.messages.queries import lock_message_unscoped
 from ansero.features.messages.quotes import record_quote_changes
 from ansero.features.messages.store import record_message_change, set_body, set_reaction
@@ -116,6 +117,7 @@ async def _apply_edit(
 
 async def _apply_deletion(session: AsyncSession, message: Message, now: datetime) -> None:
     set_body(message, None)
+    release_media(session, [message.media_id])
     message.media = None
     message.details = None
     message.deleted_at = message.deleted_at or now

@@ -7,11 +7,12 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Request
 from fastapi.responses import FileResponse
 
-from ansero.api.dependencies import ContextDep, SessionDep, UserDep
+from ansero.api.dependencies import ContextDep, NowDep, SessionDep, UserDep
 from ansero.core.errors import InvalidRequestError, NotFoundError
 from ansero.features.media import service
 from ansero.features.media.access import get_visible_media
 from ansero.features.media.files import MediaFile, get_media_file
+from ansero.features.media.inbound import retry_download
 from ansero.features.media.schemas import SignedUrlQuery, UploadQuery, UploadRead
 from ansero.features.media.signed_urls import get_signed_media
 from ansero.integrations.media.storage import THUMBNAIL
@@ -91,6 +92,14 @@ async def download_signed_media(
 ) -> FileResponse:
     media = await get_signed_media(session, context.settings, media_id, query, context.clock())
     return await _build_file_response(get_media_file(context.settings, media, query.variant))
+
+
+@router.post("/{media_id}/retry", status_code=HTTPStatus.NO_CONTENT)
+async def retry_media_download(
+    media_id: UUID, session: SessionDep, user: UserDep, now: NowDep
+) -> None:
+    media = await get_visible_media(session, user, media_id)
+    await retry_download(session, media.id, now)
 
 
 async def _read_chunks(read: Callable[[int], Awaitable[bytes]]) -> AsyncIterator[bytes]:

@@ -8,7 +8,7 @@ from ansero.core.content import Interactive, MessageDetails, MessagePreview, Rea
 from ansero.core.enums import Direction, FailureCode, MessageStatus, MessageType
 from ansero.core.schemas import Page, PageQuery, RequestModel, ResponseModel, Timestamp
 from ansero.features.conversations.schemas import ConversationEventRead
-from ansero.features.media.schemas import MediaRead
+from ansero.features.media.schemas import MEDIA_TYPES, MediaRead
 
 MAX_BODY_LENGTH = 10_000
 MAX_MENTION_COUNT = 50
@@ -26,12 +26,15 @@ class MessageContent(RequestModel):
 
     type: MessageType = MessageType.TEXT
     body: Body | None = None
+    media_id: UUID | None = None
     interactive: Interactive | None = None
 
     @model_validator(mode="after")
     def validate_parts(self) -> Self:
         if self.type in (MessageType.TEXT, MessageType.INTERACTIVE) and not self.body:
             raise ValueError(f"body must not be empty for type {self.type}")
+        if (self.media_id is not None) != (self.type in MEDIA_TYPES):
+            raise ValueError("media_id must be set if and only if type is a media type")
         if (self.interactive is not None) != (self.type == MessageType.INTERACTIVE):
             raise ValueError("interactive must be set if and only if type is interactive")
         return self

@@ -3,7 +3,9 @@
 from ansero.channels.capabilities import Capabilities
 from ansero.channels.outbound import MessageReference, OutboundMessage, Recipient
 from ansero.core.content import Interactive
+from ansero.core.context import AppContext
 from ansero.core.enums import Direction, MessageType
+from ansero.features.media.outbound import prepare_outbound_media
 from ansero.models.conversations import Conversation
 from ansero.models.messages import Message
 
@@ -19,14 +21,19 @@ def build_reference(message: Message | None) -> MessageReference | None:
     return MessageReference(message.external_id, is_outbound=message.direction == Direction.OUT)
 
 
-def build_outbound_message(message: Message, capabilities: Capabilities) -> OutboundMessage:
+async def build_outbound_message(
+    context: AppContext, message: Message, capabilities: Capabilities
+) -> OutboundMessage:
     reply_to = build_reference(message.quoted_message)
     interactive = message.interactive
     if interactive and not _is_supported(interactive, capabilities):
         body = format_numbered_options(message.body or "", interactive)
         return OutboundMessage(message.id, MessageType.TEXT, body, reply_to)
+    media = None
+    if message.media:
+        media = await prepare_outbound_media(context, capabilities, message.media)
     return OutboundMessage(
-        message.id, message.type, message.body, reply_to, interactive=interactive
+        message.id, message.type, message.body, reply_to, media=media, interactive=interactive
     )
 
 

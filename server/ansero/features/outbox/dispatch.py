@@ -40,7 +40,7 @@ async def dispatch_conversation(context: AppContext, conversation_id: UUID) -> N
     while message := await _claim_next_message(context, conversation_id):
         adapter = create_adapter(context, message.conversation.connection)
         try:
-            outbound_message = build_outbound_message(message, adapter.capabilities)
+            outbound_message = await build_outbound_message(context, message, adapter.capabilities)
             recipient = build_recipient(message.conversation)
             external_id = await adapter.send_message(recipient, outbound_message)
         except ChannelError as error:
