@@ -40,6 +40,7 @@ export function buildUser(fields: Partial<User> = {}): User {
     queue_ids: [QUEUE_ID],
     availability: 'online',
     active: true,
+    has_password: true,
     last_seen_at: new Date().toISOString(),
     ...fields,
   };

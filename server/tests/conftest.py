@@ -1,6 +1,11 @@
 from hypothesis import settings
 
-pytest_plugins = ["tests.fixtures.server", "tests.fixtures.records", "tests.fixtures.clients"]
+pytest_plugins = [
+    "tests.fixtures.server",
+    "tests.fixtures.records",
+    "tests.fixtures.clients",
+    "tests.fixtures.accounts",
+]
 
 settings.register_profile("seeded", derandomize=True, deadline=None, max_examples=50, database=None)
 settings.load_profile("seeded")

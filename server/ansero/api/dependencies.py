@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.core.context import AppContext
 from ansero.core.enums import Role
+from ansero.core.rate_limits import normalize_client_address
 from ansero.core.transactions import open_transaction
 from ansero.features.auth.roles import require_role
 from ansero.features.auth.sessions import authenticate_token
@@ -31,6 +32,14 @@ async def get_now(context: ContextDep) -> datetime:
 
 
 NowDep = Annotated[datetime, Depends(get_now)]
+
+
+async def get_client_address(connection: HTTPConnection) -> str:
+    """Uvicorn takes it from X-Forwarded-For when the peer is listed in FORWARDED_ALLOW_IPS."""
+    return normalize_client_address(connection.client.host if connection.client else "")
+
+
+ClientAddressDep = Annotated[str, Depends(get_client_address)]
 
 
 async def open_session(context: ContextDep) -> AsyncIterator[AsyncSession]:

@@ -9,6 +9,7 @@ from ansero.core.background import BackgroundTasks
 from ansero.core.clock import Clock, get_utc_now
 from ansero.core.database import create_engine
 from ansero.core.settings import Settings
+from ansero.integrations.mail import MailSender, create_mail_sender
 
 HTTP_TIMEOUT = httpx.Timeout(20, connect=5)
 
@@ -21,6 +22,8 @@ class AppContext:
     engine: AsyncEngine
     clock: Clock
     http_client: httpx.AsyncClient
+    # None when SMTP_URL is not set.
+    mail_sender: MailSender | None = None
     background: BackgroundTasks = field(default_factory=BackgroundTasks)
 
 
@@ -32,6 +35,7 @@ async def open_context(settings: Settings) -> AsyncIterator[AppContext]:
             engine=create_engine(settings.database_url),
             clock=get_utc_now,
             http_client=http_client,
+            mail_sender=create_mail_sender(settings),
         )
         try:
             yield context

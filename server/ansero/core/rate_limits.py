@@ -3,8 +3,9 @@
 from dataclasses import dataclass
 from datetime import timedelta
 from hashlib import sha256
+from ipaddress import IPv6Address, IPv6Network
 
-from sqlalchemy import case
+from sqlalchemy import case, select
 from sqlalchemy.dialects.postgresql import insert
 
 from ansero.core.context import AppContext
@@ -27,7 +28,7 @@ async def enforce_rate_limit(context: AppContext, rate_limit: RateLimit, subject
     the request's first query: holding two pool connections at once can exhaust the pool.
     """
     now = context.clock()
-    key = sha256(f"{rate_limit.name}:{subject}".encode()).hexdigest()
+    key = _build_key(rate_limit, subject)
     expires_at = now + rate_limit.window
     is_current = RateLimitCounter.expires_at > now
     statement = (
@@ -45,7 +46,35 @@ async def enforce_rate_limit(context: AppContext, rate_limit: RateLimit, subject
     async with open_transaction(context) as session:
         request_count = (await session.execute(statement)).scalar_one()
     if request_count > rate_limit.max_request_count:
-        raise RateLimitedError(
-            f"{rate_limit.name} allows {rate_limit.max_request_count} requests "
-            f"per {rate_limit.window}"
-        )
+        raise _build_error(rate_limit)
+
+
+async def require_remaining_quota(context: AppContext, rate_limit: RateLimit, subject: str) -> None:
+    """Refuse a subject that has reached the limit, without counting this request."""
+    statement = select(RateLimitCounter.request_count).where(
+        RateLimitCounter.key == _build_key(rate_limit, subject),
+        RateLimitCounter.expires_at > context.clock(),
+    )
+    async with open_transaction(context) as session:
+        request_count = await session.scalar(statement) or 0
+    if request_count >= rate_limit.max_request_count:
+        raise _build_error(rate_limit)
+
+
+def normalize_client_address(host: str) -> str:
+    """One IPv6 subscriber holds a whole /64, so the network is the subject of a limit."""
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
+
+
+def _build_key(rate_limit: RateLimit, subject: str) -> str:
+    return sha256(f"{rate_limit.name}:{subject}".encode()).hexdigest()
+
+
+def _build_error(rate_limit: RateLimit) -> RateLimitedError:
+    return RateLimitedError(
+        f"{rate_limit.name} allows {rate_limit.max_request_count} requests per {rate_limit.window}"
+    )

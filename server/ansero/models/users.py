@@ -23,9 +23,22 @@ class User(CompanyRecord, Versioned, WithPhoto):
     # Incremented when role or queue_ids changes, which expires the user's sync cursors.
     access_version: Mapped[int] = mapped_column(default=1)
 
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
+
 
 class UserSession(Record):
     __tablename__ = "user_sessions"
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     last_used_at: Mapped[datetime]
+
+
+class PasswordLink(Record):
+    """Its URL holds this row's id and a signature, so the database alone yields no usable link."""
+
+    __tablename__ = "password_links"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    expires_at: Mapped[datetime]

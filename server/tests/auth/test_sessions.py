@@ -1,19 +1,7 @@
 import pytest
 
-from ansero.features.auth.passwords import CRYPT_CONTEXT
+from tests.support.accounts import PASSWORD_HASH, sign_in
 from tests.support.factories import create_user
-
-PASSWORD = "correct horse"
-PASSWORD_HASH = CRYPT_CONTEXT.handler().using(rounds=4).hash(PASSWORD)
-
-
-async def sign_in(client, email, password=PASSWORD):
-    return await client.post("/auth/login", json={"email": email, "password": password})
-
-
-@pytest.fixture
-async def user(session, company):
-    return await create_user(session, company, password_hash=PASSWORD_HASH)
 
 
 async def test_token_from_sign_in_authenticates_requests(client, user):

@@ -14,3 +14,10 @@ class InvalidCredentialsError(UnauthenticatedError):
 
 class UserDisabledError(ForbiddenError):
     code = ErrorCode.USER_DISABLED
+
+
+class WrongPasswordError(DomainError):
+    """Not a 401, which would sign the app out."""
+
+    code = ErrorCode.WRONG_PASSWORD
+    field = "current_password"

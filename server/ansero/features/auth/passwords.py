@@ -1,4 +1,5 @@
 import asyncio
+from string import ascii_lowercase
 from typing import Annotated
 
 from passlib.context import CryptContext
@@ -7,6 +8,7 @@ from pydantic import AfterValidator, Field
 MIN_PASSWORD_LENGTH = 8
 # bcrypt reads no more than this.
 MAX_PASSWORD_BYTES = 72
+GUESSABLE_SEQUENCES = ["password", "01234567890", "09876543210", "qwertyuiop", ascii_lowercase]
 
 CRYPT_CONTEXT = CryptContext(schemes=["bcrypt"])
 
@@ -18,8 +20,22 @@ def validate_password_size(password: str) -> str:
     return password
 
 
+def is_guessable(password: str) -> bool:
+    text = password.lower()
+    return len(set(text)) == 1 or any(text in sequence for sequence in GUESSABLE_SEQUENCES)
+
+
+def validate_password_strength(password: str) -> str:
+    if is_guessable(password):
+        raise ValueError("password must not be one repeated character or a common sequence")
+    return password
+
+
 NewPassword = Annotated[
-    str, Field(min_length=MIN_PASSWORD_LENGTH), AfterValidator(validate_password_size)
+    str,
+    Field(min_length=MIN_PASSWORD_LENGTH),
+    AfterValidator(validate_password_size),
+    AfterValidator(validate_password_strength),
 ]
 
 

@@ -5,13 +5,17 @@ from uuid import UUID, uuid4
 
 from jose import JWTError, jwt
 from pydantic import BaseModel
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from ansero.core.context import AppContext
 from ansero.core.encryption import derive_key
+from ansero.core.enums import EventType
 from ansero.core.settings import Settings
+from ansero.core.transactions import open_transaction, run_after_commit
 from ansero.features.auth.errors import UnauthenticatedError, UserDisabledError
 from ansero.models.users import User, UserSession
+from ansero.realtime.change_log import record_change
 
 SESSION_LIFETIME = timedelta(days=30)
 LAST_USED_RESOLUTION = timedelta(minutes=2)
@@ -59,8 +63,26 @@ async def authenticate_token(
     if last_used_at is None or now - last_used_at > SESSION_LIFETIME:
         raise UnauthenticatedError("session has expired or was revoked")
     if now - last_used_at > LAST_USED_RESOLUTION:
-        user.last_seen_at = now
+        run_after_commit(session, _record_session_use, claims, now)
+    return user
+
+
+async def revoke_sessions(
+    session: AsyncSession, user: User, *, kept_session_id: UUID | None = None
+) -> None:
+    await session.execute(
+        delete(UserSession).where(UserSession.user_id == user.id, UserSession.id != kept_session_id)
+    )
+    # The user's sockets verify their session when this change reaches them.
+    record_change(session, EventType.USER_UPDATED, user)
+
+
+async def _record_session_use(context: AppContext, claims: TokenClaims, now: datetime) -> None:
+    """Runs in its own transaction, so that no request starts by locking its user's row."""
+    async with open_transaction(context) as session:
+        await session.execute(
+            update(User).where(User.id == claims.user_id).values(last_seen_at=now)
+        )
         await session.execute(
             update(UserSession).where(UserSession.id == claims.session_id).values(last_used_at=now)
         )
-    return user

@@ -3,10 +3,10 @@ from typing import Annotated
 from uuid import UUID
 from zoneinfo import available_timezones
 
-import phonenumbers
-from pydantic import AfterValidator, StringConstraints
+from pydantic import AfterValidator
 
 from ansero.core.schemas import Name, RequestModel, ResponseModel
+from ansero.features.companies.regions import COUNTRY_NAMES, CURRENCY_NAMES
 
 
 def normalize_timezone(name: str) -> str:
@@ -19,16 +19,21 @@ def normalize_timezone(name: str) -> str:
 
 def normalize_country_code(text: str) -> str:
     country_code = text.strip().upper()
-    if country_code not in phonenumbers.SUPPORTED_REGIONS:
+    if country_code not in COUNTRY_NAMES:
         raise ValueError(f"country_code must be an ISO 3166 code such as BR, got {text!r}")
     return country_code
 
 
+def normalize_currency(text: str) -> str:
+    currency = text.strip().upper()
+    if currency not in CURRENCY_NAMES:
+        raise ValueError(f"currency must be an ISO 4217 code such as BRL, got {text!r}")
+    return currency
+
+
 Timezone = Annotated[str, AfterValidator(normalize_timezone)]
 CountryCode = Annotated[str, AfterValidator(normalize_country_code)]
-Currency = Annotated[
-    str, StringConstraints(strip_whitespace=True, to_upper=True, pattern=r"^[A-Za-z]{3}$")
-]
+Currency = Annotated[str, AfterValidator(normalize_currency)]
 
 
 class CompanyCreate(RequestModel):
@@ -38,6 +43,13 @@ class CompanyCreate(RequestModel):
     country_code: CountryCode
 
 
+class CompanyUpdate(RequestModel):
+    name: Name | None = None
+    timezone: Timezone | None = None
+    currency: Currency | None = None
+    country_code: CountryCode | None = None
+
+
 class CompanyRead(ResponseModel):
     id: UUID
     name: str
@@ -45,3 +57,15 @@ class CompanyRead(ResponseModel):
     currency: str
     country_code: str
     created_at: datetime
+
+
+class RegionOptionRead(ResponseModel):
+    value: str
+    label: str
+    detail: str
+
+
+class RegionOptionsRead(ResponseModel):
+    timezones: list[RegionOptionRead]
+    currencies: list[RegionOptionRead]
+    countries: list[RegionOptionRead]

@@ -1,9 +1,11 @@
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.core.enums import EventType
-from ansero.features.companies.schemas import CompanyCreate
+from ansero.features.companies.queries import lock_company
+from ansero.features.companies.schemas import CompanyCreate, CompanyUpdate
 from ansero.features.pipeline_stages.defaults import build_default_stages
 from ansero.models.companies import Company
 from ansero.realtime.change_log import Change, add_change
@@ -14,6 +16,16 @@ async def create_company(session: AsyncSession, request: CompanyCreate, now: dat
     session.add(company)
     await session.flush()
     session.add_all(build_default_stages(company.id))
+    record_company_change(session, company)
+    return company
+
+
+async def update_company(
+    session: AsyncSession, company_id: UUID, request: CompanyUpdate
+) -> Company:
+    company = await lock_company(session, company_id)
+    for field_name, value in request.model_dump(exclude_none=True).items():
+        setattr(company, field_name, value)
     record_company_change(session, company)
     return company
 

@@ -85,6 +85,25 @@ async def transfer_to_queue(
     )
 
 
+async def move_queue_conversations(
+    session: AsyncSession, source: Queue, destination: Queue
+) -> list[UUID]:
+    """Return the moved ids. Nobody loses access if source's members are in destination too."""
+    conversation_ids = await session.scalars(
+        update(Conversation)
+        .where(Conversation.queue_id == source.id)
+        .values(queue_id=destination.id)
+        .returning(Conversation.id)
+    )
+    await session.execute(
+        update(ConversationCycle)
+        .where(ConversationCycle.company_id == source.company_id)
+        .where(ConversationCycle.queue_id == source.id, ConversationCycle.resolved_at.is_(None))
+        .values(queue_id=destination.id)
+    )
+    return list(conversation_ids)
+
+
 async def reopen_for_customer(
     session: AsyncSession, conversation: Conversation, now: datetime
 ) -> None:
@@ -135,7 +154,7 @@ async def _set_owner(
     assignee_id: UUID | None,
     now: datetime,
 ) -> None:
-    """The only place that changes the two columns on which visibility depends."""
+    """Change the two columns on which visibility depends, and tell those who lose access."""
     former_viewer_ids = await get_viewer_ids(session, conversation.id)
     record_removal(session, EventType.CONVERSATION_UPDATED, conversation, former_viewer_ids)
     conversation.queue_id = queue_id

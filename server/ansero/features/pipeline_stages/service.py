@@ -1,19 +1,19 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.core.enums import EventType
 from ansero.core.errors import DestinationRequiredError, DuplicateNameError, InvalidRequestError
-from ansero.core.queries import add_row_lock, get_record, lock_record
+from ansero.core.queries import get_record, lock_record
 from ansero.features.companies.queries import lock_company
+from ansero.features.deals.moves import lock_stage_deals, move_deal
 from ansero.features.pipeline_stages.errors import LastStageError
 from ansero.features.pipeline_stages.queries import list_stages
 from ansero.features.pipeline_stages.schemas import StageCreate, StageUpdate
-from ansero.models.deals import Deal, DealEvent, PipelineStage
+from ansero.models.deals import PipelineStage
 from ansero.models.users import User
-from ansero.realtime.change_log import Change, add_change, record_change, record_removal
+from ansero.realtime.change_log import record_change, record_removal
 
 
 async def create_stage(
@@ -45,7 +45,9 @@ async def update_stage(
     _renumber_stages(session, [*other_stages[:index], stage, *other_stages[index:]])
     record_change(session, EventType.STAGE_UPDATED, stage)
     if _is_closing(stage) != was_closing:
-        await _update_closed_at(session, stage, now)
+        for deal in await lock_stage_deals(session, stage):
+            deal.closed_at = None if was_closing else now
+            record_change(session, EventType.DEAL_UPDATED, deal)
     return stage
 
 
@@ -55,26 +57,14 @@ async def delete_stage(
     stage, other_stages = await _lock_stage(session, admin.company_id, stage_id)
     if not other_stages:
         raise LastStageError("a pipeline needs at least 1 stage")
-    statement = add_row_lock(select(Deal).where(Deal.stage_id == stage.id), Deal)
-    if deals := list(await session.scalars(statement)):
+    if deals := await lock_stage_deals(session, stage):
         if destination_id is None or destination_id == stage.id:
             raise DestinationRequiredError(
                 f"destination_id must be another stage, because this one has {len(deals)} deals"
             )
         destination = await get_record(session, PipelineStage, admin.company_id, destination_id)
         for deal in deals:
-            session.add(
-                DealEvent(
-                    deal_id=deal.id,
-                    from_stage_id=stage.id,
-                    to_stage_id=destination.id,
-                    user_id=admin.id,
-                    at=now,
-                )
-            )
-            deal.stage_id = destination.id
-            deal.closed_at = now if _is_closing(destination) else None
-            record_change(session, EventType.DEAL_UPDATED, deal)
+            move_deal(session, deal, destination, admin, now)
     stage.archived_at = now
     record_removal(session, EventType.STAGE_UPDATED, stage)
     _renumber_stages(session, other_stages)
@@ -112,10 +102,3 @@ def _renumber_stages(session: AsyncSession, stages: list[PipelineStage]) -> None
         if stage.position != position:
             stage.position = position
             record_change(session, EventType.STAGE_UPDATED, stage)
-
-
-async def _update_closed_at(session: AsyncSession, stage: PipelineStage, now: datetime) -> None:
-    closed_at = func.coalesce(Deal.closed_at, now) if _is_closing(stage) else None
-    statement = update(Deal).where(Deal.stage_id == stage.id).values(closed_at=closed_at)
-    for deal_id in await session.scalars(statement.returning(Deal.id)):
-        add_change(session, stage.company_id, Change(EventType.DEAL_UPDATED, deal_id))

@@ -1,10 +1,11 @@
 from http import HTTPStatus
+from uuid import UUID
 
 from fastapi import APIRouter
 
-from ansero.api.dependencies import AdminDep, SessionDep, UserDep
+from ansero.api.dependencies import AdminDep, NowDep, SessionDep, UserDep
 from ansero.core.schemas import Page
-from ansero.features.queues import service
+from ansero.features.queues import deletion, service
 from ansero.features.queues.schemas import QueueRead, QueueWrite
 from ansero.models.companies import Queue
 
@@ -19,3 +20,21 @@ async def list_queues(session: SessionDep, user: UserDep) -> Page[QueueRead]:
 @router.post("", response_model=QueueRead, status_code=HTTPStatus.CREATED)
 async def create_queue(body: QueueWrite, session: SessionDep, admin: AdminDep) -> Queue:
     return await service.create_queue(session, admin.company_id, name=body.name)
+
+
+@router.patch("/{queue_id}", response_model=QueueRead)
+async def rename_queue(
+    queue_id: UUID, body: QueueWrite, session: SessionDep, admin: AdminDep
+) -> Queue:
+    return await service.rename_queue(session, admin.company_id, queue_id, name=body.name)
+
+
+@router.delete("/{queue_id}", status_code=HTTPStatus.NO_CONTENT)
+async def delete_queue(
+    queue_id: UUID,
+    session: SessionDep,
+    admin: AdminDep,
+    now: NowDep,
+    destination_id: UUID | None = None,
+) -> None:
+    await deletion.delete_queue(session, admin.company_id, queue_id, destination_id, now)

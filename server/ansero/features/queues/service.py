@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.core.enums import EventType
 from ansero.core.errors import DuplicateNameError
-from ansero.core.queries import select_records
+from ansero.core.queries import lock_record, select_records
 from ansero.core.transactions import flush_unique
 from ansero.models.companies import Queue
 from ansero.realtime.change_log import record_change
@@ -16,7 +16,17 @@ async def list_queues(session: AsyncSession, company_id: UUID) -> Sequence[Queue
 
 
 async def create_queue(session: AsyncSession, company_id: UUID, *, name: str) -> Queue:
-    queue = Queue(company_id=company_id, name=name)
+    return await _save_queue(session, Queue(company_id=company_id), name)
+
+
+async def rename_queue(
+    session: AsyncSession, company_id: UUID, queue_id: UUID, *, name: str
+) -> Queue:
+    return await _save_queue(session, await lock_record(session, Queue, company_id, queue_id), name)
+
+
+async def _save_queue(session: AsyncSession, queue: Queue, name: str) -> Queue:
+    queue.name = name
     session.add(queue)
     await flush_unique(session, DuplicateNameError(f"queue name {name!r} is already in use"))
     record_change(session, EventType.QUEUE_UPDATED, queue)

@@ -8,6 +8,11 @@ class TagWrite(RequestModel):
     color: Color
 
 
+class TagUpdate(RequestModel):
+    name: Name | None = None
+    color: Color | None = None
+
+
 class TagRead(ResponseModel):
     id: UUID
     company_id: UUID

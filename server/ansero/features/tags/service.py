@@ -1,15 +1,18 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from sqlalchemy import func, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.core.enums import EventType
 from ansero.core.errors import DuplicateNameError
-from ansero.core.queries import select_records
+from ansero.core.queries import lock_record, select_records
 from ansero.core.transactions import flush_unique
-from ansero.features.tags.schemas import TagWrite
+from ansero.features.tags.schemas import TagUpdate, TagWrite
+from ansero.features.users.access import publish_conversation_changes
 from ansero.models.companies import Tag
-from ansero.realtime.change_log import record_change
+from ansero.models.conversations import Conversation
+from ansero.realtime.change_log import record_change, record_removal
 
 
 async def list_tags(session: AsyncSession, company_id: UUID) -> Sequence[Tag]:
@@ -17,8 +20,32 @@ async def list_tags(session: AsyncSession, company_id: UUID) -> Sequence[Tag]:
 
 
 async def create_tag(session: AsyncSession, company_id: UUID, request: TagWrite) -> Tag:
-    tag = Tag(company_id=company_id, name=request.name, color=request.color)
+    return await _save_tag(session, Tag(company_id=company_id), request)
+
+
+async def update_tag(
+    session: AsyncSession, company_id: UUID, tag_id: UUID, request: TagUpdate
+) -> Tag:
+    return await _save_tag(session, await lock_record(session, Tag, company_id, tag_id), request)
+
+
+async def delete_tag(session: AsyncSession, company_id: UUID, tag_id: UUID) -> None:
+    tag = await lock_record(session, Tag, company_id, tag_id)
+    conversation_ids = await session.scalars(
+        update(Conversation)
+        .where(Conversation.company_id == company_id, Conversation.tag_ids.contains([tag.id]))
+        .values(tag_ids=func.array_remove(Conversation.tag_ids, tag.id))
+        .returning(Conversation.id)
+    )
+    await publish_conversation_changes(session, company_id, conversation_ids.all())
+    record_removal(session, EventType.TAG_UPDATED, tag)
+    await session.delete(tag)
+
+
+async def _save_tag(session: AsyncSession, tag: Tag, request: TagWrite | TagUpdate) -> Tag:
+    tag.name = request.name or tag.name
+    tag.color = request.color or tag.color
     session.add(tag)
-    await flush_unique(session, DuplicateNameError(f"tag name {request.name!r} is already in use"))
+    await flush_unique(session, DuplicateNameError(f"tag name {tag.name!r} is already in use"))
     record_change(session, EventType.TAG_UPDATED, tag)
     return tag

@@ -15,7 +15,8 @@ async def list_users(session: AsyncSession, company_id: UUID) -> Sequence[User]:
 
 async def get_active_user(session: AsyncSession, company_id: UUID, user_id: UUID) -> User:
     statement = select_records(User, company_id).where(User.id == user_id, User.active)
-    user = await session.scalar(statement)
+    # FOR SHARE stops the user from being disabled while they are being given work.
+    user = await session.scalar(statement.with_for_update(read=True))
     if user is None:
         raise NotFoundError(f"active User {user_id} not found")
     return user

@@ -1,11 +1,18 @@
 from http import HTTPStatus
+from uuid import UUID
 
 from fastapi import APIRouter
 
-from ansero.api.dependencies import AdminDep, SessionDep, UserDep
+from ansero.api.dependencies import AdminDep, NowDep, SessionDep, UserDep
 from ansero.core.schemas import Page
-from ansero.features.users import queries, service
-from ansero.features.users.schemas import AvailabilityUpdate, UserCreate, UserRead
+from ansero.features.users import administration, queries, service
+from ansero.features.users.schemas import (
+    AvailabilityUpdate,
+    ProfileUpdate,
+    UserCreate,
+    UserRead,
+    UserUpdate,
+)
 from ansero.models.users import User
 
 router = APIRouter(tags=["users"])
@@ -17,8 +24,20 @@ async def list_users(session: SessionDep, user: UserDep) -> Page[UserRead]:
 
 
 @router.post("/users", response_model=UserRead, status_code=HTTPStatus.CREATED)
-async def create_user(body: UserCreate, session: SessionDep, admin: AdminDep) -> User:
-    return await service.create_user(session, admin.company_id, body)
+async def create_user(body: UserCreate, session: SessionDep, admin: AdminDep, now: NowDep) -> User:
+    return await service.invite_user(session, admin.company_id, body, now)
+
+
+@router.patch("/users/{user_id}", response_model=UserRead)
+async def update_user(
+    user_id: UUID, body: UserUpdate, session: SessionDep, admin: AdminDep, now: NowDep
+) -> User:
+    return await administration.update_user(session, admin, user_id, body, now)
+
+
+@router.patch("/me", response_model=UserRead)
+async def update_profile(body: ProfileUpdate, session: SessionDep, user: UserDep) -> User:
+    return await service.rename_user(session, user, name=body.name)
 
 
 @router.put("/me/availability", response_model=UserRead)

@@ -8,6 +8,8 @@ from ansero.core.enums import Availability, Role
 from ansero.core.schemas import Name, RequestModel, ResponseModel
 from ansero.features.auth.passwords import NewPassword
 
+MAX_QUEUE_COUNT = 200
+
 Email = Annotated[
     str,
     StringConstraints(
@@ -23,8 +25,20 @@ class UserCreate(RequestModel):
     name: Name
     email: Email
     role: Role
-    queue_ids: set[UUID] = Field(default=set(), max_length=200)
+    queue_ids: set[UUID] = Field(default=set(), max_length=MAX_QUEUE_COUNT)
     password: NewPassword | None = None
+
+
+class UserUpdate(RequestModel):
+    name: Name | None = None
+    email: Email | None = None
+    role: Role | None = None
+    queue_ids: set[UUID] | None = Field(default=None, max_length=MAX_QUEUE_COUNT)
+    active: bool | None = None
+
+
+class ProfileUpdate(RequestModel):
+    name: Name
 
 
 class AvailabilityUpdate(RequestModel):
@@ -42,4 +56,5 @@ class UserRead(ResponseModel):
     queue_ids: list[UUID]
     availability: Availability
     active: bool
+    has_password: bool
     last_seen_at: datetime | None

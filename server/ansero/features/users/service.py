@@ -1,11 +1,15 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.core.enums import Availability, EventType
+from ansero.core.jobs import enqueue_job
 from ansero.core.queries import get_records
 from ansero.core.transactions import flush_unique
 from ansero.features.auth.passwords import hash_password
+from ansero.features.password_resets.links import INVITATION_LIFETIME, create_link
+from ansero.features.password_resets.mail import SEND_LINK_MAIL
 from ansero.features.users.errors import DuplicateEmailError
 from ansero.features.users.schemas import UserCreate
 from ansero.models.companies import Queue
@@ -26,6 +30,23 @@ async def create_user(session: AsyncSession, company_id: UUID, request: UserCrea
     session.add(user)
     await flush_unique(session, DuplicateEmailError(f"email {request.email!r} is already in use"))
     record_change(session, EventType.USER_UPDATED, user)
+    return user
+
+
+async def invite_user(
+    session: AsyncSession, company_id: UUID, request: UserCreate, now: datetime
+) -> User:
+    user = await create_user(session, company_id, request)
+    if not user.has_password:
+        link = create_link(session, user, now + INVITATION_LIFETIME)
+        enqueue_job(session, SEND_LINK_MAIL, link.id, now)
+    return user
+
+
+async def rename_user(session: AsyncSession, user: User, *, name: str) -> User:
+    user.name = name
+    record_change(session, EventType.USER_UPDATED, user)
+    await session.flush()
     return user
 
 

@@ -390,6 +390,15 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "password_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_password_links_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_password_links")),
+    )
+    op.create_index(op.f("ix_password_links_user_id"), "password_links", ["user_id"], unique=False)
+    op.create_table(
         "stickers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
