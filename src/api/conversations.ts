@@ -7,6 +7,8 @@ import type { paths } from './schema';
 import type { Schemas } from './types';
 
 export type Conversation = Schemas['ConversationRead'];
+export type InboxCounts = Schemas['InboxCounts'];
+export type InboxTab = Schemas['InboxTab'];
 export type InboxQuery = Omit<
   NonNullable<paths['/conversations']['get']['parameters']['query']>,
   'cursor' | 'limit'

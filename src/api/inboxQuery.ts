@@ -1,7 +1,8 @@
 // The server's rules for GET /conversations, so that a changed conversation moves between cached
 // lists without a request.
 
-import type { Conversation, InboxQuery } from './conversations';
+import type { Conversation, InboxCounts, InboxQuery } from './conversations';
+import type { User } from './users';
 
 /** Search and the status and agent filters reach past the tabs. */
 export function getEffectiveTab(query: InboxQuery): InboxQuery['tab'] {
@@ -37,6 +38,36 @@ export function sortConversations(
       ? Date.parse(waiting_since ?? last_message_at)
       : -Date.parse(last_message_at);
   return [...conversations].sort((first, second) => getSortKey(first) - getSortKey(second));
+}
+
+/** The counts after one conversation has changed from `previous` to `current`. */
+export function adjustInboxCounts(
+  counts: InboxCounts,
+  change: { previous: Conversation; current?: Conversation },
+  userId: string,
+): InboxCounts {
+  function adjustCount(count: number, query: InboxQuery): number {
+    const countMatch = (conversation?: Conversation) =>
+      conversation && matchesInboxQuery(conversation, query, userId) ? 1 : 0;
+    return Math.max(0, count - countMatch(change.previous) + countMatch(change.current));
+  }
+
+  return {
+    ...counts,
+    mine: adjustCount(counts.mine, { tab: 'mine' }),
+    queue: adjustCount(counts.queue, { tab: 'queue' }),
+    all: adjustCount(counts.all, { tab: 'all' }),
+    unread: adjustCount(counts.unread, { tab: 'mine', unread: true }),
+  };
+}
+
+export function canSeeConversation(
+  user: User,
+  { assignee_id, queue_id }: Pick<Conversation, 'assignee_id' | 'queue_id'>,
+): boolean {
+  return (
+    user.role !== 'agent' || assignee_id === user.id || user.queue_ids.some((id) => id === queue_id)
+  );
 }
 
 function isInTab(conversation: Conversation, tab: InboxQuery['tab'], userId: string): boolean {

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { TabBar } from './TabBar';
 import { AgendaScreen } from '../screens/agenda/AgendaScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
@@ -8,6 +9,7 @@ import { TeamChatScreen } from '../screens/teamChat/TeamChatScreen';
 
 export const MainTabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
+  tabBar: (props) => <TabBar {...props} />,
   screens: {
     Inbox: InboxScreen,
     Pipeline: PipelineScreen,

@@ -18,12 +18,21 @@ function applyItem(conversation: Conversation, item: QueueItem, userId: string):
   switch (item.type) {
     case 'sendMessage':
       return applyMessage(conversation, item, userId);
-    case 'assignConversation':
-      return setAssignee(conversation, item.payload.body.assignee_id, item.createdAt);
+    case 'assignConversation': {
+      const assigneeId = item.payload.body.assignee_id;
+      const unread = assigneeId === userId ? 0 : conversation.unread;
+      return { ...setAssignee(conversation, assigneeId, item.createdAt), unread };
+    }
     case 'transferConversation':
       return { ...setAssignee(conversation, null, item.createdAt), ...item.payload.body };
     case 'resolveConversation':
-      return { ...conversation, status: 'resolved', unread: 0, is_unanswered: false };
+      return {
+        ...conversation,
+        status: 'resolved',
+        waiting_since: null,
+        unread: 0,
+        is_unanswered: false,
+      };
     case 'updateTags': {
       const { added_ids = [], removed_ids = [] } = item.payload.body;
       const tagIds = [...new Set([...conversation.tag_ids, ...added_ids])];
