@@ -1,1 +1,6 @@
-export const inboxScreens = {};
+import { ForwardConversationScreen } from '../../screens/inbox/ForwardConversationScreen';
+import { modalOptions } from '../screenOptions';
+
+export const inboxScreens = {
+  ForwardConversation: { screen: ForwardConversationScreen, options: modalOptions },
+};

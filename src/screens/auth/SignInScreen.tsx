@@ -3,17 +3,19 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { useStore } from 'zustand';
 
 import { getErrorMessage } from '../../api/errorMessages';
+import { SignInFooter } from '../../components/auth/SignInFooter';
+import { SignInFrame } from '../../components/auth/SignInFrame';
 import { setServerError } from '../../components/common/formErrors';
 import { useAppContext } from '../../hooks/session/useAppContext';
+import { spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { FormTextField } from '../../ui/FormTextField';
 import { Notice } from '../../ui/Notice';
-import { Screen } from '../../ui/Screen';
-import { ScrollContent } from '../../ui/ScrollContent';
 
 const schema = z.object({
   email: z.string().trim().min(1, 'Enter your e-mail address.'),
@@ -32,24 +34,53 @@ export function SignInScreen() {
     ? errors.root?.message
     : sessionError && getErrorMessage(sessionError);
 
-  const submitForm = form.handleSubmit((credentials) =>
+  const signIn = form.handleSubmit((credentials) =>
     auth.signIn(credentials).catch((error: unknown) => setServerError(form, error)),
   );
 
+  function submitForm(): void {
+    if (!isSubmitting) void signIn();
+  }
+
   return (
-    <Screen edges={['top']}>
-      <ScrollContent>
-        <FormTextField control={form.control} name="email" label="E-mail" icon={Mail} />
+    <SignInFrame
+      title="Welcome back"
+      subtitle="Sign in to your team’s shared inbox."
+      footer={<SignInFooter />}
+    >
+      <FormTextField
+        control={form.control}
+        name="email"
+        label="E-mail"
+        placeholder="you@company.com"
+        icon={Mail}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="username"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <View style={styles.passwordGroup}>
         <FormTextField
           control={form.control}
           name="password"
           label="Password"
+          placeholder="Your password"
           icon={Lock}
           isPassword
+          autoComplete="current-password"
+          enterKeyHint="go"
+          onSubmitEditing={submitForm}
         />
         {errorMessage ? <Notice hue="red" icon={CircleAlert} message={errorMessage} /> : null}
-        <Button label="Sign in" isBusy={isSubmitting} onPress={() => void submitForm()} />
-      </ScrollContent>
-    </Screen>
+      </View>
+      <Button label="Sign in" isBusy={isSubmitting} onPress={submitForm} />
+    </SignInFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  passwordGroup: { gap: spacing.cardGap, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import Lock from 'lucide-react-native/icons/lock';
+import { Controller, useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import type { Conversation } from '../../api/conversations';
+import { FormScreen } from '../../components/common/FormScreen';
+import { HandOverTargetField } from '../../components/conversation/HandOverTargetField';
+import { type HandOverTarget, useHandOver } from '../../hooks/conversation/useHandOver';
+import { useEnqueueOperation } from '../../hooks/sync/useOutboundQueue';
+import { FormTextField } from '../../ui/FormTextField';
+import { StatusLabel } from '../../ui/StatusLabel';
+
+const schema = z.object({
+  note: z.string().trim().max(4096, 'Keep the note under 4,096 characters.'),
+  target: z.custom<HandOverTarget>(Boolean, 'Choose a colleague or a queue.'),
+});
+
+// A snapshot instead of an id keeps the form and its typed note if the user loses access meanwhile.
+type Props = StaticScreenProps<{ conversation: Conversation }>;
+
+export function ForwardConversationScreen({ route }: Props) {
+  const { conversation } = route.params;
+  const navigation = useNavigation();
+  const enqueueOperation = useEnqueueOperation();
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { note: '' } });
+  const handOverConversation = useHandOver(conversation, (hasAccess) =>
+    navigation.dispatch(hasAccess ? StackActions.pop() : StackActions.popToTop()),
+  );
+
+  function enqueueNote(note: string): Promise<boolean> {
+    const body = { client_id: randomUUID(), direction: 'note', body: note } as const;
+    const payload = { conversationId: conversation.id, body };
+    return enqueueOperation({ type: 'sendMessage', payload });
+  }
+
+  // The note goes first, because the hand-over can end the user's access.
+  const submitForm = form.handleSubmit(async ({ note, target }) => {
+    if (!note || (await enqueueNote(note))) await handOverConversation(target);
+  });
+
+  return (
+    <FormScreen
+      title="Forward conversation"
+      subtitle={conversation.contact.name}
+      submitLabel="Forward"
+      formState={form.formState}
+      onSubmit={submitForm}
+    >
+      <FormTextField
+        control={form.control}
+        name="note"
+        label="Note (optional)"
+        labelAccessory={<StatusLabel label="Only your team sees this" hue="yellow" icon={Lock} />}
+        placeholder="What should they know?"
+        multiline
+      />
+      <Controller
+        control={form.control}
+        name="target"
+        render={({ field, fieldState }) => (
+          <HandOverTargetField
+            conversation={conversation}
+            value={field.value}
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
+    </FormScreen>
+  );
+}
