@@ -1,3 +1,4 @@
+import { fakeDateTimePicker } from './fakeDateTimePicker';
 import type { FakeServer } from './fakeServer/createFakeServer';
 import { createMemoryStorage } from './memoryStorage';
 import { type AppContextValue, loadAppContext } from '../src/providers/AppContext';
@@ -29,6 +30,7 @@ export function createFakePhone(server: FakeServer, serviceOverrides: Partial<Se
     openSocket: server.socket.openSocket,
     storage,
     secureStorage: createMemoryStorage(),
+    dateTimePicker: fakeDateTimePicker,
     subscribeToNetwork: (listener) => {
       listener(hasNetwork);
       networkListeners.add(listener);

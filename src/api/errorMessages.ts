@@ -6,6 +6,7 @@ const FALLBACK_MESSAGE = 'Something went wrong. Please try again.';
 
 const messages: Partial<Record<ErrorCode, Message>> = {
   already_claimed: ({ assignee_name }) => `${assignee_name} has already taken this conversation.`,
+  appointment_not_upcoming: 'This appointment has already started, or is cancelled or done.',
   body_too_large: 'This is too large to send.',
   channel_rejected: ({ reason }) => `The channel refused: ${reason}.`,
   conflict: 'Someone else has just changed this. Please try again.',
@@ -20,6 +21,7 @@ const messages: Partial<Record<ErrorCode, Message>> = {
   invalid_phone: 'Enter a complete phone number, with its area code.',
   invalid_schedule: 'Pick a time at least 2 minutes from now.',
   message_not_editable: 'This message can’t be edited.',
+  no_conversation: 'Start a conversation with this contact first.',
   not_found: 'It was deleted, or you no longer have access to it.',
   note_is_internal: 'Internal notes can’t be shared with a customer.',
   rate_limited: 'Too many attempts. Please wait a few minutes.',

@@ -1,3 +1,5 @@
+import type { DateTimePickerService } from './dateTimePicker';
+
 export type Unsubscribe = () => void;
 
 export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
@@ -25,6 +27,7 @@ export type Services = {
   openSocket(url: string, listener: SocketListener): Socket;
   storage: Storage;
   secureStorage: SecureStorage;
+  dateTimePicker: DateTimePickerService;
   /** Reports the current state and then every change. */
   subscribeToNetwork(listener: (isConnected: boolean) => void): Unsubscribe;
   subscribeToAppState(listener: (isForeground: boolean) => void): Unsubscribe;

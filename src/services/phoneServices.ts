@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 import { Appearance } from 'react-native';
 
+import { createDateTimePickerService } from './dateTimePicker';
 import { subscribeToAppState, subscribeToNetwork } from './deviceState';
 import type { Services } from './Services';
 import { openWebSocket } from './webSocket';
@@ -16,6 +17,7 @@ export const phoneServices: Services = {
     setItem: (key, value) => SecureStore.setItemAsync(key, value),
     removeItem: (key) => SecureStore.deleteItemAsync(key),
   },
+  dateTimePicker: createDateTimePickerService(),
   subscribeToNetwork,
   subscribeToAppState,
   setNativeColorScheme: (scheme) =>

@@ -1,3 +1,4 @@
+import { prefetchAgenda } from './prefetchAgenda';
 import type { Runtime } from './runtime';
 import { getCompanyQuery } from '../api/company';
 import { getConnectionsQuery } from '../api/connections';
@@ -14,7 +15,8 @@ import { isOnline } from '../stores/syncStatus';
 const PREFETCH_DELAY_MS = 1500;
 
 /** Keeps what an agent needs offline on the phone, whether or not it has been opened. */
-export function startPrefetching({ client, queryClient, syncStatus, signal }: Runtime): void {
+export function startPrefetching(runtime: Runtime): void {
+  const { client, queryClient, syncStatus, signal } = runtime;
   // A thread is prefetched once, so that a full cache does not evict and fetch it in a loop.
   const prefetchedIds = new Set<string>();
 
@@ -26,6 +28,7 @@ export function startPrefetching({ client, queryClient, syncStatus, signal }: Ru
       queryClient.prefetchQuery(getTagsQuery(client)),
       queryClient.prefetchQuery(getUsersQuery(client)),
     ]);
+    await prefetchAgenda(runtime);
   }
 
   async function prefetchOwnThreads(): Promise<void> {

@@ -2,17 +2,15 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import Field
 
 from ansero.core.enums import AppointmentStatus, MessageStatus
 from ansero.core.schemas import PageQuery, RequestModel, ResponseModel, Timestamp
-from ansero.features.contacts.schemas import ContactSummary
+from ansero.features.contacts.schemas import ContactSummary, Notes
 
 MAX_DURATION_MIN = 24 * 60
-MAX_NOTES_LENGTH = 2000
 
 DurationMinutes = Annotated[int, Field(ge=1, le=MAX_DURATION_MIN)]
-Notes = Annotated[str, StringConstraints(strip_whitespace=True, max_length=MAX_NOTES_LENGTH)]
 ConfirmationTiming = Literal["now", "day_before"]
 
 
