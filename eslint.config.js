@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 // A layer imports only from the layers after it.
 const layers = [
@@ -71,5 +71,10 @@ module.exports = defineConfig([
       '@typescript-eslint/no-misused-promises': 'error',
       '@typescript-eslint/no-restricted-imports': ['error', { paths: barrelImports }],
     },
+  },
+  {
+    // Playwright requires a fixture's first parameter to be an object pattern, even an empty one.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
 ]);

@@ -17,6 +17,7 @@ from dev.demo.connections import seed_connections
 from dev.demo.contacts import seed_contacts
 from dev.demo.conversations import seed_conversations
 from dev.demo.deals import seed_deals
+from dev.demo.photos import seed_photos
 from dev.demo.records import Demo
 from dev.demo.team import EMPTY_COMPANY_EMAIL, create_test_user, seed_team
 
@@ -30,6 +31,7 @@ SEED_FUNCTIONS: list[Callable[[AsyncSession, Demo], Awaitable[None]]] = [
     seed_conversations,
     seed_contacts,
     seed_deals,
+    seed_photos,
 ]
 
 

@@ -51,7 +51,7 @@
 .bubble blockquote {
   padding: 6px 10px;
   border-radius: 10px;
-  background: #0f172a1f;
+  background: light-dark(#1a43b81a, #0b122066);
   font-size: 13px;
 }
 

@@ -46,7 +46,8 @@ body {
   color: var(--text);
   font:
     15px/1.4 Inter,
-    system-ui,
+    'Apple Color Emoji',
+    'Noto Color Emoji',
     sans-serif;
 }
 
@@ -78,6 +79,14 @@ button {
   color: var(--blue);
   font-weight: 600;
   cursor: pointer;
+}
+
+select {
+  border-right: 10px solid transparent;
+}
+
+::placeholder {
+  color: var(--hint);
 }
 
 button:active {
