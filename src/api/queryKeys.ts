@@ -4,6 +4,7 @@ export const queryKeys = {
   company: ['company'],
   connections: ['connections'],
   contact: ['contact'],
+  contactCount: ['contactCount'],
   contactLists: ['contactLists'],
   conversation: ['conversation'],
   conversationLists: ['conversationLists'],

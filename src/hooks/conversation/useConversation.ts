@@ -2,8 +2,8 @@ import { type QueryClient, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { type Conversation, getConversationQuery } from '../../api/conversations';
-import { flattenPages, type Pages } from '../../api/pages';
 import { queryKeys } from '../../api/queryKeys';
+import { getCachedRecords } from '../../sync/cachedRecords';
 import { applyQueueToConversation } from '../../sync/optimistic/optimisticConversations';
 import { useRuntime, useUserId } from '../session/useRuntime';
 import { useQueueItems } from '../sync/useOutboundQueue';
@@ -24,12 +24,5 @@ export function useConversation(conversationId: string) {
 
 /** The newest version of every conversation that is on this phone. */
 export function getCachedConversations(queryClient: QueryClient): Conversation[] {
-  const openedConversations = queryClient
-    .getQueriesData<Conversation>({ queryKey: queryKeys.conversation })
-    .flatMap(([, conversation]) => conversation ?? []);
-  const listPages = queryClient
-    .getQueriesData<Pages<Conversation>>({ queryKey: queryKeys.conversationLists })
-    .flatMap(([, data]) => data?.pages ?? []);
-  const pages = [{ items: openedConversations, next_cursor: null }, ...listPages];
-  return flattenPages({ pages, pageParams: [] });
+  return getCachedRecords(queryClient, queryKeys.conversation, queryKeys.conversationLists);
 }

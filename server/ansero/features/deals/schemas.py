@@ -30,7 +30,6 @@ class DealCreate(RequestModel):
 class DealUpdate(RequestModel):
     """An omitted field keeps its value. A different stage_id moves the deal."""
 
-    contact_id: UUID | None = None
     stage_id: UUID | None = None
     title: Name | None = None
     value: Amount | None = None

@@ -47,8 +47,6 @@ async def update_deal(
     if request.stage_id:
         stage = await lock_target_stage(session, company_id, request.stage_id)
     deal = await lock_record(session, Deal, company_id, deal_id)
-    if request.contact_id:
-        deal.contact = await get_record(session, Contact, company_id, request.contact_id)
     if request.owner_id and request.owner_id != deal.owner_id:
         deal.owner_id = (await get_active_user(session, company_id, request.owner_id)).id
     fields = request.model_dump(include={"title", "value", "notes"}, exclude_none=True)

@@ -1,0 +1,31 @@
+import { getCachedContacts } from './useContact';
+import { type Contact, fetchContactByPhone } from '../../api/contacts';
+import { isTransientError } from '../../api/errors';
+import { isSamePhone } from '../../lib/contactMatching';
+import { applyQueueToContacts } from '../../sync/optimistic/optimisticContacts';
+import { useRuntime } from '../session/useRuntime';
+import { useIsOnline } from '../sync/useIsOnline';
+import { useQueueItems } from '../sync/useOutboundQueue';
+
+/** Asks the server, which also validates the phone, or else the contacts stored on this phone. */
+export function usePhoneOwnerLookup(): (phone: string) => Promise<Contact | undefined> {
+  const { client, queryClient, session } = useRuntime();
+  const isConnected = useIsOnline();
+  const queueItems = useQueueItems();
+
+  function findStoredOwner(phone: string): Contact | undefined {
+    const storedContacts = getCachedContacts(queryClient);
+    const contacts = applyQueueToContacts(storedContacts, queueItems, session.company.id);
+    return contacts.find((contact) => isSamePhone(contact.phone, phone));
+  }
+
+  return async (phone) => {
+    if (!isConnected) return findStoredOwner(phone);
+    try {
+      return await fetchContactByPhone(client, phone);
+    } catch (error) {
+      if (isTransientError(error)) return findStoredOwner(phone);
+      throw error;
+    }
+  };
+}

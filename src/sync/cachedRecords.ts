@@ -1,0 +1,20 @@
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+
+import { flattenPages, type Pages } from '../api/pages';
+import type { Entity } from '../lib/records';
+
+/** The newest version of each record in the detail queries and paged lists under the two keys. */
+export function getCachedRecords<Item extends Entity>(
+  queryClient: QueryClient,
+  detailKey: QueryKey,
+  listKey: QueryKey,
+): Item[] {
+  const openedRecords = queryClient
+    .getQueriesData<Item>({ queryKey: detailKey })
+    .flatMap(([, record]) => (record ? [record] : []));
+  const listPages = queryClient
+    .getQueriesData<Pages<Item>>({ queryKey: listKey })
+    .flatMap(([, data]) => data?.pages ?? []);
+  const pages = [{ items: openedRecords, next_cursor: null }, ...listPages];
+  return flattenPages({ pages, pageParams: [] });
+}

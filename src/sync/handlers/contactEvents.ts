@@ -1,0 +1,28 @@
+import type { Contact } from '../../api/contacts';
+import { mapPageItems, type Pages, removeFromPages, upsertInPages } from '../../api/pages';
+import { queryKeys } from '../../api/queryKeys';
+import { type ChangeEvent, getRemovedId } from '../../api/sync';
+import { isOlderVersion } from '../../lib/records';
+import type { CacheWriter } from '../cacheWriter';
+
+export function applyContactEvent(cache: CacheWriter, event: ChangeEvent): void {
+  if (event.type === 'contact.updated') {
+    const contact = event.data;
+    const replaceIfOlder = (current: Contact) =>
+      current.id === contact.id && isOlderVersion(current, contact) ? contact : current;
+    cache.updateQueries([...queryKeys.contact, contact.id], replaceIfOlder);
+    cache.updateQueries<Pages<Contact>>(queryKeys.contactLists, (pages, [, searchText]) =>
+      searchText ? mapPageItems(pages, replaceIfOlder) : upsertInPages(pages, contact),
+    );
+    cache.refreshQueries(queryKeys.contactCount);
+  }
+
+  const removedId = getRemovedId(event, 'contact.updated');
+  if (removedId) {
+    cache.updateQueries<Pages<Contact>>(queryKeys.contactLists, (pages) =>
+      removeFromPages(pages, removedId),
+    );
+    cache.removeQueries([...queryKeys.contact, removedId]);
+    cache.refreshQueries(queryKeys.contactCount);
+  }
+}
