@@ -5,6 +5,7 @@ pytest_plugins = [
     "tests.fixtures.records",
     "tests.fixtures.clients",
     "tests.fixtures.accounts",
+    "tests.fixtures.channels",
 ]
 
 settings.register_profile("seeded", derandomize=True, deadline=None, max_examples=50, database=None)

@@ -11,6 +11,10 @@ from ansero.channels.errors import ChannelFailure
 from ansero.core.content import MessageDetails
 from ansero.core.enums import ConnectionStatus, MessageStatus, MessageType
 
+# A message with several attachments is stored as one message for each. The last has the channel's
+# id; the others have that id followed by this separator and their index.
+PART_SEPARATOR = "#"
+
 
 class Customer(BaseModel):
     # The channel's user id, or the phone when the channel reports no id.
@@ -36,13 +40,40 @@ class InboundContent(BaseModel):
     option_id: str | None = None
 
 
-class MessageReceived(BaseModel):
-    kind: Literal["message"] = "message"
+class NewMessage(BaseModel):
     external_id: str
     customer: Customer
     content: InboundContent
     reply_to_external_id: str | None = None
     timestamp: datetime
+
+
+class MessageReceived(NewMessage):
+    kind: Literal["message"] = "message"
+
+
+class MessageEchoed(NewMessage):
+    """A message to the customer, sent by this server or typed in the channel's own app."""
+
+    kind: Literal["echo"] = "echo"
+    # False also when the channel does not say where the message came from.
+    is_from_server: bool = False
+
+
+class IdentityChanged(NewMessage):
+    """customer is now reached as new_customer. content is the notice for the thread."""
+
+    kind: Literal["identity"] = "identity"
+    new_customer: Customer
+
+
+class WatermarkReached(BaseModel):
+    """Every message sent to customer up to watermark has reached status."""
+
+    kind: Literal["watermark"] = "watermark"
+    customer: Customer
+    status: MessageStatus
+    watermark: datetime
 
 
 class MessageUpdate(BaseModel):
@@ -77,11 +108,15 @@ class StatusChanged(MessageUpdate):
 class ConnectionChanged(BaseModel):
     kind: Literal["connection"] = "connection"
     status: ConnectionStatus
+    handle: str | None = None
     error: str | None = None
 
 
 ChannelEvent = Annotated[
     MessageReceived
+    | MessageEchoed
+    | IdentityChanged
+    | WatermarkReached
     | MessageEdited
     | MessageDeleted
     | ReactionChanged

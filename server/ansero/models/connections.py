@@ -30,10 +30,15 @@ class Connection(CompanyRecord, Archivable, Versioned):
     handle: Mapped[str | None]
     status: Mapped[ConnectionStatus]
     error: Mapped[str | None]
+    # The error that the latest health check found. It differs from error if an event set that.
+    health_check_error: Mapped[str | None]
     last_event_at: Mapped[datetime | None]
+    # The gateway's messages up to this time are stored.
+    backfilled_until: Mapped[datetime | None]
     default_queue_id: Mapped[UUID | None] = mapped_column(ForeignKey("queues.id"))
     is_rating_enabled: Mapped[bool] = mapped_column(default=True)
     # The sites that may embed a web chat connection's widget.
     allowed_origins: Mapped[list[str]] = mapped_column(default=list)
     encrypted_credentials: Mapped[bytes]
+    credentials_updated_at: Mapped[datetime | None]
     created_at: Mapped[datetime]

@@ -15,7 +15,15 @@ CONNECTIONS = [
     ("Facebook page", Channel.MESSENGER, "204817339562071", "Lumen Dental", "Reception"),
     ("Billing phone", Channel.WHATSAPP_DIRECT, "demo-billing", "+1 415-555-0101", "Billing"),
     ("Website chat", Channel.WEBCHAT, "lumendental", None, "Billing"),
+    ("Front desk phone", Channel.WHATSAPP_DIRECT, "stopped-desk", "+1 415-555-0102", "Reception"),
+    ("Sales line", Channel.WHATSAPP_DIRECT, "unpaired-sales", None, "Sales"),
 ]
+STATUSES = {
+    "Facebook page": ConnectionStatus.ERROR,
+    "Front desk phone": ConnectionStatus.DISCONNECTED,
+    "Sales line": ConnectionStatus.PENDING,
+}
+ERRORS = {"Facebook page": "the access token is invalid or has expired"}
 
 
 async def seed_connections(session: AsyncSession, demo: Demo) -> None:
@@ -31,7 +39,8 @@ async def seed_connections(session: AsyncSession, demo: Demo) -> None:
             external_id=external_id,
             business_account_id=credentials.get("business_account_id"),
             handle=handle,
-            status=ConnectionStatus.CONNECTED,
+            status=STATUSES.get(label, ConnectionStatus.CONNECTED),
+            error=ERRORS.get(label),
             default_queue_id=demo.queues[queue_name].id,
             encrypted_credentials=encrypt_credentials(demo.context.settings, credentials),
             created_at=demo.company.created_at + timedelta(days=index),

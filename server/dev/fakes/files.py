@@ -18,6 +18,7 @@ def create_files_router(state: FakeState) -> APIRouter:
         return {"id": state.add_file(FakeFile(await file.read(), mime_type, file.filename)).id}
 
     @router.get("/{file_id}")
+    @router.get("/{file_id}/{file_name}")
     async def download_file(file_id: str) -> Response:
         file = state.files.get(file_id)
         if file is None:

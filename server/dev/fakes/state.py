@@ -70,6 +70,9 @@ class FakeState:
         self.chats: defaultdict[ChatKey, list[ChatMessage]] = defaultdict(list)
         self.messages: dict[str, ChatMessage] = {}
         self.files: dict[str, FakeFile] = {}
+        # Messenger and Instagram profiles by user id.
+        self.profiles: dict[str, dict[str, str]] = {}
+        self.gateway_sessions: dict[str, dict[str, Any]] = {}
         self.captured_messages: list[CapturedMessage] = []
         # Without a listener the fakes only answer requests and send no webhook.
         self.delivery_listeners: list[Callable[[ChatKey, ChatMessage], object]] = []

@@ -19,6 +19,7 @@ PUBLIC_ROUTES = {
     "GET /media/{media_id}/signed",
     "GET /webhooks/meta",
     "POST /webhooks/meta",
+    "POST /webhooks/whatsapp-direct/{connection_id}",
 }
 
 

@@ -30,3 +30,5 @@ WEBHOOK_FIELDS = {
         "messaging_referral",
     ],
 }
+
+META_CHANNELS = list(WEBHOOK_FIELDS)

@@ -4,6 +4,7 @@ from typing import Any
 from pydantic import BaseModel, ValidationError
 
 from ansero.channels.events import AccountEvents
+from ansero.channels.meta.messaging import webhook as messaging_webhook
 from ansero.channels.whatsapp_official import webhook as whatsapp_webhook
 from ansero.core.enums import Channel
 from ansero.core.errors import InvalidRequestError
@@ -13,6 +14,8 @@ EntryParser = Callable[[list[Any]], list[AccountEvents]]
 
 PARSERS: dict[str, tuple[Channel, EntryParser]] = {
     "whatsapp_business_account": (Channel.WHATSAPP_OFFICIAL, whatsapp_webhook.parse_entries),
+    "page": (Channel.MESSENGER, messaging_webhook.parse_entries),
+    "instagram": (Channel.INSTAGRAM, messaging_webhook.parse_entries),
 }
 
 

@@ -1,3 +1,4 @@
+import re
 from collections.abc import AsyncIterator
 from typing import ClassVar
 from urllib.parse import quote
@@ -7,15 +8,19 @@ from pydantic import BaseModel, Field
 
 from ansero.channels.adapter import AccountState, ChannelAccount
 from ansero.channels.capabilities import Capabilities
+from ansero.channels.downloads import AllowedHosts, stream_download
 from ansero.channels.errors import ChannelError, FailureKind
 from ansero.channels.outbound import MessageReference, OutboundMessage, Recipient
 from ansero.channels.profiles import Profile
 from ansero.channels.whatsapp_direct import identifiers, requests
 from ansero.channels.whatsapp_direct.capabilities import CAPABILITIES
+from ansero.channels.whatsapp_direct.chats import GatewayChats
 from ansero.channels.whatsapp_direct.gateway import NOT_ANSWERING_REASON, GatewayClient
 from ansero.channels.whatsapp_direct.session import GatewaySession
 from ansero.core.enums import ConnectionStatus
 from ansero.core.settings import Settings
+
+PROFILE_PHOTO_HOSTS = AllowedHosts("https://pps.whatsapp.net", ["whatsapp.net"])
 
 
 class SendResponse(BaseModel):
@@ -23,6 +28,7 @@ class SendResponse(BaseModel):
 
 
 class NumberLookup(BaseModel):
+    is_registered: bool = Field(validation_alias="numberExists")
     chat_id: str | None = Field(default=None, validation_alias="chatId")
 
 
@@ -40,6 +46,7 @@ class WhatsAppDirectAdapter:
         self._session_name = account.external_id
         self._gateway = GatewayClient(http_client, settings)
         self.session = GatewaySession(self._gateway, account)
+        self.chats = GatewayChats(self._gateway, account.external_id)
 
     async def connect_account(self) -> AccountState:
         await self.session.start_session()
@@ -65,7 +72,11 @@ class WhatsAppDirectAdapter:
         return identifiers.get_raw_message_id(response.id)
 
     def download_media(self, reference: str) -> AsyncIterator[bytes]:
-        return self._gateway.download_file(reference.partition("/api/")[2])
+        """The API key opens every company's sessions, so it is sent only for this one's files."""
+        file_path = rf"/api/(files/{re.escape(self._session_name)}/\w[\w.@-]*)\Z"
+        if match := re.search(file_path, reference):
+            return self._gateway.download_file(match[1])
+        return stream_download(self._gateway.http_client, reference, PROFILE_PHOTO_HOSTS)
 
     async def send_edit(self, recipient: Recipient, target: MessageReference, body: str) -> None:
         chat_id = quote(identifiers.get_chat_id(recipient), safe="")
@@ -104,6 +115,6 @@ class WhatsAppDirectAdapter:
         number = await self._gateway.call_api(
             "GET", "contacts/check-exists", NumberLookup, params=params
         )
-        if number.chat_id is None:
+        if not number.is_registered:
             raise ChannelError(FailureKind.MESSAGE, "this number is not on WhatsApp")
-        return number.chat_id
+        return number.chat_id or chat_id

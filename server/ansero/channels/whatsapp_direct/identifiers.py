@@ -7,6 +7,7 @@ from ansero.channels.outbound import MessageReference, Recipient
 OPAQUE_ID_SUFFIX = "@lid"
 
 PHONE_CHAT_ID = re.compile(r"([0-9]{5,20})(?::[0-9]+)?@(?:c\.us|s\.whatsapp\.net)")
+OPAQUE_CHAT_ID = re.compile(r"(\w{1,64})(?::[0-9]+)?@lid")
 MESSAGE_ID_PREFIX = re.compile(r"^(?:true|false)_[^_]+_")
 
 
@@ -19,6 +20,12 @@ def get_chat_id(recipient: Recipient) -> str:
 def parse_chat_phone(chat_id: str | None) -> str | None:
     match = PHONE_CHAT_ID.fullmatch(chat_id or "")
     return f"+{match[1]}" if match else None
+
+
+def parse_opaque_chat_id(chat_id: str) -> str | None:
+    """Return the id without the device number that it can contain."""
+    match = OPAQUE_CHAT_ID.fullmatch(chat_id)
+    return match[1] + OPAQUE_ID_SUFFIX if match else None
 
 
 def build_message_id(recipient: Recipient, target: MessageReference) -> str:

@@ -7,9 +7,7 @@ from pydantic import AliasPath, BaseModel, Field
 from ansero.channels.adapter import AccountState, ChannelAccount
 from ansero.channels.errors import ChannelError, FailureKind
 from ansero.channels.whatsapp_direct.gateway import GatewayClient, SessionNotFoundError
-from ansero.channels.whatsapp_direct.identifiers import parse_chat_phone
 from ansero.channels.whatsapp_direct.statuses import get_session_state
-from ansero.core.phones import format_phone
 
 WEBHOOK_EVENTS = [
     "session.status",
@@ -72,9 +70,7 @@ class GatewaySession:
 
     async def fetch_state(self) -> AccountState:
         info = await self._fetch_info()
-        state = get_session_state(info.status)
-        phone = parse_chat_phone(info.chat_id)
-        return AccountState(state.status, format_phone(phone) if phone else None, state.error)
+        return get_session_state(info.status, info.chat_id)
 
     async def fetch_qr_code_url(self) -> str | None:
         """Return a data URL, or None while the session is not waiting to be paired."""

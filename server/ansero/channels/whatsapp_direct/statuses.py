@@ -1,5 +1,7 @@
-from ansero.channels.events import ConnectionChanged
+from ansero.channels.adapter import AccountState
+from ansero.channels.whatsapp_direct.identifiers import parse_chat_phone
 from ansero.core.enums import ConnectionStatus
+from ansero.core.phones import format_phone
 
 DEFAULT_FAILURE_REASON = "the phone is not linked"
 
@@ -10,17 +12,20 @@ FAILURE_REASONS: dict[str | None, str] = {
 }
 
 
-def get_session_state(session_status: str, failure_event: str | None = None) -> ConnectionChanged:
+def get_session_state(
+    session_status: str, own_chat_id: str | None, failure_event: str | None = None
+) -> AccountState:
     match session_status:
         case "WORKING":
-            return ConnectionChanged(status=ConnectionStatus.CONNECTED)
+            phone = parse_chat_phone(own_chat_id)
+            return AccountState(ConnectionStatus.CONNECTED, format_phone(phone) if phone else None)
         case "STOPPED":
-            return ConnectionChanged(status=ConnectionStatus.DISCONNECTED)
+            return AccountState(ConnectionStatus.DISCONNECTED)
         case "FAILED":
             reason = FAILURE_REASONS.get(failure_event, DEFAULT_FAILURE_REASON)
-            return ConnectionChanged(status=ConnectionStatus.ERROR, error=reason)
+            return AccountState(ConnectionStatus.ERROR, error=reason)
         case "PASSKEY_REQUIRED" | "PASSKEY_CONFIRMATION_REQUIRED":
             reason = "WhatsApp asks for a passkey, which you confirm in the gateway’s dashboard"
-            return ConnectionChanged(status=ConnectionStatus.PENDING, error=reason)
+            return AccountState(ConnectionStatus.PENDING, error=reason)
         case _:
-            return ConnectionChanged(status=ConnectionStatus.PENDING)
+            return AccountState(ConnectionStatus.PENDING)

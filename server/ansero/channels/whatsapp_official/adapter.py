@@ -19,6 +19,9 @@ from ansero.core.settings import Settings
 class PhoneNumber(BaseModel):
     id: str | None = None
     display_phone_number: str | None = None
+    sending_status: str | None = Field(
+        default=None, validation_alias=AliasPath("health_status", "can_send_message")
+    )
 
 
 class PhoneNumberList(BaseModel):
@@ -51,9 +54,7 @@ class WhatsAppOfficialAdapter:
         )
 
     async def connect_account(self) -> AccountState:
-        phone_number = await self._graph.call_api(
-            "GET", self._phone_number_id, PhoneNumber, params={"fields": "display_phone_number"}
-        )
+        state = await self.check_account()
         account_numbers = await self._graph.call_api(
             "GET", f"{self._business_account_id}/phone_numbers", PhoneNumberList
         )
@@ -63,7 +64,17 @@ class WhatsAppOfficialAdapter:
         await self._graph.call_api(
             "POST", f"{self._business_account_id}/subscribed_apps", EmptyResponse
         )
-        return AccountState(ConnectionStatus.CONNECTED, handle=phone_number.display_phone_number)
+        return state
+
+    async def check_account(self) -> AccountState:
+        params = {"fields": "display_phone_number,health_status"}
+        number = await self._graph.call_api(
+            "GET", self._phone_number_id, PhoneNumber, params=params
+        )
+        if number.sending_status == "BLOCKED":
+            reason = "Meta is blocking messages from this number"
+            return AccountState(ConnectionStatus.ERROR, number.display_phone_number, reason)
+        return AccountState(ConnectionStatus.CONNECTED, number.display_phone_number)
 
     async def send_message(self, recipient: Recipient, message: OutboundMessage) -> str:
         media_id = None

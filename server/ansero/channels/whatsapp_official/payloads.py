@@ -3,7 +3,7 @@
 from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import AfterValidator, AliasPath, ConfigDict, Field, StringConstraints
+from pydantic import AfterValidator, AliasChoices, AliasPath, ConfigDict, Field, StringConstraints
 
 from ansero.channels.meta.graph import GraphError
 from ansero.channels.parsing import (
@@ -26,13 +26,32 @@ class Entry(Payload):
     changes: list[Any]
 
 
-class Value(Payload):
+class ThreadItems(Payload):
+    contacts: OrDefault[list[Any]] = []
+    messages: OrDefault[list[Any]] = []
+    message_echoes: OrDefault[list[Any]] = []
+    statuses: OrDefault[list[Any]] = []
+
+
+class Restriction(Payload):
+    restriction_type: str
+
+
+class Value(ThreadItems):
     phone_number_id: OrDefault[str | None] = Field(
         default=None, validation_alias=AliasPath("metadata", "phone_number_id")
     )
-    contacts: OrDefault[list[Any]] = []
-    messages: OrDefault[list[Any]] = []
-    statuses: OrDefault[list[Any]] = []
+    # Holds the items of threads that another app owns.
+    standby: OrDefault[ThreadItems] = ThreadItems()
+    event: OrDefault[str] = ""
+    decision: OrDefault[str] = ""
+    ban_state: OrDefault[str] = Field(
+        default="", validation_alias=AliasPath("ban_info", "waba_ban_state")
+    )
+    business_account_id: OrDefault[str | None] = Field(
+        default=None, validation_alias=AliasPath("waba_info", "waba_id")
+    )
+    restriction_info: OrDefault[list[Restriction]] = []
 
 
 class Change(Payload):
@@ -81,6 +100,15 @@ class Revoke(Payload):
     original_message_id: ExternalId
 
 
+class SystemNotice(Payload):
+    phone: OrDefault[Phone | None] = Field(
+        default=None, validation_alias=AliasChoices("wa_id", "new_wa_id")
+    )
+    user_id: OrDefault[ExternalId | None] = None
+    previous_user_id: OrDefault[ExternalId | None] = None
+    body: OrDefault[str | None] = None
+
+
 class Message(TypedContent):
     id: ExternalId
     phone: OrDefault[Phone | None] = Field(default=None, validation_alias="from")
@@ -94,6 +122,14 @@ class Message(TypedContent):
     reaction: OrDefault[Reaction | None] = None
     edit: OrDefault[Edit | None] = None
     revoke: OrDefault[Revoke | None] = None
+    system: OrDefault[SystemNotice | None] = None
+
+
+class Echo(Message):
+    """A message that the business sent, so the customer is its recipient."""
+
+    phone: OrDefault[Phone | None] = Field(default=None, validation_alias="to")
+    user_id: OrDefault[ExternalId | None] = Field(default=None, validation_alias="to_user_id")
 
 
 class Status(Payload):

@@ -5,21 +5,24 @@ from ansero.channels.events import (
     ChannelEvent,
     Customer,
     MessageDeleted,
+    MessageEchoed,
     MessageEdited,
     MessageReceived,
     ReactionChanged,
     StatusChanged,
 )
 from ansero.channels.parsing import parse_items
+from ansero.channels.whatsapp_official.account_events import parse_account_event
 from ansero.channels.whatsapp_official.content import parse_content
 from ansero.channels.whatsapp_official.errors import classify_error
+from ansero.channels.whatsapp_official.identity_changes import parse_identity_change
 from ansero.channels.whatsapp_official.payloads import (
     Change,
     Contact,
+    Echo,
     Entry,
     Message,
     Status,
-    Value,
 )
 from ansero.core.content import MessageDetails, Referral
 from ansero.core.enums import MessageStatus
@@ -35,23 +38,33 @@ STATUSES = {
 
 def parse_entries(entries: list[Any]) -> list[AccountEvents]:
     return [
-        AccountEvents(change.value.phone_number_id or entry.id, _parse_value(change.value))
+        AccountEvents(
+            change.value.phone_number_id or change.value.business_account_id or entry.id,
+            _parse_change(change),
+        )
         for entry in parse_items(Entry, entries)
         for change in parse_items(Change, entry.changes)
     ]
 
 
-def _parse_value(value: Value) -> list[ChannelEvent]:
-    contacts = parse_items(Contact, value.contacts)
+def _parse_change(change: Change) -> list[ChannelEvent]:
+    value, standby = change.value, change.value.standby
+    contacts = parse_items(Contact, value.contacts + standby.contacts)
+    messages = [
+        *parse_items(Message, value.messages + standby.messages),
+        *parse_items(Echo, value.message_echoes + standby.message_echoes),
+    ]
     events = [
-        *(_parse_message(message, contacts) for message in parse_items(Message, value.messages)),
-        *(_parse_status(status) for status in parse_items(Status, value.statuses)),
+        *(_parse_message(message, contacts) for message in messages),
+        *map(_parse_status, parse_items(Status, value.statuses + standby.statuses)),
+        parse_account_event(change),
     ]
     return [event for event in events if event]
 
 
 def _parse_message(message: Message, contacts: list[Contact]) -> ChannelEvent | None:
-    if message.group_id or message.type == "system":
+    is_business_reaction = isinstance(message, Echo) and message.reaction
+    if message.group_id or is_business_reaction:
         return None
     if message.reaction:
         return ReactionChanged(
@@ -69,18 +82,21 @@ def _parse_message(message: Message, contacts: list[Contact]) -> ChannelEvent | 
         return MessageDeleted(
             target_external_id=message.revoke.original_message_id, timestamp=message.timestamp
         )
+    if message.system:
+        return parse_identity_change(message, message.system)
     customer = _find_customer(message, contacts)
-    return _build_received_event(message, customer) if customer else None
+    return _build_message_event(message, customer) if customer else None
 
 
-def _build_received_event(message: Message, customer: Customer) -> MessageReceived:
+def _build_message_event(message: Message, customer: Customer) -> MessageReceived | MessageEchoed:
     content = parse_content(message.type, message.payload)
     if ad := message.referral:
         content.details = content.details or MessageDetails()
         content.details.referral = Referral(
             kind="ad", url=ad.source_url, headline=ad.headline, body=ad.body
         )
-    return MessageReceived(
+    event_type = MessageEchoed if isinstance(message, Echo) else MessageReceived
+    return event_type(
         external_id=message.id,
         customer=customer,
         content=content,
@@ -90,7 +106,7 @@ def _build_received_event(message: Message, customer: Customer) -> MessageReceiv
 
 
 def _find_customer(message: Message, contacts: list[Contact]) -> Customer | None:
-    contact = next((contact for contact in contacts if _is_sender(contact, message)), Contact())
+    contact = next((contact for contact in contacts if _is_customer(contact, message)), Contact())
     phone = message.phone or contact.phone
     external_id = message.user_id or contact.user_id or phone
     if external_id is None:
@@ -100,7 +116,7 @@ def _find_customer(message: Message, contacts: list[Contact]) -> Customer | None
     )
 
 
-def _is_sender(contact: Contact, message: Message) -> bool:
+def _is_customer(contact: Contact, message: Message) -> bool:
     if message.user_id and contact.user_id:
         return contact.user_id == message.user_id
     return contact.phone == message.phone

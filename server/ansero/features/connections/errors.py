@@ -1,3 +1,7 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from ansero.channels.errors import ChannelError
 from ansero.core.errors import ConflictError, DomainError, ErrorCode
 
 
@@ -12,3 +16,14 @@ class ChannelRejectedError(DomainError):
 
 class ConnectionArchivedError(ConflictError):
     code = ErrorCode.CONNECTION_ARCHIVED
+
+
+@contextmanager
+def translate_channel_errors() -> Iterator[None]:
+    try:
+        yield
+    except ChannelError as error:
+        reason = error.failure.reason
+        raise ChannelRejectedError(
+            f"channel refused the request: {reason}", reason=reason
+        ) from error

@@ -1,62 +1,55 @@
 from collections.abc import Sequence
-from uuid import UUID, uuid4
+from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ansero.channels.adapter import AccountState
-from ansero.channels.errors import ChannelError
-from ansero.core.context import AppContext
-from ansero.core.encryption import encrypt_credentials
-from ansero.core.enums import EventType
-from ansero.core.queries import get_record, select_records
-from ansero.core.transactions import flush_unique, open_transaction
-from ansero.features.connections.adapters import create_adapter
-from ansero.features.connections.errors import ChannelRejectedError, DuplicateConnectionError
-from ansero.features.connections.schemas import ConnectionCreate
+from ansero.channels.meta.subscriptions import WEBHOOK_FIELDS
+from ansero.core.enums import Channel, EventType
+from ansero.core.jobs import enqueue_job
+from ansero.core.queries import lock_record, select_records
+from ansero.core.settings import Settings
+from ansero.features.connections.pairing import UNLINK_PHONE
+from ansero.features.connections.schemas import ConnectionSetupRead, ConnectionUpdate
+from ansero.features.webhooks.meta import get_verify_token
 from ansero.models.companies import Queue
 from ansero.models.connections import Connection
-from ansero.realtime.change_log import record_change
+from ansero.realtime.change_log import record_change, record_removal
 
 
 async def list_connections(session: AsyncSession, company_id: UUID) -> Sequence[Connection]:
-    statement = select_records(Connection, company_id).order_by(Connection.created_at)
-    return (await session.scalars(statement)).all()
+    statement = select_records(Connection, company_id)
+    return (await session.scalars(statement.order_by(Connection.created_at, Connection.id))).all()
 
 
-async def create_connection(
-    context: AppContext, company_id: UUID, request: ConnectionCreate
-) -> Connection:
-    """The channel checks the credentials between two transactions, not inside one."""
-    if request.default_queue_id:
-        async with open_transaction(context) as session:
-            await get_record(session, Queue, company_id, request.default_queue_id)
-    connection = Connection(
-        id=uuid4(),
-        company_id=company_id,
-        channel=request.channel,
-        label=request.label,
-        external_id=request.external_id,
-        business_account_id=request.credentials.get("business_account_id"),
-        default_queue_id=request.default_queue_id,
-        encrypted_credentials=encrypt_credentials(context.settings, request.credentials),
-        created_at=context.clock(),
+def get_setup(settings: Settings) -> ConnectionSetupRead:
+    return ConnectionSetupRead(
+        meta_callback_url=f"{settings.public_url}/webhooks/meta",
+        meta_verify_token=get_verify_token(settings),
+        meta_webhook_fields=WEBHOOK_FIELDS,
+        widget_url=f"{settings.public_url}/webchat/widget.js",
     )
-    state = await _connect_account(context, connection)
-    connection.status = state.status
-    connection.handle = state.handle
-    async with open_transaction(context) as session:
-        session.add(connection)
-        record_change(session, EventType.CONNECTION_STATUS, connection)
-        detail = f"{request.channel} account {request.external_id} is already connected"
-        await flush_unique(session, DuplicateConnectionError(detail))
+
+
+async def update_connection(
+    session: AsyncSession, company_id: UUID, connection_id: UUID, request: ConnectionUpdate
+) -> Connection:
+    if request.default_queue_id:
+        await lock_record(session, Queue, company_id, request.default_queue_id)
+    connection = await lock_record(session, Connection, company_id, connection_id)
+    for name, value in request.model_dump(exclude_unset=True).items():
+        if value is not None or name == "default_queue_id":
+            setattr(connection, name, value)
+    record_change(session, EventType.CONNECTION_STATUS, connection)
+    await session.flush()
     return connection
 
 
-async def _connect_account(context: AppContext, connection: Connection) -> AccountState:
-    try:
-        return await create_adapter(context, connection).connect_account()
-    except ChannelError as error:
-        reason = error.failure.reason
-        raise ChannelRejectedError(
-            f"channel refused the account: {reason}", reason=reason
-        ) from error
+async def archive_connection(
+    session: AsyncSession, company_id: UUID, connection_id: UUID, now: datetime
+) -> None:
+    connection = await lock_record(session, Connection, company_id, connection_id)
+    connection.archived_at = now
+    record_removal(session, EventType.CONNECTION_STATUS, connection)
+    if connection.channel == Channel.WHATSAPP_DIRECT:
+        enqueue_job(session, UNLINK_PHONE, connection.id, now)

@@ -2,6 +2,7 @@ from datetime import datetime, timedelta
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from ansero.channels.adapter import AccountState
 from ansero.core.enums import ConnectionStatus, EventType
 from ansero.models.connections import Connection
 from ansero.realtime.change_log import record_change
@@ -23,3 +24,10 @@ def record_event_time(session: AsyncSession, connection: Connection, now: dateti
     if connection.last_event_at is None or now - connection.last_event_at > LAST_EVENT_RESOLUTION:
         connection.last_event_at = now
         record_change(session, EventType.CONNECTION_STATUS, connection)
+
+
+def apply_account_state(session: AsyncSession, connection: Connection, state: AccountState) -> None:
+    if state.handle not in (None, connection.handle):
+        connection.handle = state.handle
+        record_change(session, EventType.CONNECTION_STATUS, connection)
+    set_connection_status(session, connection, state.status, state.error)

@@ -2,7 +2,6 @@ from collections.abc import Awaitable, Callable
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.channels.events import InboundContent, MessageReceived
@@ -11,10 +10,16 @@ from ansero.features.appointments.answers import handle_confirmation_choice
 from ansero.features.conversations.state import reopen_for_customer, update_cycle
 from ansero.features.inbound.choices import Choice, find_choice
 from ansero.features.inbound.conversations import lock_or_create_conversation
+from ansero.features.inbound.profiles import enqueue_profile_fetch
+from ansero.features.inbound.queries import (
+    build_external_id_condition,
+    find_quoted_message,
+    is_message_stored,
+)
 from ansero.features.inbound.updates import apply_retained_updates
 from ansero.features.media.inbound import attach_inbound_media
 from ansero.features.messages import store
-from ansero.features.messages.queries import find_message, lock_message_unscoped
+from ansero.features.messages.queries import lock_message_unscoped
 from ansero.models.conversations import Conversation
 from ansero.models.messages import Message
 
@@ -33,16 +38,17 @@ async def store_inbound_message(
     conversation = await lock_or_create_conversation(
         session, connection_id, event.customer, sent_at
     )
-    conversation.last_customer_message_at = max(
-        conversation.last_customer_message_at or sent_at, sent_at
-    )
+    previous_message_at = conversation.last_customer_message_at
+    conversation.last_customer_message_at = max(previous_message_at or sent_at, sent_at)
 
     choice = await find_choice(session, conversation, event.content)
     needs_agent = choice is None or not await _handle_choice(session, conversation, choice, now)
     if needs_agent and conversation.status == ConversationStatus.RESOLVED:
         await reopen_for_customer(session, conversation, sent_at)
 
-    quoted_message = choice.prompt if choice else await _find_quoted(session, conversation, event)
+    quoted_message = (
+        choice.prompt if choice else await find_quoted_message(session, conversation, event)
+    )
     message = store.build_message(
         conversation,
         direction=Direction.IN,
@@ -53,6 +59,7 @@ async def store_inbound_message(
     )
     set_inbound_content(session, message, event.content, now)
     store.append_to_thread(session, message, sent_at)
+    enqueue_profile_fetch(session, message, previous_message_at, now)
     if needs_agent:
         await _mark_unanswered(session, conversation, sent_at)
     await apply_retained_updates(session, message, now)
@@ -75,10 +82,10 @@ async def _handle_redelivery(
 
     Concurrent deliveries both pass this check; the unique constraint then makes one of them retry.
     """
-    is_same = (Message.connection_id == connection_id) & (Message.external_id == event.external_id)
-    if not await session.scalar(select(exists().where(is_same))):
+    if not await is_message_stored(session, connection_id, event.external_id):
         return False
     if event.content.type != MessageType.UNSUPPORTED:
+        is_same = build_external_id_condition(connection_id, event.external_id)
         is_placeholder = Message.type == MessageType.UNSUPPORTED
         if message := await lock_message_unscoped(session, is_same & is_placeholder):
             set_inbound_content(session, message, event.content, now)
@@ -93,16 +100,6 @@ async def _handle_choice(
         if await handle_choice(session, conversation, choice, now):
             return True
     return False
-
-
-async def _find_quoted(
-    session: AsyncSession, conversation: Conversation, event: MessageReceived
-) -> Message | None:
-    if event.reply_to_external_id is None:
-        return None
-    is_quoted = Message.external_id == event.reply_to_external_id
-    is_on_connection = Message.connection_id == conversation.connection_id
-    return await find_message(session, conversation, is_on_connection & is_quoted)
 
 
 async def _mark_unanswered(

@@ -10,12 +10,25 @@ from sqlalchemy import delete
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ansero.channels.events import ChannelEvent, ConnectionChanged, MessageReceived, MessageUpdate
+from ansero.channels.adapter import AccountState
+from ansero.channels.events import (
+    ChannelEvent,
+    ConnectionChanged,
+    IdentityChanged,
+    MessageEchoed,
+    MessageReceived,
+    MessageUpdate,
+    WatermarkReached,
+)
 from ansero.core.context import AppContext
 from ansero.core.transactions import open_transaction
-from ansero.features.connections.status import record_event_time, set_connection_status
+from ansero.features.connections.queries import lock_connection_unscoped
+from ansero.features.connections.status import apply_account_state, record_event_time
+from ansero.features.inbound.echoes import apply_echo
+from ansero.features.inbound.identity_changes import apply_identity_change
 from ansero.features.inbound.messages import store_inbound_message
 from ansero.features.inbound.updates import EVENT_ADAPTER, TargetNotStoredError, apply_update
+from ansero.features.inbound.watermarks import apply_watermark
 from ansero.models.connections import Connection
 from ansero.models.jobs import InboundEvent
 
@@ -46,6 +59,14 @@ async def store_events(
     record_event_time(session, connection, now)
     await session.flush()
     return [row.id for row in rows]
+
+
+async def commit_events(
+    context: AppContext, connection_id: UUID, events: Sequence[ChannelEvent]
+) -> list[int]:
+    async with open_transaction(context) as session:
+        connection = await session.get_one(Connection, connection_id)
+        return await store_events(session, connection, events, context.clock())
 
 
 async def process_events_with_timeout(context: AppContext, event_ids: Sequence[int]) -> None:
@@ -90,8 +111,15 @@ async def apply_event(
     match event:
         case MessageReceived():
             await store_inbound_message(session, connection_id, event, now)
+        case MessageEchoed():
+            await apply_echo(session, connection_id, event, now)
+        case IdentityChanged():
+            await apply_identity_change(session, connection_id, event, now)
+        case WatermarkReached():
+            await apply_watermark(session, connection_id, event, now)
         case MessageUpdate():
             await apply_update(session, connection_id, event, now)
         case ConnectionChanged():
-            connection = await session.get_one(Connection, connection_id)
-            set_connection_status(session, connection, event.status, event.error)
+            connection = await lock_connection_unscoped(session, connection_id)
+            state = AccountState(event.status, event.handle, event.error)
+            apply_account_state(session, connection, state)

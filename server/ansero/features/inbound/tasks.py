@@ -4,8 +4,10 @@ from sqlalchemy import select
 
 from ansero.core.backoff import get_retry_delay
 from ansero.core.context import AppContext
+from ansero.core.jobs import run_due_jobs
 from ansero.core.periodic import PeriodicTask
 from ansero.core.transactions import open_transaction
+from ansero.features.inbound.profiles import FETCH_PROFILE
 from ansero.features.inbound.service import process_events
 from ansero.models.jobs import InboundEvent
 
@@ -29,4 +31,11 @@ async def retry_inbound_events(context: AppContext) -> None:
     await process_events(context, [event.id for event in events])
 
 
-PERIODIC_TASKS = [PeriodicTask(retry_inbound_events, timedelta(seconds=3))]
+async def retry_profile_fetches(context: AppContext) -> None:
+    await run_due_jobs(context, [FETCH_PROFILE])
+
+
+PERIODIC_TASKS = [
+    PeriodicTask(retry_inbound_events, timedelta(seconds=3)),
+    PeriodicTask(retry_profile_fetches, timedelta(seconds=15)),
+]

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.channels.errors import ChannelFailure, FailureKind
 from ansero.channels.events import (
+    PART_SEPARATOR,
     ChannelEvent,
     MessageDeleted,
     MessageEdited,
@@ -83,7 +84,8 @@ async def _apply_to_message(
         case MessageEdited():
             await _apply_edit(session, message, event.body, min(event.timestamp, now))
         case MessageDeleted():
-            await _apply_deletion(session, message, now)
+            for part in await _list_parts(session, message):
+                await _apply_deletion(session, part, now)
 
 
 async def _apply_status(
@@ -113,6 +115,15 @@ async def _apply_edit(
     message.edited_at = edited_at
     record_message_change(session, message)
     await record_quote_changes(session, message)
+
+
+async def _list_parts(session: AsyncSession, message: Message) -> list[Message]:
+    prefix = f"{message.external_id}{PART_SEPARATOR}"
+    statement = select(Message).where(
+        Message.conversation_id == message.conversation_id,
+        Message.external_id.startswith(prefix, autoescape=True),
+    )
+    return [*await session.scalars(statement), message]
 
 
 async def _apply_deletion(session: AsyncSession, message: Message, now: datetime) -> None:

@@ -43,7 +43,7 @@ async def receive_webhook(context: AppContext, body: bytes, signature: str) -> N
         verified_connections = [
             connection
             for connection in connections
-            if is_signature_valid(body, signature, _get_app_secret(context.settings, connection))
+            if _is_signed_for(context.settings, connection, body, signature)
         ]
         if connections and not verified_connections:
             raise ForbiddenError("X-Hub-Signature-256 does not match the body")
@@ -69,8 +69,10 @@ async def _find_connections(
     return (await session.scalars(statement)).all()
 
 
-def _get_app_secret(settings: Settings, connection: Connection) -> str:
-    return decrypt_credentials(settings, connection.encrypted_credentials)["app_secret"]
+def _is_signed_for(settings: Settings, connection: Connection, body: bytes, signature: str) -> bool:
+    credentials = decrypt_credentials(settings, connection.encrypted_credentials)
+    secrets = filter(None, [credentials["app_secret"], credentials.get("meta_app_secret")])
+    return any(is_signature_valid(body, signature, secret) for secret in secrets)
 
 
 def _select_events(connection: Connection, batches: list[AccountEvents]) -> list[ChannelEvent]:

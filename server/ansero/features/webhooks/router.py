@@ -1,10 +1,11 @@
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import APIRouter, Header, Query, Request
 from fastapi.responses import PlainTextResponse
 
 from ansero.api.dependencies import ContextDep
-from ansero.features.webhooks import meta
+from ansero.features.webhooks import gateway, meta
 
 # Meta sends at most 3 MB.
 MAX_WEBHOOK_SIZE_BYTES = 4 * 1024 * 1024
@@ -28,3 +29,13 @@ async def receive_meta_webhook(
     request: Request, context: ContextDep, x_hub_signature_256: Annotated[str, Header()] = ""
 ) -> None:
     await meta.receive_webhook(context, await request.body(), x_hub_signature_256)
+
+
+@router.post("/whatsapp-direct/{connection_id}")
+async def receive_gateway_webhook(
+    connection_id: UUID,
+    request: Request,
+    context: ContextDep,
+    x_webhook_hmac: Annotated[str, Header()] = "",
+) -> None:
+    await gateway.receive_webhook(context, connection_id, await request.body(), x_webhook_hmac)

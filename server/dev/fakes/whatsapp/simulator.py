@@ -41,6 +41,11 @@ class WhatsAppSimulator(ChannelSimulator):
         content = {"message_id": message_id} | ({"emoji": emoji} if emoji else {})
         await self._post_update(customer_id, "reaction", content)
 
+    async def send_connection_error(self) -> None:
+        await self._post_value(
+            field="account_update", event="DISABLED_UPDATE", ban_info={"waba_ban_state": "DISABLE"}
+        )
+
     def _build_content(self, draft: Draft) -> tuple[str, Any]:
         if draft.option_id:
             reply = {"id": draft.option_id, "title": draft.body}
