@@ -5,7 +5,7 @@ from threading import Thread
 
 from anyio.from_thread import BlockingPortal, start_blocking_portal
 from celery import Celery
-from celery.beat import Service
+from celery.beat import Scheduler, Service
 from sqlalchemy import make_url
 
 from ansero.core.context import AppContext, open_context
@@ -24,7 +24,9 @@ def run_worker(settings: Settings) -> None:
         celery = create_celery(settings)
         for task in PERIODIC_TASKS:
             register_task(celery, portal, context, task)
-        Thread(target=Service(celery).start, name="beat", daemon=True).start()
+        # The default scheduler writes its state to the working directory.
+        beat = Service(celery, scheduler_cls=Scheduler)
+        Thread(target=beat.start, name="beat", daemon=True).start()
         celery.Worker(
             pool="solo",
             quiet=True,
@@ -40,7 +42,6 @@ def create_celery(settings: Settings) -> Celery:
         broker=settings.broker_url or database_url.render_as_string(hide_password=False)
     )
     celery.conf.update(
-        beat_scheduler="celery.beat:Scheduler",
         broker_connection_max_retries=None,
         task_ignore_result=True,
         worker_hijack_root_logger=False,
