@@ -13,6 +13,7 @@ export type InboxQuery = Omit<
   NonNullable<paths['/conversations']['get']['parameters']['query']>,
   'cursor' | 'limit'
 >;
+export type InboxFilters = Omit<InboxQuery, 'tab' | 'q' | 'contact_id'>;
 
 export function getConversationListQuery(client: ApiClient, query: InboxQuery) {
   return infiniteQueryOptions({

@@ -1,5 +1,7 @@
 import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
 
+import { findCachedConversation } from './cachedRecords';
+import type { Conversation } from '../api/conversations';
 import { createTimer } from '../lib/timer';
 
 const REFRESH_DELAY_MS = 400;
@@ -7,6 +9,7 @@ const REFRESH_DELAY_MS = 400;
 /** What an event handler may do to cached queries. Each key matches the queries that it prefixes. */
 export type CacheWriter = {
   userId: string;
+  findConversation(conversationId: string): Conversation | undefined;
   /** `update` must be idempotent and return its argument when nothing changes. */
   updateQueries<Data>(key: QueryKey, update: (data: Data, queryKey: QueryKey) => Data): void;
   /** For data that only the server can compute. A burst of calls causes one request. */
@@ -32,6 +35,8 @@ export function createCacheWriter(
 
   return {
     userId,
+
+    findConversation: (conversationId) => findCachedConversation(queryClient, conversationId),
 
     updateQueries<Data>(key: QueryKey, update: (data: Data, queryKey: QueryKey) => Data) {
       for (const query of queryClient.getQueryCache().findAll({ queryKey: key })) {

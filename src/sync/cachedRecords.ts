@@ -1,6 +1,8 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
+import type { Conversation } from '../api/conversations';
 import { flattenPages, type Pages } from '../api/pages';
+import { queryKeys } from '../api/queryKeys';
 import type { Entity } from '../lib/records';
 
 /** The newest version of each record in the detail queries and paged lists under the two keys. */
@@ -17,4 +19,15 @@ export function getCachedRecords<Item extends Entity>(
     .flatMap(([, data]) => data?.pages ?? []);
   const pages = [{ items: openedRecords, next_cursor: null }, ...listPages];
   return flattenPages({ pages, pageParams: [] });
+}
+
+export function getCachedConversations(queryClient: QueryClient): Conversation[] {
+  return getCachedRecords(queryClient, queryKeys.conversation, queryKeys.conversationLists);
+}
+
+export function findCachedConversation(
+  queryClient: QueryClient,
+  conversationId: string,
+): Conversation | undefined {
+  return getCachedConversations(queryClient).find(({ id }) => id === conversationId);
 }

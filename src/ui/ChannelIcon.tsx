@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChannelGlyph, type ChannelKind } from './ChannelGlyph';
 import { useColors } from '../theme/ThemeProvider';
 
-const channelLabels: Record<ChannelKind, string> = {
+export const channelLabels: Record<ChannelKind, string> = {
   whatsapp: 'WhatsApp',
   instagram: 'Instagram',
   messenger: 'Messenger',

@@ -23,6 +23,8 @@ export type TextFieldProps = Omit<InputProps, 'style' | 'secureTextEntry'> & {
   icon?: LucideIcon;
   trailing?: ReactNode;
   error?: string;
+  /** Outlines the field for an error whose message is shown elsewhere. */
+  isInvalid?: boolean;
   isPassword?: boolean;
   style?: StyleProp<ViewStyle>;
 };
@@ -35,6 +37,7 @@ export function TextField({
   icon,
   trailing,
   error,
+  isInvalid = Boolean(error),
   isPassword,
   style,
   onFocus,
@@ -57,9 +60,9 @@ export function TextField({
           fieldStyles.frame,
           {
             backgroundColor: inputProps.readOnly ? colors.inset : colors.surface,
-            borderColor: error ? colors.errorOutline : outlineColor,
+            borderColor: isInvalid ? colors.errorOutline : outlineColor,
           },
-          isFocused && { boxShadow: `0 0 0 3px ${error ? colors.redTint : colors.focusHalo}` },
+          isFocused && { boxShadow: `0 0 0 3px ${isInvalid ? colors.redTint : colors.focusHalo}` },
         ]}
       >
         {icon && <Icon icon={icon} />}

@@ -3,11 +3,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { StyleSheet, View } from 'react-native';
 
-import { getCachedConversations } from '../../hooks/conversation/useConversation';
 import { useRuntime } from '../../hooks/session/useRuntime';
 import { capitalizeText } from '../../lib/capitalizeText';
 import { formatTime } from '../../lib/formatTime';
 import { canDeleteItem } from '../../stores/outboundQueue';
+import { findCachedConversation } from '../../sync/cachedRecords';
 import { getDefinition, type QueueItem } from '../../sync/operations/operations';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
@@ -29,7 +29,7 @@ export function UnsentItemCard({ item }: Props) {
   const { queryClient, queue, sender } = useRuntime();
   const definition = getDefinition(item);
   const typedText = definition.getTypedText?.(item.payload);
-  const conversation = getCachedConversations(queryClient).find(({ id }) => id === item.partition);
+  const conversation = findCachedConversation(queryClient, item.partition);
 
   return (
     <Card style={styles.card}>

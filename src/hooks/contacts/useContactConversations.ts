@@ -3,7 +3,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { getConversationListQuery } from '../../api/conversations';
 import { sortConversations } from '../../api/inboxQuery';
 import { flattenPages } from '../../api/pages';
-import { getCachedConversations } from '../conversation/useConversation';
+import { getCachedConversations } from '../../sync/cachedRecords';
 import { useRuntime } from '../session/useRuntime';
 
 export function useContactConversations(contactId: string) {

@@ -1,6 +1,6 @@
 import type { Conversation } from '../../api/conversations';
+import { getCachedConversations } from '../../sync/cachedRecords';
 import { applyQueueToConversation } from '../../sync/optimistic/optimisticConversations';
-import { getCachedConversations } from '../conversation/useConversation';
 import { useRuntime, useUserId } from '../session/useRuntime';
 import { useQueueItems } from '../sync/useOutboundQueue';
 

@@ -8,9 +8,9 @@ import { z } from 'zod';
 import { useStore } from 'zustand';
 
 import { getErrorMessage } from '../../api/errorMessages';
+import { ApiError } from '../../api/errors';
 import { SignInFooter } from '../../components/auth/SignInFooter';
 import { SignInFrame } from '../../components/auth/SignInFrame';
-import { setServerError } from '../../components/common/formErrors';
 import { useAppContext } from '../../hooks/session/useAppContext';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
@@ -34,9 +34,12 @@ export function SignInScreen() {
     ? errors.root?.message
     : sessionError && getErrorMessage(sessionError);
 
-  const signIn = form.handleSubmit((credentials) =>
-    auth.signIn(credentials).catch((error: unknown) => setServerError(form, error)),
-  );
+  function showError(error: unknown): void {
+    const type = error instanceof ApiError ? error.code : undefined;
+    form.setError('root', { type, message: getErrorMessage(error) });
+  }
+
+  const signIn = form.handleSubmit((credentials) => auth.signIn(credentials).catch(showError));
 
   function submitForm(): void {
     if (!isSubmitting) void signIn();
@@ -70,6 +73,7 @@ export function SignInScreen() {
           placeholder="Your password"
           icon={Lock}
           isPassword
+          isInvalid={errors.root?.type === 'invalid_credentials'}
           autoComplete="current-password"
           enterKeyHint="go"
           onSubmitEditing={submitForm}

@@ -1,5 +1,5 @@
-import type { Conversation, InboxQuery } from '../../api/conversations';
-import { matchesInboxQuery } from '../../api/inboxQuery';
+import type { Conversation, InboxCounts, InboxQuery } from '../../api/conversations';
+import { adjustInboxCounts, matchesInboxQuery } from '../../api/inboxQuery';
 import { mapPageItems, type Pages, removeFromPages, upsertInPages } from '../../api/pages';
 import { queryKeys } from '../../api/queryKeys';
 import { type ChangeEvent, getRemovedId } from '../../api/sync';
@@ -18,10 +18,10 @@ export function applyConversationEvent(cache: CacheWriter, event: ChangeEvent): 
 
   const removedId = getRemovedId(event, 'conversation.updated');
   if (removedId) {
+    updateCounts(cache, removedId);
     cache.removeQueries([...queryKeys.conversation, removedId]);
     cache.removeQueries([...queryKeys.thread, removedId]);
     updateLists(cache, (pages) => removeFromPages(pages, removedId));
-    cache.refreshQueries(queryKeys.inboxCounts);
   }
 }
 
@@ -31,6 +31,7 @@ function storeConversation(cache: CacheWriter, conversation: Conversation): void
       ? { ...conversation, search_match: current.search_match }
       : current;
 
+  updateCounts(cache, conversation.id, conversation);
   cache.updateQueries([...queryKeys.conversation, conversation.id], replaceIfOlder);
   updateLists(cache, (pages, query) => {
     if (!matchesInboxQuery(conversation, query, cache.userId)) {
@@ -39,6 +40,16 @@ function storeConversation(cache: CacheWriter, conversation: Conversation): void
     // Only the server can tell whether a conversation matches a search.
     return query.q ? mapPageItems(pages, replaceIfOlder) : upsertInPages(pages, conversation);
   });
+}
+
+/** Runs before the change is stored. The counts move with the rows, and the server then confirms them. */
+function updateCounts(cache: CacheWriter, conversationId: string, current?: Conversation): void {
+  const previous = cache.findConversation(conversationId);
+  if (previous && (!current || isOlderVersion(previous, current))) {
+    cache.updateQueries<InboxCounts>(queryKeys.inboxCounts, (counts) =>
+      adjustInboxCounts(counts, { previous, current }, cache.userId),
+    );
+  }
   cache.refreshQueries(queryKeys.inboxCounts);
 }
 

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { InboxQuery, InboxTab } from '../../api/conversations';
+import { getEffectiveTab } from '../../api/inboxQuery';
+import { useInboxCounts } from '../../hooks/inbox/useInboxCounts';
+import { useIsSupervisor } from '../../hooks/session/useCurrentUser';
+import { capitalizeText } from '../../lib/capitalizeText';
+import { controlSize, spacing } from '../../theme/tokens';
+import { Divider } from '../../ui/Divider';
+import { Tabs } from '../../ui/Tabs';
+import { Typography } from '../../ui/Typography';
+
+type Props = { query: InboxQuery; onChange: (tab: InboxTab) => void };
+
+/** A query that reaches past the tabs replaces them with a line that states its scope. */
+export function InboxTabs({ query, onChange }: Props) {
+  const isSupervisor = useIsSupervisor();
+  const counts = useInboxCounts();
+  const tab = getEffectiveTab(query);
+
+  if (tab) {
+    const tabs: InboxTab[] = isSupervisor ? ['mine', 'queue', 'all'] : ['mine', 'queue'];
+    const options = tabs.map((value) => {
+      return { value, label: capitalizeText(value), count: counts?.[value] };
+    });
+    return <Tabs options={options} value={tab} onChange={onChange} />;
+  }
+
+  return (
+    <>
+      <View style={styles.scope}>
+        <Typography variant="caption" weight="semibold" color="textSecondary">
+          {isSupervisor ? 'Results from all conversations' : 'Results from all your queues'}
+        </Typography>
+      </View>
+      <Divider />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scope: {
+    justifyContent: 'center',
+    minHeight: controlSize.touchTarget,
+    paddingHorizontal: spacing.lg,
+  },
+});

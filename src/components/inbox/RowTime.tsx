@@ -1,0 +1,41 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+
+import type { Conversation } from '../../api/conversations';
+import { useNow } from '../../hooks/conversation/useNow';
+import { formatListTime } from '../../lib/formatListTime';
+import { formatTimeSpan } from '../../lib/formatTimeSpan';
+import type { Hue } from '../../theme/colors';
+import { StatusLabel } from '../../ui/StatusLabel';
+import { Typography } from '../../ui/Typography';
+
+const WARNING_WAIT_MS = 5 * millisecondsInMinute;
+const CRITICAL_WAIT_MS = 15 * millisecondsInMinute;
+
+type Props = { conversation: Conversation; showsWait: boolean };
+
+export function RowTime({ conversation, showsWait }: Props) {
+  const now = useNow();
+
+  if (showsWait && conversation.waiting_since) {
+    const waitMs = now - Date.parse(conversation.waiting_since);
+    const label = `Waiting ${formatTimeSpan(waitMs)}`;
+    return <StatusLabel label={label} icon={Hourglass} hue={getWaitHue(waitMs)} />;
+  }
+
+  const isUnread = conversation.unread > 0;
+  return (
+    <Typography
+      variant="footnote"
+      weight={isUnread ? 'semibold' : 'regular'}
+      color={isUnread ? 'blue' : 'textHint'}
+    >
+      {formatListTime(conversation.last_message_at, now)}
+    </Typography>
+  );
+}
+
+function getWaitHue(waitMs: number): Hue {
+  if (waitMs >= CRITICAL_WAIT_MS) return 'red';
+  return waitMs >= WARNING_WAIT_MS ? 'orange' : 'gray';
+}

@@ -1,0 +1,61 @@
+import { type FilterOption, isOptionSelected } from './filters';
+import type { InboxFilters } from '../../api/conversations';
+import type { User } from '../../api/users';
+import { useQueues, useTags, useUsers } from '../../hooks/directory/useDirectory';
+import { useCurrentUser } from '../../hooks/session/useCurrentUser';
+import { capitalizeText } from '../../lib/capitalizeText';
+import { getFirstName } from '../../lib/getFirstName';
+import { channelLabels } from '../../ui/ChannelIcon';
+import { channelKinds } from '../common/channels';
+
+type GroupName = 'status' | 'channel' | 'queue' | 'agent' | 'tag';
+
+const statusOptions = [
+  ...['waiting', 'open', 'resolved'].map((key): FilterOption => {
+    return { key, label: capitalizeText(key), name: 'status', values: [key] };
+  }),
+  { key: 'unread', label: 'Unread', name: 'unread' },
+  { key: 'unanswered', label: 'Unanswered', name: 'unanswered' },
+] satisfies FilterOption[];
+
+const channelOptions = [...new Set(Object.values(channelKinds))].map((channel): FilterOption => {
+  const values = Object.entries(channelKinds).flatMap(([value, kind]) =>
+    kind === channel ? value : [],
+  );
+  return { key: channel, label: channelLabels[channel], channel, name: 'channel', values };
+});
+
+/** Every option by group, and the ones that `filters` selects. */
+export function useFilterOptions(filters: InboxFilters) {
+  const currentUser = useCurrentUser();
+  const colleagues = useUsers().filter(
+    ({ id, active }) => id !== currentUser.id && (active || filters.assignee_id?.includes(id)),
+  );
+
+  function getAgentLabel(user: User): string {
+    if (user === currentUser) return 'Me';
+    const firstName = getFirstName(user.name);
+    const namesakes = colleagues.filter(({ name }) => getFirstName(name) === firstName);
+    return namesakes.length > 1 ? user.name : firstName;
+  }
+
+  const groups: Record<GroupName, FilterOption[]> = {
+    status: statusOptions,
+    channel: channelOptions,
+    queue: useQueues().map(({ id, name }) => {
+      return { key: id, label: name, name: 'queue_id', values: [id] };
+    }),
+    agent: [currentUser, ...colleagues].map((user) => {
+      const label = getAgentLabel(user);
+      return { key: user.id, label, user, name: 'assignee_id', values: [user.id] };
+    }),
+    tag: useTags().map(({ id, name, color }) => {
+      return { key: id, label: name, dotColor: color, name: 'tag_id', values: [id] };
+    }),
+  };
+  const selectedOptions = Object.values(groups)
+    .flat()
+    .filter((option) => isOptionSelected(filters, option));
+
+  return { groups, selectedOptions };
+}
