@@ -40,6 +40,7 @@ export function createFakePhone(server: FakeServer, serviceOverrides: Partial<Se
       appStateListeners.add(listener);
       return () => appStateListeners.delete(listener);
     },
+    shareText: () => Promise.resolve(),
     setNativeColorScheme: () => undefined,
     ...serviceOverrides,
   };

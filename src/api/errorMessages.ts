@@ -20,6 +20,9 @@ const messages: Partial<Record<ErrorCode, Message>> = {
   invalid_mention: 'Someone you mentioned can’t see this conversation.',
   invalid_phone: 'Enter a complete phone number, with its area code.',
   invalid_schedule: 'Pick a time at least 2 minutes from now.',
+  last_admin: 'This is the only administrator. Make someone else an admin first.',
+  last_stage: 'A pipeline needs at least one stage.',
+  mail_not_configured: 'This server can’t send e-mail.',
   message_not_editable: 'This message can’t be edited.',
   no_conversation: 'Start a conversation with this contact first.',
   not_found: 'It was deleted, or you no longer have access to it.',
@@ -31,7 +34,9 @@ const messages: Partial<Record<ErrorCode, Message>> = {
   unsupported_message_type: 'This channel doesn’t take this kind of message.',
   user_disabled: 'User disabled. Ask your administrator to restore your access.',
   validation_error: 'Some of the details aren’t valid. Please check them.',
+  weak_password: 'This password is too easy to guess.',
   window_closed: 'The 24-hour window has closed.',
+  wrong_password: 'This isn’t your current password.',
 };
 
 /** The reason for a failed request, in the user's words. */

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { usePreference } from '../hooks/session/useAppContext';
+import { PasswordResetScreen } from '../screens/auth/PasswordResetScreen';
 import { ServerAddressScreen } from '../screens/auth/ServerAddressScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 
@@ -12,6 +13,7 @@ export const SignedOutStack = createNativeStackNavigator({
   screens: {
     ServerSetup: { screen: ServerAddressScreen, if: useNeedsServerUrl },
     SignIn: { screen: SignInScreen, if: useHasServerUrl },
+    PasswordReset: PasswordResetScreen,
     ServerAddress: ServerAddressScreen,
   },
 });

@@ -31,6 +31,8 @@ export type Services = {
   /** Reports the current state and then every change. */
   subscribeToNetwork(listener: (isConnected: boolean) => void): Unsubscribe;
   subscribeToAppState(listener: (isForeground: boolean) => void): Unsubscribe;
+  /** Opens the system share sheet. */
+  shareText(text: string): Promise<unknown>;
   /** Makes the keyboard and native pickers follow the app's theme. */
   setNativeColorScheme(scheme: 'system' | 'light' | 'dark'): void;
 };

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
-import { Appearance } from 'react-native';
+import { Appearance, Share } from 'react-native';
 
 import { createDateTimePickerService } from './dateTimePicker';
 import { subscribeToAppState, subscribeToNetwork } from './deviceState';
@@ -20,6 +20,7 @@ export const phoneServices: Services = {
   dateTimePicker: createDateTimePickerService(),
   subscribeToNetwork,
   subscribeToAppState,
+  shareText: (message) => Share.share({ message }),
   setNativeColorScheme: (scheme) =>
     Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
 };

@@ -41,6 +41,7 @@ class ErrorCode(StrEnum):
     UNSUPPORTED_MESSAGE_TYPE = auto()
     USER_DISABLED = auto()
     VALIDATION_ERROR = auto()
+    WEAK_PASSWORD = auto()
     WINDOW_CLOSED = auto()
     WRONG_PASSWORD = auto()
 

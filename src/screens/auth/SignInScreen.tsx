@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
@@ -16,6 +17,7 @@ import { spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { FormTextField } from '../../ui/FormTextField';
 import { Notice } from '../../ui/Notice';
+import { TextButton } from '../../ui/TextButton';
 
 const schema = z.object({
   email: z.string().trim().min(1, 'Enter your e-mail address.'),
@@ -23,6 +25,7 @@ const schema = z.object({
 });
 
 export function SignInScreen() {
+  const navigation = useNavigation();
   const { auth } = useAppContext();
   const sessionError = useStore(auth.store, (state) => state.sessionError);
   const form = useForm({
@@ -70,6 +73,14 @@ export function SignInScreen() {
           control={form.control}
           name="password"
           label="Password"
+          labelAccessory={
+            <TextButton
+              label="Forgot password?"
+              onPress={() =>
+                navigation.navigate('PasswordReset', { email: form.getValues('email') })
+              }
+            />
+          }
           placeholder="Your password"
           icon={Lock}
           isPassword

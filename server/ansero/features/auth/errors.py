@@ -21,3 +21,12 @@ class WrongPasswordError(DomainError):
 
     code = ErrorCode.WRONG_PASSWORD
     field = "current_password"
+
+
+class WeakPasswordError(DomainError):
+    code = ErrorCode.WEAK_PASSWORD
+    status_code = HTTPStatus.UNPROCESSABLE_ENTITY
+
+    def __init__(self, field: str | None) -> None:
+        super().__init__(f"{field} must not be one repeated character or a common sequence")
+        self.field = field

@@ -3,7 +3,9 @@ from string import ascii_lowercase
 from typing import Annotated
 
 from passlib.context import CryptContext
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, ValidationInfo
+
+from ansero.features.auth.errors import WeakPasswordError
 
 MIN_PASSWORD_LENGTH = 8
 # bcrypt reads no more than this.
@@ -25,9 +27,9 @@ def is_guessable(password: str) -> bool:
     return len(set(text)) == 1 or any(text in sequence for sequence in GUESSABLE_SEQUENCES)
 
 
-def validate_password_strength(password: str) -> str:
+def validate_password_strength(password: str, info: ValidationInfo) -> str:
     if is_guessable(password):
-        raise ValueError("password must not be one repeated character or a common sequence")
+        raise WeakPasswordError(info.field_name)
     return password
 
 

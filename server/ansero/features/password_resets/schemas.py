@@ -20,6 +20,7 @@ class PasswordLinkCreate(RequestModel):
 class PasswordLinkRead(ResponseModel):
     url: str
     expires_at: datetime
+    is_mail_configured: bool
 
 
 class PasswordForm(RequestModel):

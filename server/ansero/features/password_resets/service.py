@@ -39,14 +39,17 @@ async def issue_link(
     session: AsyncSession, context: AppContext, admin: User, user_id: UUID, *, is_mailed: bool
 ) -> PasswordLinkRead:
     user = await get_active_user(session, admin.company_id, user_id)
-    if is_mailed and context.mail_sender is None:
+    is_mail_configured = context.mail_sender is not None
+    if is_mailed and not is_mail_configured:
         raise MailNotConfiguredError("is_mailed needs SMTP_URL, which is not set")
     now = context.clock()
     link = links.create_link(session, user, now + links.INVITATION_LIFETIME)
     if is_mailed:
         enqueue_job(session, SEND_LINK_MAIL, link.id, now)
     url = links.build_link_url(context.settings, link)
-    return PasswordLinkRead(url=url, expires_at=link.expires_at)
+    return PasswordLinkRead(
+        url=url, expires_at=link.expires_at, is_mail_configured=is_mail_configured
+    )
 
 
 async def lock_link_user(

@@ -9,11 +9,11 @@ from ansero.core.errors import DestinationRequiredError
 from ansero.core.queries import add_row_lock, get_record, lock_record, select_records
 from ansero.features.companies.queries import lock_company
 from ansero.features.conversations.state import move_queue_conversations
-from ansero.features.users.access import expire_sync_cursors, publish_conversation_changes
+from ansero.features.queues.members import move_members
+from ansero.features.users.access import publish_conversation_changes
 from ansero.models.companies import Queue
 from ansero.models.connections import Connection
 from ansero.models.conversations import Conversation
-from ansero.models.users import User
 from ansero.realtime.change_log import record_change, record_removal
 
 
@@ -29,10 +29,10 @@ async def delete_queue(
     queue = await lock_record(session, Queue, company_id, queue_id)
     if destination_id is None or destination_id == queue.id:
         await _require_unused(session, queue)
-        await _move_members(session, queue, destination_ids=set())
+        await move_members(session, queue, destination_ids=set())
     else:
         destination = await get_record(session, Queue, company_id, destination_id)
-        await _move_members(session, queue, destination_ids={destination.id})
+        await move_members(session, queue, destination_ids={destination.id})
         conversation_ids = await move_queue_conversations(session, queue, destination)
         await publish_conversation_changes(session, company_id, conversation_ids)
         await _move_connections(session, queue, destination)
@@ -52,13 +52,6 @@ async def _require_unused(session: AsyncSession, queue: Queue) -> None:
         raise DestinationRequiredError(
             "destination_id must be another queue: this one has conversations or connections"
         )
-
-
-async def _move_members(session: AsyncSession, queue: Queue, destination_ids: set[UUID]) -> None:
-    members = select_records(User, queue.company_id).where(User.queue_ids.contains([queue.id]))
-    for member in await session.scalars(add_row_lock(members, User)):
-        member.queue_ids = list(set(member.queue_ids) - {queue.id} | destination_ids)
-        expire_sync_cursors(session, member)
 
 
 async def _move_connections(session: AsyncSession, queue: Queue, destination: Queue) -> None:

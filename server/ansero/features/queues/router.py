@@ -19,14 +19,16 @@ async def list_queues(session: SessionDep, user: UserDep) -> Page[QueueRead]:
 
 @router.post("", response_model=QueueRead, status_code=HTTPStatus.CREATED)
 async def create_queue(body: QueueWrite, session: SessionDep, admin: AdminDep) -> Queue:
-    return await service.create_queue(session, admin.company_id, name=body.name)
+    return await service.create_queue(
+        session, admin.company_id, name=body.name, member_ids=body.member_ids
+    )
 
 
 @router.patch("/{queue_id}", response_model=QueueRead)
-async def rename_queue(
+async def update_queue(
     queue_id: UUID, body: QueueWrite, session: SessionDep, admin: AdminDep
 ) -> Queue:
-    return await service.rename_queue(session, admin.company_id, queue_id, name=body.name)
+    return await service.update_queue(session, admin.company_id, queue_id, body)
 
 
 @router.delete("/{queue_id}", status_code=HTTPStatus.NO_CONTENT)

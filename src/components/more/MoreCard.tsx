@@ -1,0 +1,36 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+
+import type { Hue } from '../../theme/colors';
+import { controlSize, spacing } from '../../theme/tokens';
+import { Card } from '../../ui/Card';
+import { IconTile } from '../../ui/IconTile';
+import { Typography } from '../../ui/Typography';
+
+type Props = {
+  icon: LucideIcon;
+  hue: Hue;
+  title: string;
+  /** A live figure such as "4 to send". Undefined until it has loaded. */
+  figure?: string;
+  isAlert?: boolean;
+  onPress: () => void;
+};
+
+export function MoreCard({ icon, hue, title, figure, isAlert, onPress }: Props) {
+  return (
+    <Card aria-label={figure ? `${title}, ${figure}` : title} onPress={onPress} style={styles.card}>
+      <IconTile icon={icon} hue={hue} size={controlSize.touchTarget} />
+      <View>
+        <Typography variant="name">{title}</Typography>
+        <Typography variant="caption" color={isAlert ? 'red' : 'textHint'}>
+          {figure ?? '—'}
+        </Typography>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexBasis: '40%', flexGrow: 1, gap: spacing.xl },
+});

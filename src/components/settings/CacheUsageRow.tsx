@@ -1,0 +1,44 @@
+import Database from 'lucide-react-native/icons/database';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '../../hooks/session/useRuntime';
+import { formatFileSize } from '../../lib/formatFileSize';
+import { Button } from '../../ui/Button';
+import { CardRow } from '../../ui/CardRow';
+import { Dialog } from '../../ui/Dialog';
+
+export function CacheUsageRow() {
+  const { cache } = useRuntime();
+  const sizeBytes = useStore(cache.store, (state) => state.sizeBytes);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+
+  return (
+    <>
+      <CardRow
+        icon={Database}
+        hue="cyan"
+        title="Saved on this phone"
+        subtitle={sizeBytes > 0 ? `${formatFileSize(sizeBytes)} in use` : 'Nothing saved'}
+        trailing={
+          <Button
+            label="Clear"
+            variant="tint"
+            size="small"
+            isDisabled={sizeBytes === 0}
+            onPress={() => setIsDialogOpen(true)}
+          />
+        }
+      />
+      <Dialog
+        isOpen={isDialogOpen}
+        icon={Database}
+        title="Clear saved data?"
+        message="Conversations will need a connection the next time you open them. Your drafts and unsent messages stay."
+        confirmLabel="Clear data"
+        onClose={() => setIsDialogOpen(false)}
+        onConfirm={() => void cache.clearCache()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,7 @@
+const BYTES_PER_KB = 1024;
+
+export function formatFileSize(sizeBytes: number): string {
+  const sizeKb = Math.ceil(sizeBytes / BYTES_PER_KB);
+  if (sizeKb < BYTES_PER_KB) return `${sizeKb} KB`;
+  return `${Number((sizeKb / BYTES_PER_KB).toFixed(1))} MB`;
+}

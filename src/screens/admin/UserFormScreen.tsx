@@ -1,0 +1,134 @@
+import { StackActions, type StaticScreenProps } from '@react-navigation/native';
+import { Controller, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import { createUser, updateUser } from '../../api/admin';
+import type { User } from '../../api/users';
+import { ChipsField } from '../../components/admin/ChipsField';
+import { ChoiceField } from '../../components/admin/ChoiceField';
+import { roleDetails, ROLES } from '../../components/admin/roleDetails';
+import { UserAccessActions } from '../../components/admin/UserAccessActions';
+import { FormScreen } from '../../components/common/FormScreen';
+import { Hint } from '../../components/common/Hint';
+import { roleLabels } from '../../components/common/roles';
+import { useServerForm } from '../../components/common/useServerForm';
+import { useQueues } from '../../hooks/directory/useDirectory';
+import { emailSchema, nameSchema, newPasswordSchema, PASSWORD_HINT } from '../../lib/fieldSchemas';
+import { FormTextField } from '../../ui/FormTextField';
+
+const schema = z.object({
+  name: nameSchema,
+  email: emailSchema,
+  password: newPasswordSchema.or(z.literal('')),
+  role: z.enum(ROLES),
+  queue_ids: z.array(z.string()),
+});
+
+const roleOptions = ROLES.map((role) => ({
+  value: role,
+  label: roleLabels[role],
+  ...roleDetails[role],
+}));
+
+type Props = StaticScreenProps<{ user: User } | undefined>;
+
+export function UserFormScreen({ route }: Props) {
+  const user = route.params?.user;
+  const queues = useQueues();
+  const { form, closeForm, screenProps } = useServerForm({
+    schema,
+    defaultValues: {
+      name: user?.name ?? '',
+      email: user?.email ?? '',
+      password: '',
+      role: user?.role ?? 'agent',
+      queue_ids: user?.queue_ids ?? [],
+    },
+    sendRequest: (client, { password, ...fields }) =>
+      user
+        ? updateUser(client, user.id, fields)
+        : createUser(client, { ...fields, password: password || null }),
+    successMessage: user ? 'User saved' : 'User created',
+    getCloseAction: (savedUser) =>
+      user || savedUser.has_password
+        ? undefined
+        : StackActions.replace('PasswordLink', { user: savedUser, isNewUser: true }),
+  });
+  const { control } = form;
+  const role = useWatch({ control, name: 'role' });
+
+  return (
+    <FormScreen
+      title={user ? 'Edit user' : 'New user'}
+      submitLabel={user ? 'Save' : 'Create user'}
+      {...screenProps}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        autoCapitalize="words"
+        autoComplete="off"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <FormTextField
+        control={control}
+        name="email"
+        label="E-mail"
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      {!user && (
+        <View>
+          <FormTextField
+            control={control}
+            name="password"
+            label="Password"
+            placeholder={PASSWORD_HINT}
+            isPassword
+            autoComplete="off"
+          />
+          <Hint text="Leave it empty to send a link to choose their own." />
+        </View>
+      )}
+      <Controller
+        control={control}
+        name="role"
+        render={({ field, fieldState }) => (
+          <ChoiceField
+            label="Role"
+            options={roleOptions}
+            value={field.value}
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="queue_ids"
+        render={({ field }) => (
+          <ChipsField
+            label="Queues"
+            hint={getQueueHint(role, queues.length)}
+            items={queues}
+            selectedIds={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      {user?.active && <UserAccessActions user={user} onDisabled={closeForm} />}
+    </FormScreen>
+  );
+}
+
+function getQueueHint(role: User['role'], queueCount: number): string {
+  if (queueCount === 0) return 'You have no queues yet. You can add this user to one later.';
+  if (role === 'agent') return 'Agents see these queues and what is assigned to them.';
+  return 'They see every queue, and are notified about these.';
+}
