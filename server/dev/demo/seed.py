@@ -13,6 +13,7 @@ from ansero.features.companies.schemas import CompanyCreate
 from ansero.features.companies.service import create_company
 from ansero.models.companies import Company
 from ansero.realtime.change_log import write_changes
+from dev.demo.appointments import seed_appointments
 from dev.demo.connections import seed_connections
 from dev.demo.contacts import seed_contacts
 from dev.demo.conversations import seed_conversations
@@ -32,6 +33,7 @@ SEED_FUNCTIONS: list[Callable[[AsyncSession, Demo], Awaitable[None]]] = [
     seed_contacts,
     seed_deals,
     seed_photos,
+    seed_appointments,
 ]
 
 

@@ -1,1 +1,6 @@
-export const agendaScreens = {};
+import { AppointmentFormScreen } from '../../screens/agenda/AppointmentFormScreen';
+import { modalOptions } from '../screenOptions';
+
+export const agendaScreens = {
+  AppointmentForm: { screen: AppointmentFormScreen, options: modalOptions },
+};
