@@ -2,10 +2,12 @@ import { prefetchAgenda } from './prefetchAgenda';
 import type { Runtime } from './runtime';
 import { getCompanyQuery } from '../api/company';
 import { getConnectionsQuery } from '../api/connections';
+import { getContactListQuery } from '../api/contacts';
 import { getConversationListQuery } from '../api/conversations';
 import { getThreadQuery } from '../api/messages';
 import { flattenPages } from '../api/pages';
 import { getQueuesQuery } from '../api/queues';
+import { getStagesQuery } from '../api/stages';
 import { getTagsQuery } from '../api/tags';
 import { getUsersQuery } from '../api/users';
 import { createTimer } from '../lib/timer';
@@ -25,6 +27,8 @@ export function startPrefetching(runtime: Runtime): void {
       queryClient.prefetchQuery(getCompanyQuery(client)),
       queryClient.prefetchQuery(getConnectionsQuery(client)),
       queryClient.prefetchQuery(getQueuesQuery(client)),
+      queryClient.prefetchInfiniteQuery(getContactListQuery(client)),
+      queryClient.prefetchQuery(getStagesQuery(client)),
       queryClient.prefetchQuery(getTagsQuery(client)),
       queryClient.prefetchQuery(getUsersQuery(client)),
     ]);

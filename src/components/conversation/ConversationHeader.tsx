@@ -14,6 +14,7 @@ import { IconButton } from '../../ui/IconButton';
 import { StackHeader } from '../../ui/StackHeader';
 import { StatusLabel } from '../../ui/StatusLabel';
 import { PersonAvatar } from '../common/PersonAvatar';
+import { ContactStrip } from '../contacts/ContactStrip';
 
 type Props = { conversation: Conversation };
 
@@ -49,8 +50,10 @@ export function ConversationHeader({ conversation }: Props) {
       background="threadHeader"
       hasDivider
       onBack={() => navigation.goBack()}
+      onTitlePress={() => navigation.navigate('Contact', { contactId: contact.id })}
     >
       <ConversationStatusLine conversation={conversation} onOpenSheet={setOpenSheet} />
+      <ContactStrip contactId={contact.id} />
       <ConversationSheets
         conversation={conversation}
         openSheet={openSheet}

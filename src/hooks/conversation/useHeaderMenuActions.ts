@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import CircleDollarSign from 'lucide-react-native/icons/circle-dollar-sign';
+import ContactRound from 'lucide-react-native/icons/contact-round';
 
 import { useQuickActions } from './useQuickActions';
 import type { Conversation } from '../../api/conversations';
@@ -8,8 +10,20 @@ import type { MenuAction } from '../../ui/MenuSheet';
 export function useHeaderMenuActions(conversation: Conversation): (MenuAction | undefined)[] {
   const navigation = useNavigation();
   const { markUnread, resolveWithoutRating } = useQuickActions(conversation);
+  const { contact } = conversation;
 
   return [
+    {
+      label: 'Open contact',
+      icon: ContactRound,
+      onPress: () => navigation.navigate('Contact', { contactId: contact.id }),
+    },
+    {
+      label: 'Create deal',
+      icon: CircleDollarSign,
+      hue: 'green',
+      onPress: () => navigation.navigate('DealForm', { contact }),
+    },
     markUnread && {
       ...markUnread,
       // A conversation on screen would be marked read again at once.
