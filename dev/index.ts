@@ -4,9 +4,11 @@ import { Platform } from 'react-native';
 
 import { createApp } from '../src/App';
 import { browserServices } from './browser/browserServices';
+import { enableTextAreaGrowth } from './browser/textAreaGrowth';
 import { phoneServices } from '../src/services/phoneServices';
 
 const isBrowser = Platform.OS === 'web';
+if (isBrowser) enableTextAreaGrowth();
 
 // The API runs on the machine that serves this bundle.
 const host = isBrowser ? window.location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];

@@ -1,13 +1,19 @@
 import { createStore } from 'zustand';
 
 import type { EntryStorage } from './entryStorage';
-import type { MessagePreview } from '../api/messages';
+import type { Message, MessagePreview } from '../api/messages';
 
 export type Draft = {
   text: string;
   isNote?: boolean;
   replyTo?: MessagePreview;
+  /** While set, the composer shows this instead of the fields above. */
+  edit?: { message: Message; text: string };
 };
+
+export function hasDraftContent(draft: Draft): boolean {
+  return draft.text.trim() !== '';
+}
 
 export type Drafts = Awaited<ReturnType<typeof loadDrafts>>;
 
@@ -20,6 +26,7 @@ export async function loadDrafts(storage: EntryStorage<Draft>) {
 
   function updateDraft(key: string, update: Partial<Draft>): void {
     const draft = { text: '', ...store.getState()[key], ...update };
+    if (!Object.values(draft).some(Boolean)) return removeDraft(key);
     store.setState({ [key]: draft });
     // On a full disk the draft lives on in memory, and sending it reports the error.
     storage.writeEntry(key, draft).catch(() => undefined);

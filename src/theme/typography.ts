@@ -7,6 +7,11 @@ export const fontFamily = {
   extrabold: 'Inter_800ExtraBold',
 } as const;
 
+export const italicFontFamily = {
+  regular: 'Inter_400Regular_Italic',
+  bold: 'Inter_700Bold_Italic',
+} as const;
+
 export type FontWeight = keyof typeof fontFamily;
 
 function createTextStyle(

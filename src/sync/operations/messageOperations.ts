@@ -12,6 +12,12 @@ type SendPayload = ConversationPayload<Schemas['MessageCreate']> & {
 
 type MessageTarget = { conversationId: string; messageId: string };
 
+type EditPayload = MessageTarget & {
+  body: Schemas['MessageEdit'];
+  /** The expected value of is_edit_local, shown until the server has stored the edit. */
+  isLocal?: boolean;
+};
+
 export const messageOperations = {
   sendMessage: defineOperation<SendPayload>({
     actionLabel: 'send the message',
@@ -30,7 +36,7 @@ export const messageOperations = {
     },
   }),
 
-  editMessage: defineOperation<MessageTarget & { body: Schemas['MessageEdit'] }>({
+  editMessage: defineOperation<EditPayload>({
     actionLabel: 'edit the message',
     getPartition: getConversationPartition,
     getTypedText: ({ body }) => body.body,
@@ -59,6 +65,16 @@ export const messageOperations = {
       const params = { path: { message_id: messageId } };
       const result = await client.POST('/messages/{message_id}/retry', { params });
       return [{ type: 'message.updated', data: unwrapResponse(result) }];
+    },
+  }),
+
+  deleteMessage: defineOperation<MessageTarget>({
+    actionLabel: 'delete the message',
+    getPartition: getConversationPartition,
+    send: async (client, { messageId }) => {
+      await client.DELETE('/messages/{message_id}', {
+        params: { path: { message_id: messageId } },
+      });
     },
   }),
 };

@@ -4,8 +4,13 @@
 import type { Message } from '../../api/messages';
 import type { QueueItem } from '../operations/operations';
 
-/** `queueItem` is set while the message exists only on this phone. */
-export type ThreadMessage = Message & { queueItem?: QueueItem<'sendMessage'> };
+export type ThreadMessage = Message & {
+  /** Set while the message exists only on this phone. */
+  queueItem?: QueueItem<'sendMessage'>;
+  failedEdit?: QueueItem<'editMessage'>;
+};
+
+const queuedMessages = new WeakMap<QueueItem, ThreadMessage>();
 
 export function buildQueuedMessage(item: QueueItem<'sendMessage'>, userId: string): ThreadMessage {
   const { conversationId, body, replyTo } = item.payload;
@@ -53,20 +58,20 @@ export function applyQueueToMessages(
   const messagesById = new Map(storedMessages.map((message) => [message.id, message]));
   for (const item of items) {
     if (item.type === 'sendMessage' && !messagesById.has(item.payload.body.client_id)) {
-      messagesById.set(item.payload.body.client_id, buildQueuedMessage(item, userId));
+      const queuedMessage = queuedMessages.get(item) ?? buildQueuedMessage(item, userId);
+      queuedMessages.set(item, queuedMessage);
+      messagesById.set(queuedMessage.id, queuedMessage);
     }
     const message = 'messageId' in item.payload && messagesById.get(item.payload.messageId);
-    if (message && item.state !== 'failed') {
-      messagesById.set(message.id, applyItem(message, item, userId));
-    }
+    if (message) messagesById.set(message.id, applyItem(message, item, userId));
   }
   return [...messagesById.values()];
 }
 
-function applyItem(message: Message, item: QueueItem, userId: string): Message {
+function applyItem(message: Message, item: QueueItem, userId: string): ThreadMessage {
   switch (item.type) {
     case 'editMessage':
-      return { ...message, body: item.payload.body.body, edited_at: item.createdAt };
+      return item.state === 'failed' ? { ...message, failedEdit: item } : applyEdit(message, item);
     case 'reactToMessage': {
       const { emoji } = item.payload.body;
       const reactions = message.reactions.filter((reaction) => reaction.user_id !== userId);
@@ -77,7 +82,20 @@ function applyItem(message: Message, item: QueueItem, userId: string): Message {
     }
     case 'retryMessage':
       return message.status === 'failed' ? { ...message, status: 'queued' } : message;
+    case 'deleteMessage':
+      return message.status === 'failed' ? { ...message, status: 'cancelled' } : message;
     default:
       return message;
   }
+}
+
+function applyEdit(message: Message, { payload, createdAt }: QueueItem<'editMessage'>): Message {
+  return {
+    ...message,
+    body: payload.body.body,
+    mention_ids: payload.body.mention_ids ?? message.mention_ids,
+    edited_at: createdAt,
+    is_edit_local: payload.isLocal ?? false,
+    delivered_body: message.delivered_body ?? message.body,
+  };
 }

@@ -17,6 +17,7 @@ STATUS_RANKS = {
     MessageStatus.SENDING: 0,
     MessageStatus.SENT: 1,
     MessageStatus.FAILED: 2,
+    MessageStatus.CANCELLED: 2,
     MessageStatus.DELIVERED: 3,
     MessageStatus.READ: 4,
 }

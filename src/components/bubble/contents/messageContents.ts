@@ -1,0 +1,15 @@
+import type { ComponentType } from 'react';
+
+import { ContactCardContent } from './ContactCardContent';
+import { LocationContent } from './LocationContent';
+import type { MessageContentProps } from './MessageContentProps';
+import { UnavailableContent } from './UnavailableContent';
+import type { Message } from '../../../api/messages';
+
+/** A type that is not listed is shown as text. */
+export const messageContents: Partial<Record<Message['type'], ComponentType<MessageContentProps>>> =
+  {
+    contact_card: ContactCardContent,
+    location: LocationContent,
+    unsupported: UnavailableContent,
+  };

@@ -1,0 +1,29 @@
+import { useEditFeature } from './useEditFeature';
+import { useMentionFeature } from './useMentionFeature';
+import { useNoteFeature } from './useNoteFeature';
+import { useReplyFeature } from './useReplyFeature';
+import type { Composer } from '../../../hooks/composer/useComposer';
+import { type ComposerFeature, renderSlot } from '../composerFeature';
+import { WindowClosedStrip } from '../WindowClosedStrip';
+
+/** Each slot shows the features' parts in the order of this list. */
+export function useComposerFeatures(composer: Composer): ComposerFeature[] {
+  const { capabilities, draft, isBlocked } = composer;
+  const mentionFeature = useMentionFeature(composer);
+  const editFeature = useEditFeature(composer);
+  const features = [
+    mentionFeature,
+    useNoteFeature(composer),
+    // The reply strip stays directly below the note heading.
+    useReplyFeature(composer),
+  ];
+  if (draft.edit) return [editFeature, mentionFeature];
+
+  const strip = isBlocked && capabilities && (
+    <WindowClosedStrip
+      capabilities={capabilities}
+      action={renderSlot(features, 'closedWindowAction')}
+    />
+  );
+  return [{ strip }, ...features];
+}

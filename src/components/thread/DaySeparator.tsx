@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useNow } from '../../hooks/conversation/useNow';
+import { formatDay } from '../../lib/formatDay';
+import { useColors } from '../../theme/ThemeProvider';
+import { radius, shadow, spacing } from '../../theme/tokens';
+import { Typography } from '../../ui/Typography';
+
+type Props = { time: string };
+
+export function DaySeparator({ time }: Props) {
+  const now = useNow();
+  return (
+    <View style={[styles.pill, { backgroundColor: useColors().card }]}>
+      <Typography role="heading" variant="footnote" weight="semibold" color="textSecondary">
+        {formatDay(time, now)}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    alignSelf: 'center',
+    marginBottom: spacing.md,
+    paddingHorizontal: spacing.cardGap,
+    paddingVertical: 3,
+    borderRadius: radius.pill,
+    boxShadow: shadow.faint,
+  },
+});

@@ -1,0 +1,63 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Eye from 'lucide-react-native/icons/eye';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Reply from 'lucide-react-native/icons/reply';
+import Trash from 'lucide-react-native/icons/trash';
+
+import type { MenuAction } from './MenuActionList';
+import { canEditMessage } from '../../api/messageRules';
+import type { DisplayedMessage, ThreadContextValue } from '../../hooks/thread/useThreadContext';
+import { canDeleteItem } from '../../stores/outboundQueue';
+import type { ThreadMessage } from '../../sync/optimistic/optimisticMessages';
+import { copyText } from '../common/copyText';
+
+/** Whether the message can be quoted and reacted to: everyone concerned has it. */
+export function canReferToMessage(message: ThreadMessage): boolean {
+  return ['received', 'sent', 'delivered', 'read'].includes(message.status) && !message.deleted_at;
+}
+
+/** The rows of the long-press menu, which are also the bubble's accessibility actions. */
+export function getMessageActions(
+  displayed: DisplayedMessage,
+  thread: ThreadContextValue,
+): MenuAction[] {
+  const { message } = displayed;
+  const { body, queueItem } = message;
+  if (message.deleted_at) return [];
+  const isInFlight = queueItem !== undefined && !canDeleteItem(queueItem);
+
+  const actions: (MenuAction & { isAvailable: boolean })[] = [
+    {
+      label: 'Reply',
+      icon: Reply,
+      isAvailable: canReferToMessage(message),
+      onPress: () => thread.startReply(message),
+    },
+    {
+      label: 'Copy',
+      icon: Copy,
+      isAvailable: Boolean(body),
+      onPress: () => void copyText(body ?? ''),
+    },
+    {
+      label: 'Edit',
+      icon: Pencil,
+      isAvailable: canEditMessage(message, thread.userId) && !isInFlight,
+      onPress: () => thread.startEdit(message),
+    },
+    {
+      label: 'See original',
+      icon: Eye,
+      isAvailable: message.is_edit_local,
+      onPress: () => thread.openOverlay({ ...displayed, type: 'deliveredText' }),
+    },
+    {
+      label: 'Delete',
+      icon: Trash,
+      isDestructive: true,
+      isAvailable: queueItem ? !isInFlight : message.status === 'failed',
+      onPress: () => thread.openOverlay({ ...displayed, type: 'deletion' }),
+    },
+  ];
+  return actions.filter((action) => action.isAvailable);
+}
