@@ -1,4 +1,5 @@
 import { fakeDateTimePicker } from './fakeDateTimePicker';
+import { createFakeMediaServices } from './fakeMediaServices';
 import type { FakeServer } from './fakeServer/createFakeServer';
 import { createMemoryStorage } from './memoryStorage';
 import { type AppContextValue, loadAppContext } from '../src/providers/AppContext';
@@ -19,6 +20,7 @@ function stopApp(context: AppContextValue): void {
 /** A device whose storage outlives the app, so that a test can kill and launch the app. */
 export function createFakePhone(server: FakeServer, serviceOverrides: Partial<Services> = {}) {
   const storage = createMemoryStorage();
+  const media = createFakeMediaServices(server);
   const networkListeners = new Set<(isConnected: boolean) => void>();
   const appStateListeners = new Set<(isForeground: boolean) => void>();
   let hasNetwork = true;
@@ -42,6 +44,7 @@ export function createFakePhone(server: FakeServer, serviceOverrides: Partial<Se
     },
     shareText: () => Promise.resolve(),
     setNativeColorScheme: () => undefined,
+    ...media.services,
     ...serviceOverrides,
   };
 
@@ -66,6 +69,7 @@ export function createFakePhone(server: FakeServer, serviceOverrides: Partial<Se
 
   return {
     storage,
+    media,
     launchApp,
     launchSignedIn,
     setAirplaneMode: (isOn: boolean) => {

@@ -36,4 +36,6 @@ jest.mock(
   'react-native/Libraries/Modal/Modal',
   () => jest.requireActual<{ modalMock: object }>('./mocks/modal').modalMock,
 );
+jest.mock('expo-audio', () => jest.requireActual<{ audioMock: object }>('./mocks/audio').audioMock);
+jest.mock('expo-video', () => jest.requireActual<{ videoMock: object }>('./mocks/video').videoMock);
 jest.mock('expo-crypto', () => jest.requireActual<object>('node:crypto'));

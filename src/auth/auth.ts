@@ -41,7 +41,8 @@ export async function loadAuth(services: Services, preferences: PreferencesStore
 
   /** The queue and drafts stay on the phone, under keys that only the same user loads. */
   async function handleSessionError(sessionError: ApiError): Promise<void> {
-    await stopRuntime()?.cache.clearCache();
+    const runtime = stopRuntime();
+    await Promise.all([runtime?.cache.clearCache(), runtime?.mediaLibrary.clearCache()]);
     await sessionStorage.removeSession();
     store.setState({ runtime: undefined, sessionError });
   }

@@ -1,4 +1,5 @@
 import type { DateTimePickerService } from './dateTimePicker';
+import type { MediaServices } from './MediaServices';
 
 export type Unsubscribe = () => void;
 
@@ -21,7 +22,7 @@ export type SocketListener = {
 export type Socket = { send(text: string): void; close(): void };
 
 /** Everything the app needs from the device. Each entry point, and each test, passes its own. */
-export type Services = {
+export type Services = MediaServices & {
   defaultServerUrl: string;
   fetch: Fetch;
   openSocket(url: string, listener: SocketListener): Socket;

@@ -4,6 +4,9 @@ import { Appearance, Share } from 'react-native';
 
 import { createDateTimePickerService } from './dateTimePicker';
 import { subscribeToAppState, subscribeToNetwork } from './deviceState';
+import { createPhoneAudioPlayer, phoneMicrophone } from './phoneAudio';
+import { phoneFiles } from './phoneFiles';
+import { phonePicker } from './phonePicker';
 import type { Services } from './Services';
 import { openWebSocket } from './webSocket';
 
@@ -18,6 +21,10 @@ export const phoneServices: Services = {
     removeItem: (key) => SecureStore.deleteItemAsync(key),
   },
   dateTimePicker: createDateTimePickerService(),
+  files: phoneFiles,
+  picker: phonePicker,
+  microphone: phoneMicrophone,
+  createAudioPlayer: createPhoneAudioPlayer,
   subscribeToNetwork,
   subscribeToAppState,
   shareText: (message) => Share.share({ message }),

@@ -1,18 +1,20 @@
 import { createStore } from 'zustand';
 
 import type { EntryStorage } from './entryStorage';
+import type { Media } from '../api/media';
 import type { Message, MessagePreview } from '../api/messages';
 
 export type Draft = {
   text: string;
   isNote?: boolean;
+  attachments?: Media[];
   replyTo?: MessagePreview;
   /** While set, the composer shows this instead of the fields above. */
   edit?: { message: Message; text: string };
 };
 
 export function hasDraftContent(draft: Draft): boolean {
-  return draft.text.trim() !== '';
+  return draft.text.trim() !== '' || draft.attachments !== undefined;
 }
 
 export type Drafts = Awaited<ReturnType<typeof loadDrafts>>;

@@ -1,4 +1,5 @@
 import type { EventDispatcher } from './eventDispatcher';
+import type { UploadMedia } from './media/attachments';
 import type { ApiClient } from '../api/client';
 import { getErrorMessage } from '../api/errorMessages';
 import { isSessionError, isTransientError, ReplayedRequestError } from '../api/errors';
@@ -16,6 +17,7 @@ type Options = {
   dispatcher: EventDispatcher;
   signal: AbortSignal;
   createClient: (idempotencyKey: string) => ApiClient;
+  uploadMedia: UploadMedia;
   catchUp: () => Promise<boolean>;
 };
 
@@ -83,7 +85,8 @@ export function createQueueSender(options: Options) {
 
   async function sendItem(item: QueueItem): Promise<ChangeEvent[] | void> {
     try {
-      return await getDefinition(item).send(options.createClient(item.id), item.payload);
+      const client = options.createClient(item.id);
+      return await getDefinition(item).send(client, item.payload, options.uploadMedia);
     } catch (error) {
       if (!(error instanceof ReplayedRequestError)) throw error;
     }

@@ -5,6 +5,7 @@ import { createCacheWriter } from './cacheWriter';
 import { type Checkpoint, loadCatchUp } from './catchUp';
 import { createEventDispatcher } from './eventDispatcher';
 import { startLiveUpdates } from './liveUpdates';
+import { createMediaLibrary, type MediaLibrary } from './media/mediaLibrary';
 import { type ApiClient, createApiClient } from '../api/client';
 import type { Company } from '../api/company';
 import { type ApiError, isSessionError, NetworkError } from '../api/errors';
@@ -34,6 +35,7 @@ export type Runtime = {
   queue: OutboundQueue<Operation>;
   sender: QueueSender;
   drafts: Drafts;
+  mediaLibrary: MediaLibrary;
   socket: SocketClient;
   syncStatus: SyncStatusStore;
   catchUp: () => Promise<boolean>;
@@ -79,6 +81,16 @@ export async function startRuntime(options: Options): Promise<Runtime> {
   );
   const draftStorage = createEntryStorage<Draft>(services.storage, getPrefix('drafts'), freeSpace);
   const queue = await loadOutboundQueue<Operation>(queueStorage);
+  const drafts = await loadDrafts(draftStorage);
+  const mediaLibrary = createMediaLibrary({
+    services,
+    serverUrl,
+    token,
+    userId: user.id,
+    queue,
+    drafts,
+    signal,
+  });
 
   function reportSessionError(error: unknown): void {
     if (isSessionError(error) && !signal.aborted) options.onSessionError(error);
@@ -105,6 +117,7 @@ export async function startRuntime(options: Options): Promise<Runtime> {
     dispatcher,
     signal,
     catchUp,
+    uploadMedia: mediaLibrary.uploadMedia,
     createClient: (idempotencyKey) => createApiClient({ ...clientOptions, idempotencyKey }),
   });
 
@@ -116,7 +129,8 @@ export async function startRuntime(options: Options): Promise<Runtime> {
     cache,
     queue,
     sender,
-    drafts: await loadDrafts(draftStorage),
+    drafts,
+    mediaLibrary,
     // Catching up after each disconnect detects a revoked session, and polls where sockets are blocked.
     socket: createSocketClient({
       services,
@@ -131,6 +145,7 @@ export async function startRuntime(options: Options): Promise<Runtime> {
     eraseStoredData: async () => {
       const storages = [cacheStorage, syncStorage, queueStorage, draftStorage];
       await Promise.all(storages.map((storage) => storage.removeEntries()));
+      await mediaLibrary.eraseFiles();
     },
   };
   startPrefetching(runtime);

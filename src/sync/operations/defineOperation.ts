@@ -1,5 +1,7 @@
 import type { ApiClient } from '../../api/client';
+import type { Media } from '../../api/media';
 import type { ChangeEvent } from '../../api/sync';
+import type { UploadMedia } from '../media/attachments';
 
 /** A kind of write. Its payload is stored as JSON, so changing the payload's shape needs a migration. */
 export type OperationDefinition<Payload> = {
@@ -7,7 +9,13 @@ export type OperationDefinition<Payload> = {
   actionLabel: string;
   getPartition(payload: Payload): string;
   /** Returning the resulting events saves the catch-up request that otherwise follows. */
-  send(client: ApiClient, payload: Payload): Promise<ChangeEvent[] | void>;
+  send(
+    client: ApiClient,
+    payload: Payload,
+    uploadMedia: UploadMedia,
+  ): Promise<ChangeEvent[] | void>;
+  /** The attachment, whose file stays on the phone for as long as the item is in the queue. */
+  getMedia?(payload: Payload): Media | undefined;
   /** When defined, a refused item stays in the queue with Retry and Delete instead of being undone. */
   getTypedText?(payload: Payload): string;
   /** Adjusts a refused item for the user's Retry. */

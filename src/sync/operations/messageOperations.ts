@@ -2,12 +2,15 @@ import { type ConversationPayload, getConversationPartition } from './conversati
 import { defineOperation } from './defineOperation';
 import { unwrapResponse } from '../../api/client';
 import { getConversationParams } from '../../api/conversations';
+import type { Media } from '../../api/media';
 import type { MessagePreview } from '../../api/messages';
 import type { Schemas } from '../../api/types';
 
 type SendPayload = ConversationPayload<Schemas['MessageCreate']> & {
   /** Shown as the quote until the server has stored the message. */
   replyTo?: MessagePreview;
+  /** Uploaded first, unless the server already has it. It supplies `body.media_id`. */
+  media?: Media;
 };
 
 type MessageTarget = { conversationId: string; messageId: string };
@@ -25,11 +28,12 @@ export const messageOperations = {
     getTypedText: ({ body }) => body.body ?? '',
     // The user has now seen who took the conversation and replies all the same.
     prepareRetry: (payload) => ({ ...payload, body: { ...payload.body, is_claim: false } }),
-    send: async (client, { conversationId, body }) => {
+    getMedia: ({ media }) => media,
+    send: async (client, { conversationId, body, media }, uploadMedia) => {
       const params = getConversationParams(conversationId);
       const result = await client.POST('/conversations/{conversation_id}/messages', {
         params,
-        body,
+        body: media ? { ...body, media_id: (await uploadMedia(media)).id } : body,
       });
       // A claim changes the conversation too, which only a catch-up returns.
       if (!body.is_claim) return [{ type: 'message.new', data: unwrapResponse(result) }];

@@ -28,7 +28,7 @@ export function buildQueuedMessage(item: QueueItem<'sendMessage'>, userId: strin
     created_at: item.createdAt,
     body: body.body ?? null,
     media_url: null,
-    media: null,
+    media: item.payload.media ?? null,
     reply_to_id: body.reply_to_id ?? null,
     reply_to: replyTo ?? null,
     template_name: null,

@@ -1,0 +1,4 @@
+export function formatPlaybackTime(durationMs: number): string {
+  const secondCount = Math.round(durationMs / 1000);
+  return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
+}

@@ -1,0 +1,5 @@
+import { View } from 'react-native';
+
+const player = { play: () => undefined };
+
+export const videoMock = { useVideoPlayer: () => player, VideoView: View };
