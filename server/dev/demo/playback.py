@@ -3,6 +3,7 @@
 import re
 from dataclasses import dataclass, field
 from datetime import datetime
+from pathlib import Path
 from uuid import uuid4
 
 from sqlalchemy import select
@@ -19,13 +20,18 @@ from ansero.features.inbound.service import apply_event
 from ansero.features.messages.editing import edit_message
 from ansero.features.messages.schemas import MessageCreate, MessageEdit
 from ansero.features.messages.sending import create_message
-from ansero.features.messages.store import set_reaction
+from ansero.features.messages.store import record_message_change, set_reaction
 from ansero.features.outbox.statuses import advance_status, fail_message
 from ansero.models.conversations import Conversation
+from ansero.models.media import Media
 from ansero.models.messages import Message
 from ansero.models.users import User
 from dev.demo import transcript
+from dev.demo.files import create_demo_media
 from dev.demo.records import Demo
+from dev.samples.recordings import build_audio
+
+ATTACHMENT_DIRECTORY = Path(__file__).with_name("attachments")
 
 
 @dataclass(frozen=True)
@@ -76,19 +82,26 @@ class Playback:
         )
         await apply_event(self.session, self.conversation.connection_id, event, now)
         statement = select(Message).where(Message.external_id == event.external_id)
-        return (await self.session.scalars(statement)).one()
+        message = (await self.session.scalars(statement)).one()
+        message.media = await self._create_media(step)
+        record_message_change(self.session, message)
+        return message
 
     async def _send_reply(self, step: transcript.ReplyStep, now: datetime) -> Message:
         options = [InteractiveOption(title=title) for title in step.buttons]
+        author = self._get_user(step.by)
+        media = await self._create_media(step)
+        if media:
+            media.uploader_id = author.id
         request = MessageCreate(
             client_id=uuid4(),
-            type=MessageType.INTERACTIVE if options else MessageType.TEXT,
+            type=MessageType.INTERACTIVE if options else step.type,
+            media_id=media.id if media else None,
             body=step.reply,
             interactive=Interactive(kind="buttons", options=options) if options else None,
             reply_to_id=self._get_message(step.quote).id if step.quote else None,
         )
         self.conversation.unread = 0
-        author = self._get_user(step.by)
         message = await create_message(self.session, author, self.conversation.id, request, now)
         if step.failure:
             failure = ChannelFailure(kind=FailureKind.RETRYABLE, reason=step.failure)
@@ -115,6 +128,16 @@ class Playback:
         else:
             event = MessageEdited(target_external_id=message.external_id, body=body, timestamp=now)
             await apply_event(self.session, message.connection_id, event, now)
+
+    async def _create_media(self, step: transcript.MessageStep) -> Media | None:
+        if step.voice_seconds:
+            content = build_audio(step.voice_seconds)
+        elif step.file:
+            content = (ATTACHMENT_DIRECTORY / step.file).read_bytes()
+        else:
+            return None
+        file_name = step.file if step.type == MessageType.DOCUMENT else None
+        return await create_demo_media(self.session, self.demo, content, step.type, file_name)
 
     def _get_user(self, first_name: str) -> User:
         [user] = [user for name, user in self.demo.users.items() if name.startswith(first_name)]

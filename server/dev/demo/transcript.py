@@ -28,18 +28,23 @@ class BaseStep(BaseModel):
     ago: Annotated[timedelta, BeforeValidator(parse_duration)] | None = None
 
 
-class InboundStep(BaseStep):
-    customer: str
+class MessageStep(BaseStep):
+    type: MessageType = MessageType.TEXT
     # The start of an earlier message's text.
     quote: str | None = None
-    type: MessageType = MessageType.TEXT
+    # A file name in attachments/.
+    file: str | None = None
+    voice_seconds: int | None = None
+
+
+class InboundStep(MessageStep):
+    customer: str
     details: MessageDetails | None = None
 
 
-class ReplyStep(BaseStep):
+class ReplyStep(MessageStep):
     reply: str
     by: str
-    quote: str | None = None
     buttons: list[str] = []
     status: MessageStatus = MessageStatus.READ
     failure: str | None = None

@@ -32,7 +32,7 @@ async def open_simulator_app(
         httpx.AsyncClient(base_url=api_url, timeout=30, trust_env=False) as api_client,
         open_context(settings) as context,
     ):
-        yield create_simulator_app(Simulator(context, state, api_client))
+        yield create_simulator_app(Simulator(context, state, api_client, context.clock()))
 
 
 def create_simulator_app(simulator: Simulator) -> FastAPI:

@@ -1,11 +1,10 @@
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
 import httpx
 
 from ansero.channels.adapter import ChannelAccount
-from ansero.core.clock import get_utc_now
 from ansero.core.context import AppContext
 from ansero.core.encryption import decrypt_credentials
 from ansero.core.transactions import open_transaction
@@ -21,7 +20,7 @@ class Simulator:
     context: AppContext
     state: FakeState
     api_client: httpx.AsyncClient
-    started_at: datetime = field(default_factory=get_utc_now)
+    started_at: datetime
 
     async def get_channel(self, connection_id: UUID) -> ChannelSimulator:
         async with open_transaction(self.context) as session:

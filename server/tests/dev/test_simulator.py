@@ -1,0 +1,82 @@
+from datetime import timedelta
+
+import httpx
+import pytest
+
+from dev.simulator.app import create_simulator_app
+from dev.simulator.service import Simulator
+from tests.support.api import get_json, list_messages, send_message
+from tests.support.factories import create_message
+
+
+@pytest.fixture
+async def simulator_client(app, context, fake_state):
+    api_client = httpx.AsyncClient(
+        transport=httpx.ASGITransport(app), base_url="https://ansero.test"
+    )
+    simulator_app = create_simulator_app(
+        Simulator(context, fake_state, api_client, context.clock())
+    )
+    return httpx.AsyncClient(
+        transport=httpx.ASGITransport(simulator_app), base_url="http://localhost"
+    )
+
+
+@pytest.fixture
+def chat_path(conversation):
+    customer_id = conversation.identity.phone
+    return f"/simulator/connections/{conversation.connection_id}/customers/{customer_id}/messages"
+
+
+@pytest.mark.usefixtures("simulator_client")
+async def test_reply_is_answered_with_receipts(agent_client, conversation):
+    await send_message(agent_client, conversation)
+
+    [message] = await list_messages(agent_client, conversation)
+    assert message["status"] == "read"
+
+
+async def test_customer_sees_a_reply_once(agent_client, conversation, simulator_client, chat_path):
+    await send_message(agent_client, conversation, "Until six")
+
+    messages = await get_json(simulator_client, chat_path)
+
+    assert [message["body"] for message in messages] == ["Until six"]
+
+
+async def test_chat_starts_with_stored_history(
+    session, now, conversation, simulator_client, chat_path
+):
+    await create_message(session, conversation, "Hello", now - timedelta(days=1))
+
+    messages = await get_json(simulator_client, chat_path)
+
+    assert [message["body"] for message in messages] == ["Hello"]
+
+
+async def test_edit_reaches_the_thread(
+    session, agent_client, conversation, simulator_client, chat_path
+):
+    original = await create_message(session, conversation, "Monday")
+
+    await simulator_client.patch(f"{chat_path}/{original.external_id}", json={"body": "Friday"})
+
+    [message] = await list_messages(agent_client, conversation)
+    assert message["body"] == "Friday"
+
+
+async def test_deletion_reaches_the_thread(
+    session, agent_client, conversation, simulator_client, chat_path
+):
+    original = await create_message(session, conversation)
+
+    await simulator_client.delete(f"{chat_path}/{original.external_id}")
+
+    [message] = await list_messages(agent_client, conversation)
+    assert message["deleted_at"] is not None
+
+
+async def test_simulator_refuses_another_host_name(simulator_client):
+    response = await simulator_client.get("/", headers={"Host": "example.test"})
+
+    assert response.status_code == 400
