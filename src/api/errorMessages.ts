@@ -1,4 +1,5 @@
 import { ApiError, type ErrorCode, NetworkError } from './errors';
+import { formatSentence } from '../lib/formatSentence';
 
 type Message = string | ((parameters: Record<string, string>) => string);
 
@@ -8,7 +9,7 @@ const messages: Partial<Record<ErrorCode, Message>> = {
   already_claimed: ({ assignee_name }) => `${assignee_name} has already taken this conversation.`,
   appointment_not_upcoming: 'This appointment has already started, or is cancelled or done.',
   body_too_large: 'This is too large to send.',
-  channel_rejected: ({ reason }) => `The channel refused: ${reason}.`,
+  channel_rejected: ({ reason }) => formatSentence(`${reason}`),
   conflict: 'Someone else has just changed this. Please try again.',
   connection_archived: 'This channel is no longer connected.',
   customer_replied: 'The customer wrote again in the meantime.',

@@ -40,13 +40,14 @@ export function RemoveButton({
   const mutation = useServerMutation(sendRequest);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
+  // The removal can unmount this button, after which the callbacks of mutate() would not run.
   function removeRecord(): void {
-    mutation.mutate(undefined, {
-      onSuccess: () => onRemoved(`${name} ${verb.toLowerCase()}d`),
-      onError: (error) => {
+    mutation.mutateAsync().then(
+      () => onRemoved(`${name} ${verb.toLowerCase()}d`),
+      (error: unknown) => {
         if (hasErrorCode(error, 'destination_required')) onDestinationRequired?.();
       },
-    });
+    );
   }
 
   return (

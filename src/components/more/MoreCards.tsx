@@ -2,14 +2,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { SettingsCard } from './SettingsCard';
 import { TeamAdminCard } from './TeamAdminCard';
-import { useIsAdmin } from '../../hooks/session/useCurrentUser';
+import { useIsAdmin, useIsSupervisor } from '../../hooks/session/useCurrentUser';
 import { spacing } from '../../theme/tokens';
+import { ConnectionsCard } from '../connections/ConnectionsCard';
 
 export function MoreCards() {
   const isAdmin = useIsAdmin();
+  const isSupervisor = useIsSupervisor();
 
   return (
     <View style={styles.grid}>
+      {isSupervisor && <ConnectionsCard />}
       {isAdmin && <TeamAdminCard />}
       <SettingsCard />
     </View>

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import Plug from 'lucide-react-native/icons/plug';
+
+import { getFaultyConnections } from './connectionStatus';
+import { getConnectionsQuery } from '../../api/connections';
+import { useApiClient } from '../../hooks/session/useRuntime';
+import { MoreCard } from '../more/MoreCard';
+
+export function ConnectionsCard() {
+  const navigation = useNavigation();
+  const { data: connections } = useQuery(getConnectionsQuery(useApiClient()));
+  const faultyCount = getFaultyConnections(connections ?? []).length;
+
+  return (
+    <MoreCard
+      icon={Plug}
+      hue="cyan"
+      title="Connections"
+      figure={connections && formatFigure(connections.length, faultyCount)}
+      isAlert={faultyCount > 0}
+      onPress={() => navigation.navigate('Connections')}
+    />
+  );
+}
+
+function formatFigure(connectionCount: number, faultyCount: number): string {
+  if (faultyCount > 0) return `${faultyCount} ${faultyCount === 1 ? 'needs' : 'need'} attention`;
+  return connectionCount > 0 ? `${connectionCount} connected` : 'None yet';
+}

@@ -1,0 +1,5 @@
+import { capitalizeText } from './capitalizeText';
+
+export function formatSentence(text: string): string {
+  return capitalizeText(text).replace(/\.?$/, '.');
+}
