@@ -4,6 +4,7 @@ import { getCompanyQuery } from '../api/company';
 import { getConnectionsQuery } from '../api/connections';
 import { getContactListQuery } from '../api/contacts';
 import { getConversationListQuery } from '../api/conversations';
+import { getStickersQuery } from '../api/media';
 import { getThreadQuery } from '../api/messages';
 import { flattenPages } from '../api/pages';
 import { getQueuesQuery } from '../api/queues';
@@ -29,6 +30,7 @@ export function startPrefetching(runtime: Runtime): void {
       queryClient.prefetchQuery(getQueuesQuery(client)),
       queryClient.prefetchInfiniteQuery(getContactListQuery(client)),
       queryClient.prefetchQuery(getStagesQuery(client)),
+      queryClient.prefetchQuery(getStickersQuery(client)),
       queryClient.prefetchQuery(getTagsQuery(client)),
       queryClient.prefetchQuery(getUsersQuery(client)),
     ]);

@@ -51,6 +51,7 @@ export function ComposerBar({
   const mode = modes[isNote ? 'note' : 'message'];
   const tiles = features.flatMap((feature) => feature.tiles ?? []);
   const sendFeatureContent = features.find((feature) => feature.onSend)?.onSend;
+  const isDisabledByFeature = features.some((feature) => feature.isSendDisabled);
   const isEmpty = !text.trim() && !sendFeatureContent;
   const excessCount = countExcessCharacters(text, textLimit);
 
@@ -101,7 +102,7 @@ export function ComposerBar({
                 <SendButton
                   isNote={isNote}
                   isEditing={isEditing}
-                  isDisabled={isSendDisabled || isEmpty || excessCount > 0}
+                  isDisabled={isSendDisabled || isDisabledByFeature || isEmpty || excessCount > 0}
                   onPress={() => (sendFeatureContent ?? onSend)()}
                 />
               )}

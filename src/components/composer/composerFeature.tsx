@@ -30,6 +30,7 @@ export type ComposerFeature = Slots & {
   tiles?: ComposerTile[];
   /** Set while the feature has content of its own. Send then calls this, even without text. */
   onSend?: () => void;
+  isSendDisabled?: boolean;
 };
 
 export function renderSlot(features: ComposerFeature[], slot: keyof Slots): ReactNode {

@@ -9,6 +9,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import Video from 'lucide-react-native/icons/video';
 
 import type { MessagePreview } from '../../api/messages';
+import { formatPlaybackTime } from '../../lib/formatPlaybackTime';
 
 type Content = Pick<MessagePreview, 'type' | 'body'> & Partial<MessagePreview>;
 
@@ -33,14 +34,9 @@ export function formatMessagePreview(message: Content): string {
   if (text) return text;
   if (message.type === 'document' && message.file_name) return message.file_name;
   const { label } = messageTypes[message.type];
-  return message.duration_ms ? `${label} · ${formatDuration(message.duration_ms)}` : label;
+  return message.duration_ms ? `${label} · ${formatPlaybackTime(message.duration_ms)}` : label;
 }
 
 export function getMessagePreviewIcon(message: Content): LucideIcon | undefined {
   return message.is_deleted ? Ban : messageTypes[message.type].icon;
-}
-
-function formatDuration(durationMs: number): string {
-  const secondCount = Math.round(durationMs / 1000);
-  return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
 }

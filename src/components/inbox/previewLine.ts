@@ -10,7 +10,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { Conversation } from '../../api/conversations';
 import type { MessagePreview } from '../../api/messages';
 import { matchesPhone } from '../../lib/searchText';
-import type { Draft } from '../../stores/drafts';
+import { type Draft, hasDraftContent } from '../../stores/drafts';
 import type { ColorName } from '../../theme/colors';
 import { formatMessagePreview, getMessagePreviewIcon } from '../conversation/messagePreview';
 
@@ -45,8 +45,9 @@ export function buildPreviewLine(sources: Sources): PreviewLine {
     return { text: contact.formatted_phone, icon: Phone };
   }
   if (failedMessage) return buildMessageLine(failedMessage);
-  if (draft?.text.trim()) {
-    return { text: formatMessagePreview({ type: 'text', body: draft.text }), marker: draftMarker };
+  if (draft && hasDraftContent(draft)) {
+    const type = draft.attachments?.[0]?.type ?? 'text';
+    return { text: formatMessagePreview({ type, body: draft.text }), marker: draftMarker };
   }
   return lastMessage ? buildMessageLine(lastMessage) : { text: 'No messages yet' };
 }

@@ -2,6 +2,7 @@ import Database from 'lucide-react-native/icons/database';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { useMediaCache } from '../../hooks/media/useMediaCache';
 import { useRuntime } from '../../hooks/session/useRuntime';
 import { formatFileSize } from '../../lib/formatFileSize';
 import { Button } from '../../ui/Button';
@@ -11,7 +12,11 @@ import { Dialog } from '../../ui/Dialog';
 export function CacheUsageRow() {
   const { cache } = useRuntime();
   const sizeBytes = useStore(cache.store, (state) => state.sizeBytes);
+  const mediaCache = useMediaCache();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const fileUsage = mediaCache.sizeBytes
+    ? `, plus ${formatFileSize(mediaCache.sizeBytes)} of files`
+    : '';
 
   return (
     <>
@@ -19,7 +24,9 @@ export function CacheUsageRow() {
         icon={Database}
         hue="cyan"
         title="Saved on this phone"
-        subtitle={sizeBytes > 0 ? `${formatFileSize(sizeBytes)} in use` : 'Nothing saved'}
+        subtitle={
+          sizeBytes > 0 ? `${formatFileSize(sizeBytes)} in use${fileUsage}` : 'Nothing saved'
+        }
         trailing={
           <Button
             label="Clear"
@@ -37,7 +44,7 @@ export function CacheUsageRow() {
         message="Conversations will need a connection the next time you open them. Your drafts and unsent messages stay."
         confirmLabel="Clear data"
         onClose={() => setIsDialogOpen(false)}
-        onConfirm={() => void cache.clearCache()}
+        onConfirm={() => void Promise.all([cache.clearCache(), mediaCache.clearCache()])}
       />
     </>
   );

@@ -3,6 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { StyleSheet, View } from 'react-native';
 
+import { getMediaLabel } from '../../hooks/media/attachmentRules';
 import { useRuntime } from '../../hooks/session/useRuntime';
 import { capitalizeText } from '../../lib/capitalizeText';
 import { formatTime } from '../../lib/formatTime';
@@ -29,6 +30,7 @@ export function UnsentItemCard({ item }: Props) {
   const { queryClient, queue, sender } = useRuntime();
   const definition = getDefinition(item);
   const typedText = definition.getTypedText?.(item.payload);
+  const media = definition.getMedia?.(item.payload);
   const conversation = findCachedConversation(queryClient, item.partition);
 
   return (
@@ -42,6 +44,7 @@ export function UnsentItemCard({ item }: Props) {
         </View>
         <StatusLabel {...statuses[item.state]} />
       </View>
+      {media && <Typography weight="medium">{getMediaLabel(media)}</Typography>}
       {typedText ? <Typography color="textSecondary">{typedText}</Typography> : null}
       {item.failureReason ? <Notice hue="red" message={item.failureReason} /> : null}
       {canDeleteItem(item) && (

@@ -44,9 +44,14 @@ export function createDownloadCache(files: FileService, transfers: Transfers, us
     }
   }
 
+  async function measureCache(): Promise<number> {
+    const entries = await files.listDirectories(directory);
+    return entries.reduce((totalBytes, entry) => totalBytes + entry.sizeBytes, 0);
+  }
+
   async function clearCache(): Promise<void> {
     await Promise.all([files.removeDirectory(directory), files.clearImageCache()]);
   }
 
-  return { getPath, loadUri, addCopy, clearCache };
+  return { getPath, loadUri, addCopy, measureCache, clearCache };
 }

@@ -79,6 +79,7 @@ export function createMediaLibrary({ services, userId, queue, drafts, ...options
     cancelUpload,
     loadUri,
     shareMedia,
+    measureCache: cache.measureCache,
     clearCache: cache.clearCache,
     eraseFiles: () => Promise.all([cache.clearCache(), attachments.removeAll()]),
   };

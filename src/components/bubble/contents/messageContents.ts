@@ -5,10 +5,16 @@ import { LocationContent } from './LocationContent';
 import type { MessageContentProps } from './MessageContentProps';
 import { UnavailableContent } from './UnavailableContent';
 import type { Message } from '../../../api/messages';
+import { MediaContent } from '../../media/MediaContent';
 
 /** A type that is not listed is shown as text. */
 export const messageContents: Partial<Record<Message['type'], ComponentType<MessageContentProps>>> =
   {
+    image: MediaContent,
+    video: MediaContent,
+    audio: MediaContent,
+    sticker: MediaContent,
+    document: MediaContent,
     contact_card: ContactCardContent,
     location: LocationContent,
     unsupported: UnavailableContent,

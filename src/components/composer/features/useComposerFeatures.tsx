@@ -3,6 +3,7 @@ import { useMentionFeature } from './useMentionFeature';
 import { useNoteFeature } from './useNoteFeature';
 import { useReplyFeature } from './useReplyFeature';
 import type { Composer } from '../../../hooks/composer/useComposer';
+import { useConversationMediaFeature } from '../../media/useConversationMediaFeature';
 import { type ComposerFeature, renderSlot } from '../composerFeature';
 import { WindowClosedStrip } from '../WindowClosedStrip';
 
@@ -16,6 +17,7 @@ export function useComposerFeatures(composer: Composer): ComposerFeature[] {
     useNoteFeature(composer),
     // The reply strip stays directly below the note heading.
     useReplyFeature(composer),
+    useConversationMediaFeature(composer),
   ];
   if (draft.edit) return [editFeature, mentionFeature];
 

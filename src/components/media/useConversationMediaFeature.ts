@@ -1,0 +1,13 @@
+import { useMediaFeature } from './useMediaFeature';
+import type { Composer } from '../../hooks/composer/useComposer';
+import type { ComposerFeature } from '../composer/composerFeature';
+
+export function useConversationMediaFeature(composer: Composer): ComposerFeature {
+  return useMediaFeature({
+    draftKey: composer.conversation.id,
+    capabilities: composer.isNote ? undefined : composer.capabilities,
+    isBlocked: composer.isBlocked,
+    sendPart: ({ text, media }) =>
+      composer.sendMessage({ type: media?.type, body: text || undefined }, { media }),
+  });
+}
