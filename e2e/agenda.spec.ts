@@ -49,7 +49,12 @@ test('today’s agenda opens and takes a change offline without having been open
   await expect.poll(agenda.listAppointments).toMatchObject([{ status: 'cancelled' }]);
 });
 
-test('an appointment is deleted from its form', async ({ app, page, company, customer }) => {
+test('an appointment is deleted from its form, unsaved input included', async ({
+  app,
+  page,
+  company,
+  customer,
+}) => {
   const agenda = await createAgenda(company, customer);
   await agenda.bookAppointment({ dayOffset: 0 });
   await app.signIn(company.agent);
@@ -57,6 +62,7 @@ test('an appointment is deleted from its form', async ({ app, page, company, cus
 
   await getAppointmentBlock(page, 'Pending').click();
   await page.getByRole('button', { name: 'Edit' }).click();
+  await page.getByLabel('Notes').fill('Booked by mistake');
   await page.getByRole('button', { name: 'Delete appointment' }).click();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
 
@@ -82,4 +88,21 @@ test('an appointment booked from a conversation shows in its header', async ({
   await page.getByRole('button', { name: 'Book appointment' }).click();
 
   await expect(page.getByRole('button', { name: /^Next appointment/ })).toBeVisible();
+});
+
+test('swiping the dates to the left shows the next week', async ({
+  app,
+  page,
+  company,
+  customer,
+}) => {
+  const agenda = await createAgenda(company, customer);
+  await agenda.bookAppointment({ dayOffset: 7 });
+  await app.signIn(company.agent);
+  await openAgenda(page);
+  const dates = page.getByRole('tablist', { name: 'Dates' }).getByRole('tab');
+
+  await dates.last().dragTo(dates.nth(3), { steps: 8 });
+
+  await expect(getAppointmentBlock(page, 'Pending')).toBeInViewport();
 });

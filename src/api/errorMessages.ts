@@ -10,6 +10,7 @@ const messages: Partial<Record<ErrorCode, Message>> = {
   appointment_not_upcoming: 'This appointment has already started, or is cancelled or done.',
   body_too_large: 'This is too large to send.',
   channel_rejected: ({ reason }) => formatSentence(`${reason}`),
+  confirmation_window_closed: 'The customer’s 24-hour window isn’t open at that time.',
   conflict: 'Someone else has just changed this. Please try again.',
   connection_archived: 'This channel is no longer connected.',
   customer_replied: 'The customer wrote again in the meantime.',

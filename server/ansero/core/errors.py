@@ -8,6 +8,7 @@ class ErrorCode(StrEnum):
     BODY_TOO_LARGE = auto()
     CANNOT_START_CONVERSATION = auto()
     CHANNEL_REJECTED = auto()
+    CONFIRMATION_WINDOW_CLOSED = auto()
     CONFLICT = auto()
     CONNECTION_ARCHIVED = auto()
     CURSOR_EXPIRED = auto()

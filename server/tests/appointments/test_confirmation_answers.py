@@ -65,6 +65,16 @@ async def test_reschedule_flags_the_appointment(
     assert (appointment["status"], appointment["is_reschedule_requested"]) == ("pending", True)
 
 
+async def test_agent_confirmation_clears_the_reschedule_flag(
+    agent_client, appointment_path, whatsapp, conversation, sent_request
+):
+    await tap_button(whatsapp, conversation, sent_request, "Reschedule")
+
+    response = await agent_client.patch(appointment_path, json={"status": "confirmed"})
+
+    assert response.json()["is_reschedule_requested"] is False
+
+
 @pytest.mark.parametrize(
     ("changes", "expected_status"),
     [({"start": "2027-01-18T09:00:00Z"}, "rescheduled"), ({"status": "cancelled"}, "cancelled")],

@@ -73,7 +73,7 @@ async def test_day_before_is_refused_once_it_has_passed(agent_client, book_appoi
 async def test_request_is_refused_when_the_window_closes_first(agent_client, appointment_path):
     response = await post_confirmation_request(agent_client, appointment_path, "day_before")
 
-    assert response.json()["code"] == "window_closed"
+    assert response.json()["code"] == "confirmation_window_closed"
 
 
 async def test_request_never_uses_a_hidden_conversation(

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { statusStyles } from './statusStyles';
 import type { Appointment } from '../../api/appointments';
 import { formatTimeRange } from '../../lib/agenda/periods';
+import { convertToLocal } from '../../lib/timeZones';
 import { useColors } from '../../theme/ThemeProvider';
 import { COMPACT_FONT_SCALE, controlSize, iconSize, radius, spacing } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
@@ -33,10 +34,12 @@ export const AppointmentBlock = memo(function AppointmentBlock({
   const status = statusStyles[appointment.status];
   const timeRange = formatTimeRange(appointment, timeZone);
   const isFullWidth = columnCount === 1;
-  const details = isFullWidth
-    ? [`${timeRange} · ${professionalName}`, notes].filter(Boolean)
-    : [timeRange, professionalName];
-  const hasStatusLine = columnCount === 2 && maxDetailLineCount > details.length;
+  const remark = appointment.is_reschedule_requested ? 'Asked for another time' : notes;
+  const narrowTime = columnCount > 2 ? convertToLocal(appointment.start, timeZone).time : timeRange;
+  const [firstDetail, secondDetail] = isFullWidth
+    ? [`${timeRange} · ${professionalName}`, remark]
+    : [narrowTime, professionalName];
+  const hasStatusLine = columnCount === 2 && maxDetailLineCount > 2;
   const textProps = Number.isFinite(maxDetailLineCount)
     ? { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE }
     : { numberOfLines: 2 };
@@ -49,25 +52,30 @@ export const AppointmentBlock = memo(function AppointmentBlock({
     >
       <View style={[styles.bar, { backgroundColor: colors[status.hue] }]} />
       <View style={styles.text}>
-        <View style={styles.titleLine}>
+        <View style={styles.line}>
           <Typography
             variant="secondary"
             weight="semibold"
             {...textProps}
-            style={[styles.name, appointment.status === 'cancelled' && styles.cancelled]}
+            style={[styles.text, appointment.status === 'cancelled' && styles.cancelled]}
           >
             {contact.name}
           </Typography>
           {isFullWidth && <StatusLabel {...status} />}
-          {!isFullWidth && !hasStatusLine && (
-            <Icon icon={status.icon} size={iconSize.sm} color={status.hue} />
-          )}
         </View>
-        {details.slice(0, maxDetailLineCount).map((detail, index) => (
-          <Typography key={index} variant="footnote" color="textSecondary" {...textProps}>
-            {detail}
+        <View style={styles.line}>
+          {!isFullWidth && !hasStatusLine && (
+            <Icon icon={status.icon} size={iconSize.xs} color={status.hue} />
+          )}
+          <Typography variant="footnote" color="textSecondary" {...textProps} style={styles.text}>
+            {firstDetail}
           </Typography>
-        ))}
+        </View>
+        {secondDetail && maxDetailLineCount > 1 ? (
+          <Typography variant="footnote" color="textSecondary" {...textProps}>
+            {secondDetail}
+          </Typography>
+        ) : null}
         {hasStatusLine && <StatusLabel {...status} style={styles.statusLine} />}
       </View>
     </Touchable>
@@ -89,8 +97,7 @@ const styles = StyleSheet.create({
   },
   bar: { width: 3, marginVertical: spacing.xxs, borderRadius: radius.pill },
   text: { flex: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   cancelled: { textDecorationLine: 'line-through' },
   statusLine: { marginTop: 'auto' },
 });

@@ -53,7 +53,8 @@ export function AppointmentButtons({ appointment, handlers }: Props) {
 function listActions(appointment: Appointment, nowMs: number): AppointmentAction[] {
   if (!isAppointmentOpen(appointment)) return ['reopen', 'edit'];
   const actions: AppointmentAction[] = [];
-  if (appointment.status !== 'confirmed') actions.push('confirm');
+  const isConfirmed = appointment.status === 'confirmed' && !appointment.is_reschedule_requested;
+  if (!isConfirmed) actions.push('confirm');
   if (getStartMs(appointment) > nowMs) actions.push('ask');
   return [...actions, 'reschedule', 'edit', 'complete', 'cancel'];
 }

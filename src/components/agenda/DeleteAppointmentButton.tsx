@@ -7,14 +7,19 @@ import { useAppointmentActions } from '../../hooks/agenda/useAppointmentActions'
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 
-type Props = { appointment: Appointment };
+type Props = {
+  appointment: Appointment;
+  /** Discards unsaved input, about which the form would otherwise ask when it closes. */
+  onConfirm: () => void;
+};
 
-export function DeleteAppointmentButton({ appointment }: Props) {
+export function DeleteAppointmentButton({ appointment, onConfirm }: Props) {
   const navigation = useNavigation();
   const { deleteAppointment } = useAppointmentActions();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   async function deleteAndClose(): Promise<void> {
+    onConfirm();
     if (await deleteAppointment(appointment)) navigation.goBack();
   }
 

@@ -20,8 +20,8 @@ export function NoProfessionalsView() {
       title="No professionals yet"
       message={
         isAdmin
-          ? 'Add the people whom your customers book appointments with.'
-          : 'Ask an administrator to add the people whom customers book appointments with.'
+          ? 'Add the people your customers book appointments with.'
+          : 'Ask an administrator to add the people your customers book appointments with.'
       }
       action={isAdmin ? action : undefined}
     />

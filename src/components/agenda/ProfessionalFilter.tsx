@@ -13,10 +13,12 @@ type Props = {
 };
 
 export function ProfessionalFilter({ professionals, selectedId, onSelect, onTodayPress }: Props) {
+  const options =
+    professionals.length > 0 ? [{ id: undefined, name: 'All' }, ...professionals] : [];
   return (
     <ChipGroup isScrollable>
       {onTodayPress && <Chip label="Today" trailingIcon={Undo2} onPress={onTodayPress} />}
-      {[{ id: undefined, name: 'All' }, ...professionals].map(({ id, name }) => (
+      {options.map(({ id, name }) => (
         <Chip
           key={id ?? name}
           role="radio"

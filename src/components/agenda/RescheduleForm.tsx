@@ -21,7 +21,7 @@ export function RescheduleForm({ appointment, onSubmit }: Props) {
   const currentStart = convertToLocal(appointment.start, timeZone);
   const [localStart, setLocalStart] = useState(currentStart);
   const start = convertToInstant(localStart, timeZone).toISOString();
-  const movedAppointment = { ...appointment, start };
+  const movedAppointment: Appointment = { ...appointment, start, status: 'rescheduled' };
   const overlaps = useOverlaps(movedAppointment);
   const error = createStartSchema(timeZone).safeParse(localStart).error?.issues[0]?.message;
   const isMoved = localStart.date !== currentStart.date || localStart.time !== currentStart.time;

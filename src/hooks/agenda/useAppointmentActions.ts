@@ -20,7 +20,9 @@ export function useAppointmentActions() {
   async function enqueueWithToast(operation: Operation, title: string, result: Appointment) {
     const isStored = await enqueueOperation(operation);
     const detail = `${result.contact.name} · ${formatDayAndTime(result.start, timezone)}`;
-    if (isStored) showToast({ tone: 'success', title, detail });
+    // Only the server knows whether the customer can be reached.
+    const tone = operation.type === 'requestConfirmation' ? 'info' : 'success';
+    if (isStored) showToast({ tone, title, detail });
     return isStored;
   }
 

@@ -62,14 +62,20 @@ export function useAppointmentForm({ appointment, ...defaults }: AppointmentForm
     name: ['professional', 'start', 'durationMin'],
   });
   const period = buildPeriod({ start, durationMin }, timeZone);
-  const overlaps = useOverlaps({ ...appointment, ...period, professional_id: professional?.id });
+  const initialFields = appointment && buildFields(getFormValues(appointment, timeZone), timeZone);
+  const overlaps = useOverlaps({
+    ...period,
+    id: appointment?.id,
+    professional_id: professional?.id,
+    status: period.start === initialFields?.start ? appointment?.status : undefined,
+  });
 
   /** Resolves to false if the change could not be stored. */
-  function saveAppointment(values: Values): Promise<boolean> {
+  async function saveAppointment(values: Values): Promise<boolean> {
     const fields = buildFields(values, timeZone);
-    if (appointment) {
-      const initialFields = buildFields(getFormValues(appointment, timeZone), timeZone);
-      return editAppointment(appointment, pickChangedFields(initialFields, fields));
+    if (appointment && initialFields) {
+      const changes = pickChangedFields(initialFields, fields);
+      return Object.keys(changes).length === 0 || editAppointment(appointment, changes);
     }
     return bookAppointment({
       ...fields,

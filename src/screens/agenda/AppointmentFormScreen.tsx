@@ -88,7 +88,9 @@ export function AppointmentFormScreen({ route: { params } }: Props) {
         placeholder="What is it for? Only your team sees this."
         multiline
       />
-      {appointment && <DeleteAppointmentButton appointment={appointment} />}
+      {appointment && (
+        <DeleteAppointmentButton appointment={appointment} onConfirm={() => form.reset()} />
+      )}
     </FormScreen>
   );
 }

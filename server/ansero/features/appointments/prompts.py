@@ -8,7 +8,7 @@ from uuid import UUID
 from ansero.core.content import Interactive, InteractiveOption
 from ansero.core.enums import MessageType
 from ansero.features.appointments.answers import OPTION_TITLES
-from ansero.features.messages.errors import WindowClosedError
+from ansero.features.appointments.errors import ConfirmationWindowClosedError
 from ansero.features.messages.rules import is_reply_window_open
 from ansero.features.messages.schemas import MessageContent
 from ansero.models.appointments import Appointment
@@ -32,8 +32,8 @@ def build_prompt(
     for conversation in conversations:
         if is_reply_window_open(conversation, send_at):
             return Prompt(conversation.id, _build_buttons_content(appointment, local_start))
-    raise WindowClosedError(
-        f"window closed: Contact {appointment.contact_id} has no open window at {send_at}"
+    raise ConfirmationWindowClosedError(
+        f"Contact {appointment.contact_id} has no open reply window at {send_at}"
     )
 
 

@@ -65,6 +65,8 @@ async def update_appointment(
     is_moved = not changes.keys().isdisjoint({"start", "contact", "professional"})
     if is_moved or request.status in CLOSED_STATUSES:
         await void_confirmation_requests(session, appointment)
+    if request.status == AppointmentStatus.CONFIRMED:
+        appointment.is_reschedule_requested = False
     for field_name, value in changes.items():
         setattr(appointment, field_name, value)
     await session.flush()
