@@ -1,3 +1,7 @@
+import { Platform } from 'react-native';
+
+export const MONOSPACE_FONT_FAMILY = Platform.OS === 'ios' ? 'Menlo' : 'monospace';
+
 // Each weight is its own family: Android ignores fontWeight for fonts loaded at runtime.
 export const fontFamily = {
   regular: 'Inter_400Regular',

@@ -44,6 +44,17 @@ async def test_credentials_of_another_account_are_refused(admin_client, channel)
     assert response.json()["code"] == "channel_rejected"
 
 
+async def test_unknown_phone_number_id_is_explained(admin_client, network):
+    error = {"code": 100, "error_subcode": 33, "message": "Unsupported get request."}
+    network.answer_next_request(400, {"error": error})
+
+    response = await admin_client.post(
+        "/connections", json=build_request(Channel.WHATSAPP_OFFICIAL)
+    )
+
+    assert response.json()["parameters"]["reason"].startswith("the ID is wrong")
+
+
 async def test_pasted_values_are_trimmed(admin_client):
     request = build_request(access_token=" access-token-3000000001\n") | {
         "external_id": " 3000000001 "

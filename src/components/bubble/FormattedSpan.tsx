@@ -1,12 +1,10 @@
-import { Platform, Text, type TextStyle } from 'react-native';
+import { Text, type TextStyle } from 'react-native';
 
 import { useBubbleColors } from './bubbleTones';
 import { openLink } from './openLink';
 import type { TextFormat, TextSpan } from '../../lib/richText';
 import { useColors } from '../../theme/ThemeProvider';
-import { fontFamily, italicFontFamily } from '../../theme/typography';
-
-const MONOSPACE_FONT_FAMILY = Platform.OS === 'ios' ? 'Menlo' : 'monospace';
+import { fontFamily, italicFontFamily, MONOSPACE_FONT_FAMILY } from '../../theme/typography';
 
 type Props = { span: TextSpan };
 

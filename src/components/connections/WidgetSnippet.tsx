@@ -1,11 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import Copy from 'lucide-react-native/icons/copy';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getConnectionSetupQuery } from '../../api/connections';
 import { useApiClient } from '../../hooks/session/useRuntime';
 import { useColors } from '../../theme/ThemeProvider';
 import { radius, spacing } from '../../theme/tokens';
+import { MONOSPACE_FONT_FAMILY } from '../../theme/typography';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Typography } from '../../ui/Typography';
@@ -46,5 +47,5 @@ export function WidgetSnippet({ connectionId }: Props) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   snippet: { padding: spacing.md, borderRadius: radius.sm },
-  code: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
+  code: { fontFamily: MONOSPACE_FONT_FAMILY },
 });

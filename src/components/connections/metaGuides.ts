@@ -64,7 +64,10 @@ export const metaGuides: Partial<Record<Channel, MetaGuide>> = {
     webhookLocation: MESSENGER_LOCATION,
     fields: [
       { name: 'external_id', label: 'Page ID', hint: `In ${MESSENGER_LOCATION}.` },
-      { ...accessToken, hint: 'Press Generate next to the Page.' },
+      {
+        ...accessToken,
+        hint: 'Press Generate next to the Page. It needs the pages_messaging, pages_manage_metadata and pages_read_engagement permissions.',
+      },
       appSecret,
     ],
   },

@@ -2,6 +2,7 @@ from ansero.channels.errors import ChannelFailure, FailureKind
 from ansero.channels.meta.graph import GraphError
 
 WINDOW_CLOSED_CODE = 131047
+UNKNOWN_OBJECT_SUBCODE = 33
 
 RETRYABLE_CODES = {2, 4, 80007, 130429, 131000, 131016, 131056, 131057}
 
@@ -31,5 +32,9 @@ def classify_error(error: GraphError) -> ChannelFailure:
         return ChannelFailure(kind=FailureKind.RETRYABLE, reason="WhatsApp is busy")
     if error.code in CONNECTION_REASONS:
         return ChannelFailure(kind=FailureKind.CONNECTION, reason=CONNECTION_REASONS[error.code])
+    if error.error_subcode == UNKNOWN_OBJECT_SUBCODE:
+        return ChannelFailure(
+            kind=FailureKind.CONNECTION, reason="the ID is wrong, or the access token is not for it"
+        )
     reason = MESSAGE_REASONS.get(error.code) or error.reason
     return ChannelFailure(kind=FailureKind.MESSAGE, reason=reason or "WhatsApp refused it")

@@ -3,6 +3,7 @@ import { useMentionFeature } from './useMentionFeature';
 import { useNoteFeature } from './useNoteFeature';
 import { useReplyFeature } from './useReplyFeature';
 import type { Composer } from '../../../hooks/composer/useComposer';
+import { ConnectionWarning } from '../../connections/ConnectionWarning';
 import { useConversationMediaFeature } from '../../media/useConversationMediaFeature';
 import { type ComposerFeature, renderSlot } from '../composerFeature';
 import { WindowClosedStrip } from '../WindowClosedStrip';
@@ -27,5 +28,8 @@ export function useComposerFeatures(composer: Composer): ComposerFeature[] {
       action={renderSlot(features, 'closedWindowAction')}
     />
   );
-  return [{ strip }, ...features];
+  const warning = !composer.isNote && (
+    <ConnectionWarning connectionId={composer.conversation.connection_id} />
+  );
+  return [{ strip: warning }, { strip }, ...features];
 }
