@@ -31,7 +31,7 @@ async def test_repeated_id_creates_one_appointment(agent_client, book_appointmen
         {"duration_min": 0},
         {"duration_min": 1441},
         {"start": "2027-01-15T14:30:00"},
-        {"notes": "x" * 2001},
+        {"notes": "x" * 5001},
     ],
 )
 async def test_invalid_field_is_refused(post_appointment, fields):
