@@ -43,6 +43,7 @@ export function createFakePhone(server: FakeServer, serviceOverrides: Partial<Se
       return () => appStateListeners.delete(listener);
     },
     shareText: () => Promise.resolve(),
+    subscribeToLinks: () => () => undefined,
     setNativeColorScheme: () => undefined,
     ...media.services,
     ...serviceOverrides,

@@ -38,4 +38,9 @@ jest.mock(
 );
 jest.mock('expo-audio', () => jest.requireActual<{ audioMock: object }>('./mocks/audio').audioMock);
 jest.mock('expo-video', () => jest.requireActual<{ videoMock: object }>('./mocks/video').videoMock);
+// Jest resolves the CommonJS build, whose gesture callbacks Babel cannot convert to worklets.
+jest.mock(
+  'react-native-gesture-handler/ReanimatedSwipeable',
+  () => jest.requireActual<{ View: object }>('react-native').View,
+);
 jest.mock('expo-crypto', () => jest.requireActual<object>('node:crypto'));

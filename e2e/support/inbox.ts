@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { longPress } from './app';
 import { PASSWORD } from './users';
 
 export function getRows(page: Page): Locator {
@@ -12,6 +13,23 @@ export function getRow(page: Page, contactName: string): Locator {
 
 export function selectTab(page: Page, name: 'Mine' | 'Queue' | 'All'): Promise<void> {
   return page.getByRole('tab', { name }).click();
+}
+
+/** Waits for the server's results, which replace the matches found on the phone. */
+export async function searchInbox(page: Page, text: string): Promise<void> {
+  await Promise.all([
+    page.waitForResponse((response) => new URL(response.url()).searchParams.get('q') === text),
+    page.getByRole('searchbox').fill(text),
+  ]);
+}
+
+export async function selectRowAction(
+  page: Page,
+  contactName: string,
+  name: string,
+): Promise<void> {
+  await longPress(getRow(page, contactName));
+  await page.getByRole('button', { name, exact: true }).click();
 }
 
 export async function applyFilters(page: Page, names: string[]): Promise<void> {

@@ -34,6 +34,8 @@ export type Services = MediaServices & {
   subscribeToAppState(listener: (isForeground: boolean) => void): Unsubscribe;
   /** Opens the system share sheet. */
   shareText(text: string): Promise<unknown>;
+  /** Reports each URL that opens the app. */
+  subscribeToLinks(listener: (url: string) => void): Unsubscribe;
   /** Makes the keyboard and native pickers follow the app's theme. */
   setNativeColorScheme(scheme: 'system' | 'light' | 'dark'): void;
 };

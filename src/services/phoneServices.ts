@@ -4,6 +4,7 @@ import { Appearance, Share } from 'react-native';
 
 import { createDateTimePickerService } from './dateTimePicker';
 import { subscribeToAppState, subscribeToNetwork } from './deviceState';
+import { createLinkSubscriber } from './links';
 import { createPhoneAudioPlayer, phoneMicrophone } from './phoneAudio';
 import { phoneFiles } from './phoneFiles';
 import { phonePicker } from './phonePicker';
@@ -27,6 +28,7 @@ export const phoneServices: Services = {
   createAudioPlayer: createPhoneAudioPlayer,
   subscribeToNetwork,
   subscribeToAppState,
+  subscribeToLinks: createLinkSubscriber(),
   shareText: (message) => Share.share({ message }),
   setNativeColorScheme: (scheme) =>
     Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),

@@ -118,5 +118,10 @@ export function createQueueSender(options: Options) {
     if (isOnline(status) && !isOnline(previousStatus)) retryNow();
   });
 
+  // Deleting a failed item releases the items that wait for it.
+  queue.store.subscribe(({ items }, previous) => {
+    if (items.length < previous.items.length) drainQueue();
+  });
+
   return { enqueueOperation, retryItem, drainQueue, subscribeToRefusals };
 }

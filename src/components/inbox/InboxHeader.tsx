@@ -1,28 +1,28 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActiveFilters } from './ActiveFilters';
 import { FilterButton } from './FilterButton';
 import { InboxActions } from './InboxActions';
 import { InboxTabs } from './InboxTabs';
 import type { InboxQueryState } from '../../hooks/inbox/useInboxQuery';
+import { useIsNarrow } from '../../hooks/inbox/useIsNarrow';
 import { spacing } from '../../theme/tokens';
 import { SearchField } from '../../ui/SearchField';
 import { TabHeader } from '../../ui/TabHeader';
 
 const MAX_SEARCH_LENGTH = 200;
-const MIN_WIDTH_FOR_SEARCH_HINT = 360;
 
 type Props = { inbox: InboxQueryState };
 
 export function InboxHeader({ inbox }: Props) {
-  const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_SEARCH_HINT;
+  const isNarrow = useIsNarrow();
 
   return (
     <TabHeader title="Inbox" actions={<InboxActions />}>
       <View style={styles.searchLine}>
         <SearchField
           value={inbox.searchText}
-          placeholder={isWide ? 'Search name, phone or message' : 'Search conversations'}
+          placeholder={isNarrow ? 'Search conversations' : 'Search name, phone or message'}
           maxLength={MAX_SEARCH_LENGTH}
           onChangeText={inbox.setSearchText}
           style={styles.searchField}

@@ -1,26 +1,24 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RowOwner } from './RowOwner';
 import type { Conversation } from '../../api/conversations';
 import { useQueues, useTags } from '../../hooks/directory/useDirectory';
+import { useIsNarrow } from '../../hooks/inbox/useIsNarrow';
 import { getSwatchHue } from '../../theme/swatches';
 import { controlSize, spacing } from '../../theme/tokens';
 import { Tag } from '../../ui/Tag';
 import { Typography } from '../../ui/Typography';
 import { ReplyWindowLabel } from '../conversation/ReplyWindowLabel';
 
-const MIN_WIDTH_FOR_TWO_TAGS = 360;
-
 const textProps = { variant: 'footnote', weight: 'medium', color: 'textHint' } as const;
 
 type Props = { conversation: Conversation; showsOwner: boolean };
 
 export function RowDetails({ conversation, showsOwner }: Props) {
-  const { width, fontScale } = useWindowDimensions();
   const queue = useQueues().find(({ id }) => id === conversation.queue_id);
   const companyTags = useTags();
   const tags = conversation.tag_ids.flatMap((id) => companyTags.filter((tag) => tag.id === id));
-  const maxTagCount = width / fontScale >= MIN_WIDTH_FOR_TWO_TAGS ? 2 : 1;
+  const maxTagCount = useIsNarrow() ? 1 : 2;
 
   return (
     <View style={styles.line}>

@@ -9,6 +9,7 @@ import Phone from 'lucide-react-native/icons/phone';
 
 import type { Conversation } from '../../api/conversations';
 import type { MessagePreview } from '../../api/messages';
+import { removeFormatting } from '../../lib/richText';
 import { matchesPhone } from '../../lib/searchText';
 import { type Draft, hasDraftContent } from '../../stores/drafts';
 import type { ColorName } from '../../theme/colors';
@@ -40,7 +41,7 @@ const statusMarkers: Partial<Record<MessagePreview['status'], Marker>> = {
 export function buildPreviewLine(sources: Sources): PreviewLine {
   const { conversation, searchText, failedMessage, draft } = sources;
   const { contact, search_match: searchMatch, last_message: lastMessage } = conversation;
-  if (searchText && searchMatch) return { text: searchMatch.excerpt };
+  if (searchText && searchMatch) return { text: removeFormatting(searchMatch.excerpt) };
   if (searchText && contact.formatted_phone && matchesPhone(contact.phone, searchText)) {
     return { text: contact.formatted_phone, icon: Phone };
   }
@@ -55,7 +56,7 @@ export function buildPreviewLine(sources: Sources): PreviewLine {
 function buildMessageLine(message: MessagePreview): PreviewLine {
   const isNote = message.direction === 'note' && message.status !== 'failed';
   return {
-    text: formatMessagePreview(message),
+    text: removeFormatting(formatMessagePreview(message)),
     icon: getMessagePreviewIcon(message),
     marker: isNote ? noteMarker : statusMarkers[message.status],
   };

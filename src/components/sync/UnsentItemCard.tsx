@@ -1,86 +1,82 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { StyleSheet, View } from 'react-native';
 
+import { UnsentItemActions } from './UnsentItemActions';
 import { getMediaLabel } from '../../hooks/media/attachmentRules';
 import { useRuntime } from '../../hooks/session/useRuntime';
+import { useIsOnline } from '../../hooks/sync/useIsOnline';
+import { useQueueItems } from '../../hooks/sync/useOutboundQueue';
 import { capitalizeText } from '../../lib/capitalizeText';
-import { formatTime } from '../../lib/formatTime';
-import { canDeleteItem } from '../../stores/outboundQueue';
+import { formatListTime } from '../../lib/formatListTime';
 import { findCachedConversation } from '../../sync/cachedRecords';
 import { getDefinition, type QueueItem } from '../../sync/operations/operations';
+import { getQueueItemState } from '../../sync/optimistic/deliveryState';
 import { spacing } from '../../theme/tokens';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { IconTile } from '../../ui/IconTile';
 import { Notice } from '../../ui/Notice';
 import { StatusLabel } from '../../ui/StatusLabel';
 import { Typography } from '../../ui/Typography';
-import { copyText } from '../common/copyText';
+import { PersonAvatar } from '../common/PersonAvatar';
 
 type Props = { item: QueueItem };
 
 const statuses = {
   queued: { label: 'Queued', hue: 'gray', icon: Clock },
   sending: { label: 'Sending', hue: 'blue', icon: RotateCw },
+  retrying: { label: 'Still trying', hue: 'orange', icon: RotateCw },
   failed: { label: 'Failed', hue: 'red', icon: CircleAlert },
 } as const;
 
 export function UnsentItemCard({ item }: Props) {
-  const { queryClient, queue, sender } = useRuntime();
+  const isOnline = useIsOnline();
+  const conversation = findCachedConversation(useRuntime().queryClient, item.partition);
+  const followsFailedItem = useQueueItems(item.partition).some(
+    ({ state, position }) => state === 'failed' && position < item.position,
+  );
   const definition = getDefinition(item);
+  const isBlocked = followsFailedItem && definition.waitsForFailedItems;
   const typedText = definition.getTypedText?.(item.payload);
   const media = definition.getMedia?.(item.payload);
-  const conversation = findCachedConversation(queryClient, item.partition);
+  const action = capitalizeText(definition.actionLabel);
+  const time = formatListTime(item.createdAt);
 
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <View style={styles.title}>
-          <Typography variant="label">{capitalizeText(definition.actionLabel)}</Typography>
+        {conversation ? (
+          <PersonAvatar person={conversation.contact} channel={conversation.channel} />
+        ) : (
+          <IconTile icon={CloudUpload} hue="gray" shape="circle" size={40} />
+        )}
+        <View style={styles.text}>
+          <View style={styles.row}>
+            <Typography variant="label" numberOfLines={1} style={styles.text}>
+              {conversation?.contact.name ?? action}
+            </Typography>
+            <StatusLabel {...statuses[isBlocked ? 'queued' : getQueueItemState(item, isOnline)]} />
+          </View>
           <Typography variant="caption" color="textHint">
-            {[conversation?.contact.name, formatTime(item.createdAt)].filter(Boolean).join(' · ')}
+            {conversation ? `${action} · ${time}` : time}
           </Typography>
         </View>
-        <StatusLabel {...statuses[item.state]} />
       </View>
       {media && <Typography weight="medium">{getMediaLabel(media)}</Typography>}
-      {typedText ? <Typography color="textSecondary">{typedText}</Typography> : null}
+      {typedText ? <Typography>{typedText}</Typography> : null}
       {item.failureReason ? <Notice hue="red" message={item.failureReason} /> : null}
-      {canDeleteItem(item) && (
-        <View style={[styles.row, styles.actions]}>
-          {typedText ? (
-            <Button
-              label="Copy"
-              variant="neutral"
-              size="pill"
-              onPress={() => void copyText(typedText)}
-            />
-          ) : null}
-          <Button
-            label="Delete"
-            variant="neutral"
-            size="pill"
-            onPress={() => void queue.removeItem(item.id)}
-          />
-          {item.state === 'failed' && (
-            <Button
-              label="Retry"
-              icon={RotateCw}
-              variant="tint"
-              size="pill"
-              onPress={() => void sender.retryItem(item)}
-            />
-          )}
-        </View>
+      {isBlocked && (
+        <Notice hue="orange" message="Waits until you retry or delete the failed message." />
       )}
+      <UnsentItemActions item={item} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.cardGap },
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  title: { flex: 1 },
-  actions: { justifyContent: 'flex-end' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
 });

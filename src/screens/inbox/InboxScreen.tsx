@@ -10,6 +10,7 @@ import { InboxActions } from '../../components/inbox/InboxActions';
 import { InboxHeader } from '../../components/inbox/InboxHeader';
 import { FailedItemsNotice } from '../../components/inbox/InboxNotices';
 import { RowMenu } from '../../components/inbox/RowMenu';
+import { useConversationLinks } from '../../hooks/inbox/useConversationLinks';
 import { useInboxCounts } from '../../hooks/inbox/useInboxCounts';
 import { type RequestedQuery, useInboxQuery } from '../../hooks/inbox/useInboxQuery';
 import { triggerHaptic } from '../../lib/haptics';
@@ -23,6 +24,7 @@ export function InboxScreen({ route }: Props) {
   const counts = useInboxCounts();
   const [menuConversationId, setMenuConversationId] = useState<string>();
   const [openSheet, setOpenSheet] = useState<ConversationSheet>();
+  useConversationLinks();
 
   const openMenu = useCallback((conversationId: string) => {
     triggerHaptic('medium');

@@ -5,7 +5,10 @@ import type { QueueMetadata } from '../../stores/outboundQueue';
 export type DeliveryState = Exclude<Message['status'], 'received' | 'cancelled'> | 'retrying';
 
 /** 'queued' means waiting for a connection, and 'retrying' that an attempt got no answer. */
-export function getQueueItemState(item: QueueMetadata, isOnline: boolean): DeliveryState {
+export function getQueueItemState(
+  item: QueueMetadata,
+  isOnline: boolean,
+): QueueMetadata['state'] | 'retrying' {
   if (item.state === 'failed') return 'failed';
   const unansweredCount = item.attemptCount - (item.state === 'sending' ? 1 : 0);
   if (unansweredCount > 0) return 'retrying';
