@@ -29,6 +29,7 @@ type Draft = {
   file_id?: string;
   location?: Partial<Schemas['Location']>;
   contact_card?: Schemas['ContactCard'];
+  referral?: { source_url: string; headline: string; body: string };
   sent_at?: Date;
 };
 

@@ -31,6 +31,8 @@ class Draft(BaseModel):
     file_id: str | None = None
     location: Location | None = None
     contact_card: ContactCard | None = None
+    # The ad that the customer tapped, in WhatsApp's format.
+    referral: dict[str, str] | None = None
     sent_at: datetime = Field(default_factory=get_utc_now)
 
 

@@ -21,6 +21,8 @@ class WhatsAppSimulator(ChannelSimulator):
         message = build_message(customer_id, message_type, content, draft.sent_at)
         if draft.reply_to_id:
             message["context"] = {"id": draft.reply_to_id}
+        if draft.referral:
+            message["referral"] = draft.referral
         contact = build_contact(customer_id, draft.customer_name)
         await self._post_value(contacts=[contact], messages=[message])
         return str(message["id"])

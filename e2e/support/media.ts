@@ -1,0 +1,61 @@
+import type { Locator, Page } from '@playwright/test';
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+
+import type { Customer } from './customer';
+import { urls } from './servers';
+
+const DEMO_DIRECTORY = 'server/dev/demo/attachments';
+
+function readFile(path: string, name: string, type: string): File {
+  return new File([readFileSync(path)], name, { type });
+}
+
+function synthesizeFile(kind: 'audio' | 'video', name: string, type: string): File {
+  const content = execFileSync('node', ['scripts/python.js', '-m', 'dev.samples', kind]);
+  return new File([content], name, { type });
+}
+
+export const buildPhoto = () => readFile(`${DEMO_DIRECTORY}/x-ray.jpg`, 'x-ray.jpg', 'image/jpeg');
+export const buildLogo = () => readFile('assets/images/icon.png', 'logo.png', 'image/png');
+export const buildPdf = (name = 'Invoice-2041.pdf') =>
+  readFile(`${DEMO_DIRECTORY}/Invoice-2041.pdf`, name, 'application/pdf');
+export const buildOversizedPdf = () =>
+  new File([new Uint8Array(16 * 1024 * 1024 + 1)], 'Full scan.pdf', { type: 'application/pdf' });
+export const buildTruncatedPdf = () =>
+  new File([buildPdf().slice(0, 500)], 'Estimate.pdf', { type: 'application/pdf' });
+/** 40 seconds of Ogg Opus. */
+export const buildVoiceNote = () => synthesizeFile('audio', 'voice.ogg', 'audio/ogg');
+export const buildVideo = () => synthesizeFile('video', 'clip.mp4', 'video/mp4');
+
+export function getButton(page: Page, name: string): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function chooseTile(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name: /^Add to (message|note)$/ }).click();
+  await getButton(page, name).click();
+}
+
+export async function pickFiles(page: Page, openPicker: () => Promise<void>, files: File[]) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()]);
+  const buildPayload = async (file: File) => ({
+    name: file.name,
+    mimeType: file.type,
+    buffer: Buffer.from(await file.arrayBuffer()),
+  });
+  await chooser.setFiles(await Promise.all(files.map(buildPayload)));
+}
+
+export function attachFiles(page: Page, tile: 'Gallery' | 'Document', ...files: File[]) {
+  return pickFiles(page, () => chooseTile(page, tile), files);
+}
+
+/** The media type of each file that reached the customer's app. */
+export async function listReceivedMimeTypes(customer: Customer): Promise<(string | null)[]> {
+  const paths = (await customer.listReceivedMessages()).flatMap(
+    (message) => message.media_url ?? [],
+  );
+  const responses = await Promise.all(paths.map((path) => fetch(new URL(path, urls.simulator))));
+  return responses.map((response) => response.headers.get('Content-Type'));
+}
