@@ -80,12 +80,16 @@ export function createCustomer(
     return (await listReceivedMessages()).findLast((message) => message.body?.includes(text))!;
   }
 
-  async function getConversation(): Promise<Schemas['ConversationRead']> {
+  async function findConversation(): Promise<Schemas['ConversationRead'] | undefined> {
     const params = { query: { tab: 'all', q: name } } as const;
     const { items } = unwrapResponse(await admin.api.GET('/conversations', { params }));
-    const conversation = items.find((item) => item.connection_id === connection.id);
-    if (!conversation) throw new Error(`customer "${name}" has no conversation`);
-    return conversation;
+    return items.find((item) => item.connection_id === connection.id);
+  }
+
+  /** On Instagram and Messenger, the server fetches the name after the first message. */
+  async function getConversation(): Promise<Schemas['ConversationRead']> {
+    await expect.poll(findConversation, `conversation of "${name}"`).toBeDefined();
+    return (await findConversation())!;
   }
 
   /** Sends a message and assigns the resulting conversation. */

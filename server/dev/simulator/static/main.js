@@ -35,9 +35,10 @@ async function refreshConnections() {
 
 async function loadCustomers() {
   const connection = getConnection();
-  customers = connection
-    ? await callSimulator('GET', `/connections/${connection.id}/customers`)
-    : [];
+  const path = `/connections/${connection?.id}/customers`;
+  const loadedCustomers = connection ? await callSimulator('GET', path) : [];
+  if (connection?.id !== getConnection()?.id) return;
+  customers = loadedCustomers;
   await selectCustomer(customers[0]);
 }
 
