@@ -43,6 +43,14 @@ export async function fetchContactByPhone(client: ApiClient, phone: string) {
   return unwrapResponse(await client.GET('/contacts', { params: { query: { phone } } })).items[0];
 }
 
+export async function setContactPhoto(
+  client: ApiClient,
+  { contactId, mediaId }: { contactId: string; mediaId: string | null },
+): Promise<void> {
+  const params = getContactParams(contactId);
+  await client.PATCH('/contacts/{contact_id}', { params, body: { photo_media_id: mediaId } });
+}
+
 export async function fetchDeletionPreview(client: ApiClient, contactId: string) {
   const params = getContactParams(contactId);
   return unwrapResponse(await client.GET('/contacts/{contact_id}/deletion-preview', { params }));

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 const MAX_NAME_LENGTH = 120;
+const MAX_NOTES_LENGTH = 5000;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_BYTES = 72;
 
@@ -11,6 +12,11 @@ export const nameSchema = z
   .trim()
   .min(1, 'Enter a name.')
   .max(MAX_NAME_LENGTH, `Use up to ${MAX_NAME_LENGTH} characters.`);
+
+export const notesSchema = z
+  .string()
+  .trim()
+  .max(MAX_NOTES_LENGTH, `Use up to ${MAX_NOTES_LENGTH} characters.`);
 
 export const emailSchema = z
   .string()

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CircleDollarSign from 'lucide-react-native/icons/circle-dollar-sign';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState } from 'react';
@@ -25,6 +26,11 @@ export function ContactActions({ contact }: Props) {
         icon={CircleDollarSign}
         label="New deal"
         onPress={() => navigation.navigate('DealForm', { contact })}
+      />
+      <ContactActionTile
+        icon={CalendarPlus}
+        label="Book"
+        onPress={() => navigation.navigate('AppointmentForm', { contact })}
       />
       <MessageContactSheet
         contact={isSheetOpen ? contact : undefined}

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { describeDeletion } from './describeDeletion';
 import { type ContactSummary, deleteContact, fetchDeletionPreview } from '../../api/contacts';
-import { getErrorMessage } from '../../api/errorMessages';
 import { useApiClient } from '../../hooks/session/useRuntime';
 import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { useServerMutation } from '../../hooks/sync/useServerMutation';
@@ -14,6 +13,7 @@ import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { showToast } from '../../ui/toast';
 import { Typography } from '../../ui/Typography';
+import { showErrorToast } from '../common/showErrorToast';
 
 type Props = { contact: ContactSummary };
 
@@ -66,11 +66,7 @@ export function DeleteContactButton({ contact }: Props) {
 }
 
 function showFailure(error: unknown): void {
-  showToast({
-    tone: 'error',
-    title: 'Couldn’t delete the contact',
-    detail: getErrorMessage(error),
-  });
+  showErrorToast('Couldn’t delete the contact', error);
 }
 
 const styles = StyleSheet.create({

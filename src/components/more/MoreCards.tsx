@@ -5,6 +5,7 @@ import { TeamAdminCard } from './TeamAdminCard';
 import { useIsAdmin, useIsSupervisor } from '../../hooks/session/useCurrentUser';
 import { spacing } from '../../theme/tokens';
 import { ConnectionsCard } from '../connections/ConnectionsCard';
+import { ContactsMoreCard } from '../contacts/ContactsMoreCard';
 
 export function MoreCards() {
   const isAdmin = useIsAdmin();
@@ -12,6 +13,7 @@ export function MoreCards() {
 
   return (
     <View style={styles.grid}>
+      <ContactsMoreCard />
       {isSupervisor && <ConnectionsCard />}
       {isAdmin && <TeamAdminCard />}
       <SettingsCard />

@@ -13,6 +13,7 @@ import type { Professional } from '../../api/professionals';
 import { getDefaultStart } from '../../lib/agenda/defaultStart';
 import { createStartSchema } from '../../lib/agenda/startSchema';
 import { SLOT_MINUTES } from '../../lib/agenda/timelineLayout';
+import { notesSchema } from '../../lib/fieldSchemas';
 import type { LocalDateTime } from '../../lib/localDates';
 import { pickChangedFields } from '../../lib/pickChangedFields';
 import { convertToInstant, convertToLocal } from '../../lib/timeZones';
@@ -36,7 +37,7 @@ function createSchema(timeZone: string) {
     professional: z.custom<ProfessionalChoice>(Boolean, 'Choose a professional.'),
     start: createStartSchema(timeZone),
     durationMin: z.number(),
-    notes: z.string().trim().max(5000, 'Use at most 5,000 characters.'),
+    notes: notesSchema,
   });
 }
 

@@ -5,19 +5,20 @@ import { z } from 'zod';
 
 import type { Contact, ContactSummary } from '../../api/contacts';
 import { isPhoneText } from '../../lib/contactMatching';
+import { nameSchema, notesSchema } from '../../lib/fieldSchemas';
 import { pickChangedFields } from '../../lib/pickChangedFields';
 import { buildUnsentContactSummary } from '../../sync/optimistic/optimisticContacts';
 import { useEnqueueOperation } from '../sync/useOutboundQueue';
 
 const contactSchema = z.object({
-  name: z.string().trim().min(1, 'Enter a name.').max(120, 'Use at most 120 characters.'),
+  name: nameSchema,
   phone: z
     .string()
     .trim()
     .max(50, 'This is too long for a phone number.')
     .regex(/^$|(\d\D*){7}/, 'Enter a complete phone number, with its area code.')
     .transform((phone) => phone || null),
-  notes: z.string().trim().max(5000, 'Use at most 5,000 characters.'),
+  notes: notesSchema,
 });
 
 export type ContactFields = z.output<typeof contactSchema>;

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CircleDollarSign from 'lucide-react-native/icons/circle-dollar-sign';
 import ContactRound from 'lucide-react-native/icons/contact-round';
 
@@ -23,6 +24,12 @@ export function useHeaderMenuActions(conversation: Conversation): (MenuAction | 
       icon: CircleDollarSign,
       hue: 'green',
       onPress: () => navigation.navigate('DealForm', { contact }),
+    },
+    {
+      label: 'Book appointment',
+      icon: CalendarPlus,
+      hue: 'indigo',
+      onPress: () => navigation.navigate('AppointmentForm', { contact }),
     },
     markUnread && {
       ...markUnread,

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { ContactSummary } from '../../api/contacts';
 import type { Deal } from '../../api/deals';
 import { isOpenStage, type Stage } from '../../api/stages';
+import { notesSchema } from '../../lib/fieldSchemas';
 import { type AmountError, formatEditableAmount, parseAmount } from '../../lib/money';
 import { pickChangedFields } from '../../lib/pickChangedFields';
 import { getStageFields } from '../../sync/optimistic/optimisticDeals';
@@ -19,7 +20,7 @@ const amountMessages: Record<AmountError, string> = {
 };
 
 const dealSchema = z.object({
-  title: z.string().trim().min(1, 'Enter a title.').max(120, 'Use at most 120 characters.'),
+  title: z.string().trim().min(1, 'Enter a title.').max(120, 'Use up to 120 characters.'),
   value: z.string().transform((text, context) => {
     const { amount, error } = parseAmount(text.trim() || '0');
     if (error) context.addIssue({ code: 'custom', message: amountMessages[error] });
@@ -28,7 +29,7 @@ const dealSchema = z.object({
   contact: z.custom<ContactSummary>(Boolean, 'Choose a contact.'),
   stage: z.custom<Stage>(Boolean, 'Choose a stage.'),
   owner_id: z.string(),
-  notes: z.string().trim().max(5000, 'Use at most 5,000 characters.'),
+  notes: notesSchema,
 });
 
 export type DealFormParams = {

@@ -2,6 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
+import { ContactAppointmentsCard } from '../../components/agenda/ContactAppointmentsCard';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { ContactActions } from '../../components/contacts/ContactActions';
 import { ContactConversationsCard } from '../../components/contacts/ContactConversationsCard';
@@ -42,6 +43,7 @@ export function ContactScreen({ route }: Props) {
             <ContactDetailsCard contact={contact} onEdit={openForm} />
           </View>
           <ContactDealsCard contactId={contact.id} />
+          <ContactAppointmentsCard contactId={contact.id} />
           <ContactConversationsCard contactId={contact.id} />
           <DeleteContactButton contact={contact} />
         </ScrollContent>

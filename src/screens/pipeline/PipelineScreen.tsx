@@ -8,6 +8,7 @@ import { Board } from '../../components/pipeline/Board';
 import { OpenDealsSummary } from '../../components/pipeline/OpenDealsSummary';
 import { OwnerFilter } from '../../components/pipeline/OwnerFilter';
 import { useStagesQuery } from '../../hooks/pipeline/useStages';
+import { useIsAdmin } from '../../hooks/session/useCurrentUser';
 import { EmptyView } from '../../ui/EmptyView';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
@@ -17,7 +18,9 @@ export function PipelineScreen() {
   const navigation = useNavigation();
   const stagesQuery = useStagesQuery();
   const [ownerId, setOwnerId] = useState<string>();
+  const isAdmin = useIsAdmin();
   const stages = stagesQuery.data;
+  const openStageAdmin = () => navigation.navigate('TeamAdmin', { tab: 'stages' });
 
   if (!stages?.length) {
     return (
@@ -28,6 +31,7 @@ export function PipelineScreen() {
             icon={SquareKanban}
             title="No stages yet"
             message="Deals move through stages, which an administrator sets up."
+            action={isAdmin ? { label: 'Set up stages', onPress: openStageAdmin } : undefined}
           />
         ) : (
           <QueryFallback query={stagesQuery} variant="cards" />
