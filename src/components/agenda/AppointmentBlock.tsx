@@ -40,7 +40,8 @@ export const AppointmentBlock = memo(function AppointmentBlock({
     ? [`${timeRange} · ${professionalName}`, remark]
     : [narrowTime, professionalName];
   const hasStatusLine = columnCount === 2 && maxDetailLineCount > 2;
-  const textProps = Number.isFinite(maxDetailLineCount)
+  const hasFixedHeight = Number.isFinite(maxDetailLineCount);
+  const textProps = hasFixedHeight
     ? { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE }
     : { numberOfLines: 2 };
 
@@ -48,7 +49,11 @@ export const AppointmentBlock = memo(function AppointmentBlock({
     <Touchable
       aria-label={[contact.name, timeRange, professionalName, status.label].join(', ')}
       onPress={() => onPress(appointment)}
-      style={[styles.block, { backgroundColor: colors[`${status.hue}Tint`] }]}
+      style={[
+        styles.block,
+        !hasFixedHeight && styles.padded,
+        { backgroundColor: colors[`${status.hue}Tint`] },
+      ]}
     >
       <View style={[styles.bar, { backgroundColor: colors[status.hue] }]} />
       <View style={styles.text}>
@@ -95,6 +100,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
     overflow: 'hidden',
   },
+  padded: { paddingVertical: spacing.sm, paddingLeft: spacing.sm, paddingRight: spacing.md },
   bar: { width: 3, marginVertical: spacing.xxs, borderRadius: radius.pill },
   text: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

@@ -49,7 +49,7 @@ export function DayTimeline({ date, segments, focusTime, onSlotPress, onAppointm
       contentContainerStyle={styles.content}
     >
       <View>
-        <TimelineGrid onSlotPress={onSlotPress} />
+        <TimelineGrid currentTime={currentTime} onSlotPress={onSlotPress} />
         <View style={[styles.blocks, { left: gutterWidth }]}>
           {blocks.map(({ item, startMinute, endMinute, columnIndex, columnCount }) => (
             <View

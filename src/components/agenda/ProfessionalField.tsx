@@ -20,6 +20,7 @@ export function ProfessionalField({ value, error, onChange }: Props) {
       <SelectField
         label="Professional"
         value={value?.name}
+        placeholder="Choose a professional"
         error={error}
         onPress={() => setIsOpen(true)}
       />

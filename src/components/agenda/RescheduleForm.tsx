@@ -1,7 +1,7 @@
 import { daysInWeek } from 'date-fns/constants';
 import { useState } from 'react';
 
-import { StartWarnings } from './StartWarnings';
+import { StartWarning } from './StartWarning';
 import type { Appointment } from '../../api/appointments';
 import { useCompanyClock } from '../../hooks/agenda/useCompanyClock';
 import { useOverlaps } from '../../hooks/agenda/useOverlaps';
@@ -49,7 +49,7 @@ export function RescheduleForm({ appointment, onSubmit }: Props) {
           ))}
       </ChipGroup>
       <DateTimeFields value={localStart} error={error} onChange={setLocalStart} />
-      {canSubmit && <StartWarnings period={movedAppointment} overlaps={overlaps} />}
+      {canSubmit && <StartWarning period={movedAppointment} overlaps={overlaps} />}
       <Button
         label={canSubmit ? submitLabel : 'Pick a new date or time'}
         isDisabled={!canSubmit}

@@ -23,6 +23,8 @@ type Props = {
   /** For a write that cannot be queued. */
   needsConnection?: boolean;
   banner?: ReactNode;
+  /** Stays in view above the button. */
+  warning?: ReactNode;
   children: ReactNode;
 };
 
@@ -50,6 +52,7 @@ export function FormScreen({ formState, onSubmit, children, ...props }: Props) {
 
   const footer = (
     <View style={styles.footer}>
+      {props.warning}
       {errorMessage ? <Notice hue="red" icon={CircleAlert} message={errorMessage} /> : null}
       <Button
         label={isBlockedOffline ? 'Needs a connection' : props.submitLabel}

@@ -4,7 +4,7 @@ import { Controller } from 'react-hook-form';
 import { DeleteAppointmentButton } from '../../components/agenda/DeleteAppointmentButton';
 import { DurationField } from '../../components/agenda/DurationField';
 import { ProfessionalField } from '../../components/agenda/ProfessionalField';
-import { StartWarnings } from '../../components/agenda/StartWarnings';
+import { StartWarning } from '../../components/agenda/StartWarning';
 import { FormScreen } from '../../components/common/FormScreen';
 import { ContactField } from '../../components/contacts/ContactField';
 import { DateTimeFields } from '../../components/dateTime/DateTimeFields';
@@ -40,6 +40,7 @@ export function AppointmentFormScreen({ route: { params } }: Props) {
     <FormScreen
       title={appointment ? 'Edit appointment' : 'New appointment'}
       submitLabel={overlaps.length > 0 ? 'Save anyway' : submitLabel}
+      warning={<StartWarning period={period} overlaps={overlaps} />}
       formState={formState}
       onSubmit={submitForm}
     >
@@ -80,7 +81,6 @@ export function AppointmentFormScreen({ route: { params } }: Props) {
           <DurationField value={value} onChange={onChange} />
         )}
       />
-      <StartWarnings period={period} overlaps={overlaps} />
       <FormTextField
         control={control}
         name="notes"
