@@ -5,6 +5,10 @@ export async function updateProfile(client: ApiClient, body: Schemas['ProfileUpd
   await client.PATCH('/me', { body });
 }
 
+export async function setProfilePhoto(client: ApiClient, body: Schemas['ProfilePhotoUpdate']) {
+  await client.PUT('/me/photo', { body });
+}
+
 export async function changePassword(client: ApiClient, body: Schemas['PasswordChange']) {
   await client.PUT('/auth/password', { body });
 }

@@ -25,6 +25,11 @@ class Account(ResponseModel):
     credentials: dict[str, str]
 
 
+@router.get("/database-url")
+async def get_database_url(context: ContextDep) -> str:
+    return context.settings.database_url
+
+
 @router.post("/companies")
 async def create_company(session: SessionDep, now: NowDep) -> UUID:
     return (await create_test_company(session, COMPANY_NAME, now)).id

@@ -27,17 +27,18 @@ export function ActiveUserRow({ user, hasDivider }: Props) {
       leading={<PersonAvatar person={user} size={44} presence={user.availability} />}
       title={user.name}
       titleAccessory={
-        <View style={styles.line}>
-          {!isAgent && <Tag label={roleLabels[user.role]} hue={roleDetails[user.role].hue} />}
-          {!user.has_password && <Tag label="Invited" hue="orange" />}
-        </View>
+        !isAgent && (
+          <View>
+            <Tag label={roleLabels[user.role]} hue={roleDetails[user.role].hue} />
+          </View>
+        )
       }
       subtitle={user.email}
       hasChevron
       hasDivider={hasDivider}
       onPress={() => navigation.navigate('UserForm', { user })}
     >
-      <View style={[styles.line, styles.queues]}>
+      <View style={styles.queues}>
         <Icon icon={Layers} size={iconSize.xs} color={queueColor} />
         <Typography
           variant="footnote"
@@ -48,13 +49,13 @@ export function ActiveUserRow({ user, hasDivider }: Props) {
         >
           {queueNames || 'No queue'}
         </Typography>
+        {!user.has_password && <Tag label="Invited" hue="orange" />}
       </View>
     </CardRow>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  queues: { paddingTop: spacing.xxs },
+  queues: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingTop: spacing.xxs },
   queueNames: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { useCurrentUser } from '../../hooks/session/useCurrentUser';
 import { spacing } from '../../theme/tokens';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Typography } from '../../ui/Typography';
+import { SetupChecklist } from '../admin/SetupChecklist';
 
 /** For a user who cannot see any conversation, not even a resolved one. */
 export function EmptyInbox() {
@@ -32,6 +33,7 @@ export function EmptyInbox() {
           {getMessage()}
         </Typography>
       </View>
+      {role === 'admin' && <SetupChecklist />}
     </ScrollContent>
   );
 }

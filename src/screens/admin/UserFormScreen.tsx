@@ -15,6 +15,7 @@ import { roleLabels } from '../../components/common/roles';
 import { useServerForm } from '../../components/common/useServerForm';
 import { useQueues } from '../../hooks/directory/useDirectory';
 import { emailSchema, nameSchema, newPasswordSchema, PASSWORD_HINT } from '../../lib/fieldSchemas';
+import { pickChangedFields } from '../../lib/pickChangedFields';
 import { FormTextField } from '../../ui/FormTextField';
 
 const schema = z.object({
@@ -22,7 +23,8 @@ const schema = z.object({
   email: emailSchema,
   password: newPasswordSchema.or(z.literal('')),
   role: z.enum(ROLES),
-  queue_ids: z.array(z.string()),
+  // Undefined until edited, so that other edits never overwrite the queues.
+  queue_ids: z.array(z.string()).optional(),
 });
 
 const roleOptions = ROLES.map((role) => ({
@@ -43,11 +45,11 @@ export function UserFormScreen({ route }: Props) {
       email: user?.email ?? '',
       password: '',
       role: user?.role ?? 'agent',
-      queue_ids: user?.queue_ids ?? [],
+      queue_ids: undefined,
     },
     sendRequest: (client, { password, ...fields }) =>
       user
-        ? updateUser(client, user.id, fields)
+        ? updateUser(client, user.id, pickChangedFields(user, fields))
         : createUser(client, { ...fields, password: password || null }),
     successMessage: user ? 'User saved' : 'User created',
     getCloseAction: (savedUser) =>
@@ -117,7 +119,7 @@ export function UserFormScreen({ route }: Props) {
             label="Queues"
             hint={getQueueHint(role, queues.length)}
             items={queues}
-            selectedIds={field.value}
+            selectedIds={field.value ?? user?.queue_ids ?? []}
             onChange={field.onChange}
           />
         )}

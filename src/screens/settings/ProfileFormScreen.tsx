@@ -5,6 +5,7 @@ import { updateProfile } from '../../api/account';
 import { FormScreen } from '../../components/common/FormScreen';
 import { Hint } from '../../components/common/Hint';
 import { useServerForm } from '../../components/common/useServerForm';
+import { ProfilePhoto } from '../../components/settings/ProfilePhoto';
 import { useCurrentUser } from '../../hooks/session/useCurrentUser';
 import { nameSchema } from '../../lib/fieldSchemas';
 import { FormTextField } from '../../ui/FormTextField';
@@ -23,6 +24,7 @@ export function ProfileFormScreen() {
 
   return (
     <FormScreen title="Your profile" submitLabel="Save" {...screenProps}>
+      <ProfilePhoto />
       <FormTextField
         control={form.control}
         name="name"

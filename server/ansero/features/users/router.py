@@ -8,6 +8,7 @@ from ansero.core.schemas import Page
 from ansero.features.users import administration, queries, service
 from ansero.features.users.schemas import (
     AvailabilityUpdate,
+    ProfilePhotoUpdate,
     ProfileUpdate,
     UserCreate,
     UserRead,
@@ -38,6 +39,11 @@ async def update_user(
 @router.patch("/me", response_model=UserRead)
 async def update_profile(body: ProfileUpdate, session: SessionDep, user: UserDep) -> User:
     return await service.rename_user(session, user, name=body.name)
+
+
+@router.put("/me/photo", response_model=UserRead)
+async def set_photo(body: ProfilePhotoUpdate, session: SessionDep, user: UserDep) -> User:
+    return await service.set_photo(session, user, body.media_id)
 
 
 @router.put("/me/availability", response_model=UserRead)

@@ -41,6 +41,10 @@ class ProfileUpdate(RequestModel):
     name: Name
 
 
+class ProfilePhotoUpdate(RequestModel):
+    media_id: UUID | None
+
+
 class AvailabilityUpdate(RequestModel):
     availability: Availability
 

@@ -3,11 +3,13 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ansero.core.enums import Availability, EventType
+from ansero.core.enums import Availability, EventType, MessageType
 from ansero.core.jobs import enqueue_job
 from ansero.core.queries import get_records
 from ansero.core.transactions import flush_unique
 from ansero.features.auth.passwords import hash_password
+from ansero.features.media.access import get_attachable_media
+from ansero.features.media.erasure import release_media
 from ansero.features.password_resets.links import INVITATION_LIFETIME, create_link
 from ansero.features.password_resets.mail import SEND_LINK_MAIL
 from ansero.features.users.errors import DuplicateEmailError
@@ -45,6 +47,16 @@ async def invite_user(
 
 async def rename_user(session: AsyncSession, user: User, *, name: str) -> User:
     user.name = name
+    record_change(session, EventType.USER_UPDATED, user)
+    await session.flush()
+    return user
+
+
+async def set_photo(session: AsyncSession, user: User, media_id: UUID | None) -> User:
+    if media_id:
+        await get_attachable_media(session, user, media_id, MessageType.IMAGE)
+    release_media(session, [user.photo_media_id])
+    user.photo_media_id = media_id
     record_change(session, EventType.USER_UPDATED, user)
     await session.flush()
     return user
