@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { HighlightedText } from './HighlightedText';
 import { RowDetails } from './RowDetails';
@@ -44,6 +44,7 @@ export const ConversationRow = memo(function ConversationRow({
 
   function openConversation(): void {
     if (isSwiped) return;
+    Keyboard.dismiss();
     const messageId = searchText ? conversation.search_match?.message_id : undefined;
     navigation.navigate('Conversation', { conversationId: id, messageId });
   }

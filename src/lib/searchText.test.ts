@@ -1,0 +1,27 @@
+import { findMatchRange, matchesPhone } from './searchText';
+
+test.each([
+  ['João Silva', 'joao', 'João'],
+  ['Joa\u0303o Silva', 'JOÃ', 'Joa\u0303'],
+  ['Joao', 'joão', 'Joao'],
+  ['😀 Here’s the ﬁle', "here's the file", 'Here’s the ﬁle'],
+  ['See  you\nFriday', ' you friday ', 'you\nFriday'],
+  ['Price (with tax)?', '(with', '(with'],
+  ['Marina Reis', 'r', 'R'],
+  ['明日の予約', '予約', '予約'],
+])('in %j, %j matches %j', (text, query, expected) => {
+  expect(text.slice(...(findMatchRange(text, query) ?? [0, 0]))).toBe(expected);
+});
+
+test.each(['ri', 'marine', '  '])('%j does not match "Marina"', (query) => {
+  expect(findMatchRange('Marina', query)).toBeUndefined();
+});
+
+test.each([
+  ['(31) 98765-0142', true],
+  ['031 98765 0142', true],
+  ['142', false],
+  ['invoice 98765', false],
+])('phone query %j matches: %j', (query, expected) => {
+  expect(matchesPhone('+5531987650142', query)).toBe(expected);
+});
