@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { fillFields, openConnections, openNewConnection } from '../support/connections';
+import {
+  fillFields,
+  openConnections,
+  openNewConnection,
+  raiseConnectionError,
+} from '../support/connections';
+import { getRow } from '../support/inbox';
 import { expect, test } from '../support/scenes';
 import { urls } from '../support/servers';
 
@@ -97,4 +103,13 @@ test('connection states', async ({ page, app, emptyCompany, capture }) => {
   await page.route(listUrl, () => undefined);
   await pressButton(page, 'Try again');
   await capture('connections-loading');
+});
+
+test('connection warning', async ({ page, app, company, customer, capture }) => {
+  await customer.startConversation('Are you open today?', company.supervisor);
+  await raiseConnectionError(company.connection);
+  await app.signIn(company.supervisor);
+  await getRow(page, 'Marina Costa').click();
+  await expect(page.getByText('Main line isn’t connected')).toBeVisible();
+  await capture('connection-warning', { small: true });
 });

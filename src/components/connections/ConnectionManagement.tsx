@@ -59,7 +59,7 @@ export function ConnectionManagement({ connection }: Props) {
         sendRequest={(client) => archiveConnection(client, id)}
         onRemoved={(title) => {
           showToast({ tone: 'success', title });
-          navigation.goBack();
+          if (navigation.isFocused()) navigation.goBack();
         }}
       />
     </>

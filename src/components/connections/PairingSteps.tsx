@@ -6,11 +6,7 @@ import { spacing } from '../../theme/tokens';
 type Props = { lastStep: string };
 
 export function PairingSteps({ lastStep }: Props) {
-  const steps = [
-    'Open WhatsApp on the phone with this number.',
-    'Go to Linked devices › Link a device.',
-    lastStep,
-  ];
+  const steps = ['Open WhatsApp on the phone.', 'Go to Linked devices › Link a device.', lastStep];
 
   return (
     <View style={styles.steps}>

@@ -49,7 +49,7 @@ export const metaGuides: Partial<Record<Channel, MetaGuide>> = {
       { name: 'external_id', label: 'Instagram account ID', hint: `In ${INSTAGRAM_LOCATION}.` },
       {
         ...accessToken,
-        hint: 'Press Generate token next to the account. Ansero keeps it renewed.',
+        hint: `Generate it in ${INSTAGRAM_LOCATION}. Ansero keeps it renewed.`,
       },
       { ...appSecret, label: 'Instagram app secret', hint: 'At the top of the same page.' },
       {
@@ -66,7 +66,7 @@ export const metaGuides: Partial<Record<Channel, MetaGuide>> = {
       { name: 'external_id', label: 'Page ID', hint: `In ${MESSENGER_LOCATION}.` },
       {
         ...accessToken,
-        hint: 'Press Generate next to the Page. It needs the pages_messaging, pages_manage_metadata and pages_read_engagement permissions.',
+        hint: `Generate it in ${MESSENGER_LOCATION}, with the pages_messaging, pages_manage_metadata and pages_read_engagement permissions.`,
       },
       appSecret,
     ],

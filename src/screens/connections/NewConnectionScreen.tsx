@@ -55,7 +55,7 @@ export function NewConnectionScreen({ route }: Props) {
           hue="orange"
           icon={ShieldAlert}
           title="WhatsApp can ban this number"
-          message="A direct link isn’t approved by WhatsApp. Use it to answer customers, never for bulk messages, and connect a number you can’t afford to lose as WhatsApp official."
+          message="WhatsApp doesn’t approve direct links. Use one only to answer customers. If you can’t afford to lose the number, choose WhatsApp official."
         />
       )}
       {guide && (
