@@ -150,6 +150,7 @@ export function buildMessage(fields: Partial<Message> & Pick<Message, 'conversat
     reply_to_id: null,
     reply_to: null,
     template_name: null,
+    template: null,
     interactive: null,
     details: null,
     mention_ids: [],

@@ -5,7 +5,6 @@ from ansero.features.connections import router as connections
 from ansero.features.contacts import router as contacts
 from ansero.features.conversations import router as conversations
 from ansero.features.deals import router as deals
-from ansero.features.forwarding import router as forwarding
 from ansero.features.health import router as health
 from ansero.features.media import router as media
 from ansero.features.messages import router as messages
@@ -34,7 +33,6 @@ ROUTERS = [
     contacts.router,
     conversations.router,
     deals.router,
-    forwarding.router,
     health.router,
     media.router,
     messages.router,

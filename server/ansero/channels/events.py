@@ -112,6 +112,10 @@ class ConnectionChanged(BaseModel):
     error: str | None = None
 
 
+class TemplatesChanged(BaseModel):
+    kind: Literal["templates"] = "templates"
+
+
 ChannelEvent = Annotated[
     MessageReceived
     | MessageEchoed
@@ -121,7 +125,8 @@ ChannelEvent = Annotated[
     | MessageDeleted
     | ReactionChanged
     | StatusChanged
-    | ConnectionChanged,
+    | ConnectionChanged
+    | TemplatesChanged,
     Field(discriminator="kind"),
 ]
 

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from ansero.core.content import Interactive
 from ansero.core.enums import MessageType
+from ansero.core.template_content import FilledTemplate
 
 
 @dataclass(frozen=True)
@@ -38,6 +39,7 @@ class OutboundMessage:
     reply_to: MessageReference | None = None
     media: OutboundMedia | None = None
     interactive: Interactive | None = None
+    template: FilledTemplate | None = None
 
     def get_option_id(self, option_index: int) -> str:
         """The channel returns this id with the customer's choice."""

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ansero.core.content import Interactive, MessageDetails, MessagePreview, Reaction
 from ansero.core.enums import Direction, FailureCode, MessageStatus, MessageType
+from ansero.core.template_content import FilledTemplate
 from ansero.models.base import CompanyRecord, PydanticJson, Versioned, create_search_index
 from ansero.models.conversations import Conversation
 from ansero.models.media import Media
@@ -53,6 +54,7 @@ class Message(CompanyRecord, Versioned):
     media_id: Mapped[UUID | None] = mapped_column(ForeignKey("media.id"))
     reply_to_id: Mapped[UUID | None] = mapped_column(ForeignKey("messages.id", ondelete="SET NULL"))
     template_name: Mapped[str | None]
+    template: Mapped[FilledTemplate | None] = mapped_column(PydanticJson(FilledTemplate))
     interactive: Mapped[Interactive | None] = mapped_column(PydanticJson(Interactive))
     details: Mapped[MessageDetails | None] = mapped_column(PydanticJson(MessageDetails))
     mention_ids: Mapped[list[UUID]] = mapped_column(default=list)

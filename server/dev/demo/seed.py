@@ -19,8 +19,11 @@ from dev.demo.contacts import seed_contacts
 from dev.demo.conversations import seed_conversations
 from dev.demo.deals import seed_deals
 from dev.demo.photos import seed_photos
+from dev.demo.quick_replies import seed_quick_replies
 from dev.demo.records import Demo
+from dev.demo.scheduled_messages import seed_scheduled_messages
 from dev.demo.team import EMPTY_COMPANY_EMAIL, create_test_user, seed_team
+from dev.demo.templates import seed_templates
 
 COMPANY_NAME = "Lumen Dental"
 COMPANY_AGE = timedelta(days=400)
@@ -30,6 +33,9 @@ SEED_FUNCTIONS: list[Callable[[AsyncSession, Demo], Awaitable[None]]] = [
     seed_team,
     seed_connections,
     seed_conversations,
+    seed_templates,
+    seed_scheduled_messages,
+    seed_quick_replies,
     seed_contacts,
     seed_deals,
     seed_photos,

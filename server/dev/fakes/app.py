@@ -9,6 +9,7 @@ from dev.fakes.meta import InvalidTokenError, handle_invalid_token
 from dev.fakes.state import FakeState
 from dev.fakes.whatsapp.graph import create_whatsapp_router
 from dev.fakes.whatsapp.media import create_whatsapp_media_router
+from dev.fakes.whatsapp.templates import create_whatsapp_template_router
 
 
 def create_fakes_app(state: FakeState | None = None) -> FastAPI:
@@ -21,5 +22,6 @@ def create_fakes_app(state: FakeState | None = None) -> FastAPI:
     # The /me routes precede WhatsApp's, whose path parameters match them too.
     app.include_router(create_messaging_router(state), prefix="/meta")
     app.include_router(create_whatsapp_media_router(state), prefix="/meta")
+    app.include_router(create_whatsapp_template_router(state), prefix="/meta")
     app.include_router(create_whatsapp_router(state), prefix="/meta")
     return app

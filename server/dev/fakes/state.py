@@ -1,15 +1,19 @@
 """What the outside services hold in memory: customers' chats, files, mail and pushes."""
 
+import tomllib
 from collections import defaultdict
 from collections.abc import Callable
 from dataclasses import dataclass, field
 from datetime import datetime
+from pathlib import Path
 from typing import Any, Literal, NamedTuple
 from uuid import uuid4
 
 from pydantic import BaseModel, Field
 
 from ansero.core.clock import get_utc_now
+
+TEMPLATES_PATH = Path(__file__).parent / "whatsapp" / "templates.toml"
 
 Sender = Literal["customer", "company"]
 
@@ -36,6 +40,8 @@ class ChatMessage(BaseModel):
     reply_to_id: str | None = None
     options: list[ChatOption] = []
     media_url: str | None = None
+    # Set for the file in a template's header.
+    media_type: str | None = None
     reactions: dict[Sender, str] = {}
     is_edited: bool = False
     is_read: bool = False
@@ -64,6 +70,10 @@ class FakeFile:
         return f"/files/{self.id}"
 
 
+def load_templates() -> list[dict[str, Any]]:
+    return list(tomllib.loads(TEMPLATES_PATH.read_text(encoding="utf-8"))["templates"])
+
+
 class FakeState:
     def __init__(self, base_url: str = "https://fakes.test") -> None:
         self.base_url = base_url
@@ -73,6 +83,7 @@ class FakeState:
         # Messenger and Instagram profiles by user id.
         self.profiles: dict[str, dict[str, str]] = {}
         self.gateway_sessions: dict[str, dict[str, Any]] = {}
+        self.templates = load_templates()
         self.captured_messages: list[CapturedMessage] = []
         # Without a listener the fakes only answer requests and send no webhook.
         self.delivery_listeners: list[Callable[[ChatKey, ChatMessage], object]] = []

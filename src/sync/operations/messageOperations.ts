@@ -11,6 +11,8 @@ type SendPayload = ConversationPayload<Schemas['MessageCreate']> & {
   replyTo?: MessagePreview;
   /** Uploaded first, unless the server already has it. It supplies `body.media_id`. */
   media?: Media;
+  /** Shown as the template until the server has stored the message. */
+  template?: Schemas['FilledTemplate'];
 };
 
 type MessageTarget = { conversationId: string; messageId: string };

@@ -13,7 +13,7 @@ export type ThreadMessage = Message & {
 const queuedMessages = new WeakMap<QueueItem, ThreadMessage>();
 
 export function buildQueuedMessage(item: QueueItem<'sendMessage'>, userId: string): ThreadMessage {
-  const { conversationId, body, replyTo } = item.payload;
+  const { conversationId, body, replyTo, template } = item.payload;
   return {
     id: body.client_id,
     version: 0,
@@ -24,14 +24,15 @@ export function buildQueuedMessage(item: QueueItem<'sendMessage'>, userId: strin
     type: body.type ?? 'text',
     author_id: userId,
     is_automatic: false,
-    is_forwarded: false,
+    is_forwarded: Boolean(body.forwarded_message_id),
     created_at: item.createdAt,
     body: body.body ?? null,
     media_url: null,
     media: item.payload.media ?? null,
     reply_to_id: body.reply_to_id ?? null,
     reply_to: replyTo ?? null,
-    template_name: null,
+    template_name: template?.name ?? null,
+    template: template ?? null,
     interactive: body.interactive ?? null,
     details: null,
     mention_ids: body.mention_ids ?? [],

@@ -9,11 +9,12 @@ from ansero.channels.capabilities import Capabilities
 from ansero.channels.errors import ChannelError, FailureKind
 from ansero.channels.meta.graph import EmptyResponse, GraphClient
 from ansero.channels.outbound import MessageReference, OutboundMessage, Recipient
-from ansero.channels.whatsapp_official import media, requests
+from ansero.channels.whatsapp_official import media, requests, templates
 from ansero.channels.whatsapp_official.capabilities import CAPABILITIES
 from ansero.channels.whatsapp_official.errors import classify_error
 from ansero.core.enums import ConnectionStatus
 from ansero.core.settings import Settings
+from ansero.core.template_content import TemplateDefinition
 
 
 class PhoneNumber(BaseModel):
@@ -75,6 +76,9 @@ class WhatsAppOfficialAdapter:
             reason = "Meta is blocking messages from this number"
             return AccountState(ConnectionStatus.ERROR, number.display_phone_number, reason)
         return AccountState(ConnectionStatus.CONNECTED, number.display_phone_number)
+
+    async def fetch_templates(self) -> list[TemplateDefinition]:
+        return await templates.fetch_templates(self._graph, self._business_account_id)
 
     async def send_message(self, recipient: Recipient, message: OutboundMessage) -> str:
         media_id = None

@@ -22,6 +22,8 @@ MESSAGE_REASONS = {
     131049: "the customer has had too many marketing messages lately",
     131050: "the customer has turned off marketing messages",
     131053: "WhatsApp could not use this file",
+    **dict.fromkeys([132000, 132012], "the template has changed since it was filled in"),
+    **dict.fromkeys([132001, 132015, 132016], "the template is no longer approved"),
 }
 
 

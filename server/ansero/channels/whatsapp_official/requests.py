@@ -4,6 +4,7 @@ from typing import Any
 
 from ansero.channels.outbound import MessageReference, OutboundMessage, Recipient
 from ansero.channels.whatsapp_official.media import build_media_content
+from ansero.channels.whatsapp_official.template_requests import build_template_content
 from ansero.core.content import Interactive
 
 JsonObject = dict[str, Any]
@@ -46,6 +47,8 @@ def _build_envelope(recipient: Recipient, message_type: str, content: JsonObject
 
 
 def _build_content(message: OutboundMessage, media_id: str | None) -> JsonObject:
+    if message.template:
+        return build_template_content(message, message.template, media_id)
     if media_id:
         return build_media_content(message, media_id)
     if message.interactive:

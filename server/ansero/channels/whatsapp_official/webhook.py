@@ -10,6 +10,7 @@ from ansero.channels.events import (
     MessageReceived,
     ReactionChanged,
     StatusChanged,
+    TemplatesChanged,
 )
 from ansero.channels.parsing import parse_items
 from ansero.channels.whatsapp_official.account_events import parse_account_event
@@ -26,6 +27,8 @@ from ansero.channels.whatsapp_official.payloads import (
 )
 from ansero.core.content import MessageDetails, Referral
 from ansero.core.enums import MessageStatus
+
+TEMPLATE_FIELDS = {"message_template_status_update", "message_template_components_update"}
 
 STATUSES = {
     "sent": MessageStatus.SENT,
@@ -58,6 +61,7 @@ def _parse_change(change: Change) -> list[ChannelEvent]:
         *(_parse_message(message, contacts) for message in messages),
         *map(_parse_status, parse_items(Status, value.statuses + standby.statuses)),
         parse_account_event(change),
+        TemplatesChanged() if change.field in TEMPLATE_FIELDS else None,
     ]
     return [event for event in events if event]
 

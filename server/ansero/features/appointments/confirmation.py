@@ -46,7 +46,9 @@ async def request_confirmation(
     scheduled_for = day_before if timing == "day_before" else None
 
     conversations = await _list_contact_conversations(session, user, appointment.contact_id)
-    prompt = build_prompt(conversations, appointment, local_start, send_at=scheduled_for or now)
+    prompt = await build_prompt(
+        session, conversations, appointment, local_start, send_at=scheduled_for or now
+    )
     await _cancel_unsent_request(session, appointment)
     conversation = await lock_conversation(session, user, prompt.conversation_id)
     message = await create_automatic_message(

@@ -16,6 +16,7 @@ from ansero.features.connections.errors import DuplicateConnectionError, transla
 from ansero.features.connections.queries import select_active_connections
 from ansero.features.connections.schemas import ConnectionCreate, Credentials
 from ansero.features.connections.status import apply_account_state
+from ansero.features.templates.sync import enqueue_template_sync
 from ansero.models.companies import Queue
 from ansero.models.connections import Connection
 from ansero.realtime.change_log import record_change
@@ -39,6 +40,7 @@ async def create_connection(
         session.add(connection)
         record_change(session, EventType.CONNECTION_STATUS, connection)
         await flush_unique(session, duplicate_error)
+        enqueue_template_sync(session, connection, context.clock())
     return connection
 
 
@@ -56,6 +58,7 @@ async def reconnect_account(
         connection = await lock_record(session, Connection, company_id, connection_id)
         set_credentials(context, connection, credentials)
         apply_account_state(session, connection, state)
+        enqueue_template_sync(session, connection, context.clock())
         record_change(session, EventType.CONNECTION_STATUS, connection)
     return connection
 

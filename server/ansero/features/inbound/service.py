@@ -18,6 +18,7 @@ from ansero.channels.events import (
     MessageEchoed,
     MessageReceived,
     MessageUpdate,
+    TemplatesChanged,
     WatermarkReached,
 )
 from ansero.core.context import AppContext
@@ -29,6 +30,7 @@ from ansero.features.inbound.identity_changes import apply_identity_change
 from ansero.features.inbound.messages import store_inbound_message
 from ansero.features.inbound.updates import EVENT_ADAPTER, TargetNotStoredError, apply_update
 from ansero.features.inbound.watermarks import apply_watermark
+from ansero.features.templates.sync import enqueue_template_sync
 from ansero.models.connections import Connection
 from ansero.models.jobs import InboundEvent
 
@@ -119,6 +121,8 @@ async def apply_event(
             await apply_watermark(session, connection_id, event, now)
         case MessageUpdate():
             await apply_update(session, connection_id, event, now)
+        case TemplatesChanged():
+            enqueue_template_sync(session, await session.get_one(Connection, connection_id), now)
         case ConnectionChanged():
             connection = await lock_connection_unscoped(session, connection_id)
             state = AccountState(event.status, event.handle, event.error)

@@ -10,6 +10,7 @@ from ansero.channels.capabilities import Capabilities
 from ansero.channels.registry import get_capabilities
 from ansero.core.content import MAX_INTERACTIVE_BODY_LENGTH
 from ansero.core.enums import MessageType
+from ansero.core.template_content import MAX_TEMPLATE_BODY_LENGTH
 from ansero.features.connections.errors import ConnectionArchivedError
 from ansero.features.conversations.visibility import get_viewer_ids
 from ansero.features.messages.errors import (
@@ -92,6 +93,7 @@ def _get_max_body_lengths(capabilities: Capabilities) -> dict[MessageType, int]:
         **caption_lengths,
         MessageType.TEXT: capabilities.max_text_length,
         MessageType.INTERACTIVE: MAX_INTERACTIVE_BODY_LENGTH,
+        MessageType.TEMPLATE: MAX_TEMPLATE_BODY_LENGTH,
     }
 
 

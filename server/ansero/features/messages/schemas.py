@@ -7,8 +7,10 @@ from pydantic import Field, StringConstraints, model_validator
 from ansero.core.content import Interactive, MessageDetails, MessagePreview, Reaction
 from ansero.core.enums import Direction, FailureCode, MessageStatus, MessageType
 from ansero.core.schemas import Page, PageQuery, RequestModel, ResponseModel, Timestamp
+from ansero.core.template_content import FilledTemplate
 from ansero.features.conversations.schemas import ConversationEventRead
 from ansero.features.media.schemas import MEDIA_TYPES, MediaRead
+from ansero.features.templates.schemas import TemplateSelection
 
 MAX_BODY_LENGTH = 10_000
 MAX_MENTION_COUNT = 50
@@ -28,12 +30,17 @@ class MessageContent(RequestModel):
     body: Body | None = None
     media_id: UUID | None = None
     interactive: Interactive | None = None
+    template: TemplateSelection | None = Field(
+        default=None, description="Its text replaces body. media_id is its header's file."
+    )
 
     @model_validator(mode="after")
     def validate_parts(self) -> Self:
         if self.type in (MessageType.TEXT, MessageType.INTERACTIVE) and not self.body:
             raise ValueError(f"body must not be empty for type {self.type}")
-        if (self.media_id is not None) != (self.type in MEDIA_TYPES):
+        if (self.template is not None) != (self.type == MessageType.TEMPLATE):
+            raise ValueError("template must be set if and only if type is template")
+        if not self.template and (self.media_id is not None) != (self.type in MEDIA_TYPES):
             raise ValueError("media_id must be set if and only if type is a media type")
         if (self.interactive is not None) != (self.type == MessageType.INTERACTIVE):
             raise ValueError("interactive must be set if and only if type is interactive")
@@ -44,6 +51,9 @@ class MessageCreate(MessageContent):
     client_id: UUID
     direction: Literal[Direction.OUT, Direction.NOTE] = Direction.OUT
     reply_to_id: UUID | None = None
+    forwarded_message_id: UUID | None = Field(
+        default=None, description="The message whose content this one copies."
+    )
     mention_ids: set[UUID] = Field(default=set(), max_length=MAX_MENTION_COUNT)
     scheduled_for: Timestamp | None = None
     is_claim: bool = Field(
@@ -80,6 +90,7 @@ class MessageRead(ResponseModel):
     reply_to_id: UUID | None
     reply_to: MessagePreview | None
     template_name: str | None
+    template: FilledTemplate | None
     interactive: Interactive | None
     details: MessageDetails | None
     mention_ids: list[UUID]

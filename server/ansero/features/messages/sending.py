@@ -13,6 +13,7 @@ from ansero.features.conversations.ownership import require_unclaimed
 from ansero.features.conversations.queries import lock_conversation
 from ansero.features.conversations.read_marks import clear_unread
 from ansero.features.conversations.state import assign_to_user
+from ansero.features.forwarding.rules import require_forwardable
 from ansero.features.media.access import get_attachable_media
 from ansero.features.media.outbound import require_sendable_media
 from ansero.features.media.schemas import MEDIA_TYPES
@@ -22,6 +23,7 @@ from ansero.features.messages.queries import get_thread_message, lock_message
 from ansero.features.messages.schemas import MessageContent, MessageCreate
 from ansero.features.messages.store import append_to_thread, build_message, record_message_change
 from ansero.features.outbox.dispatch import dispatch_conversation
+from ansero.features.templates.filling import fill_template
 from ansero.models.conversations import Conversation
 from ansero.models.messages import Message
 from ansero.models.users import User
@@ -44,6 +46,9 @@ async def create_message(
 
     message = await _build_from_content(session, conversation, request, user)
     message.id = request.client_id
+    if request.forwarded_message_id:
+        await require_forwardable(session, user, request.forwarded_message_id, request.direction)
+        message.is_forwarded = True
     if request.reply_to_id:
         quoted_message = await get_thread_message(session, conversation.id, request.reply_to_id)
         message.quoted_message = quoted_message
@@ -116,7 +121,7 @@ async def _build_from_content(
     if content.media_id and author:
         media_type = content.type if content.type in MEDIA_TYPES else None
         media = await get_attachable_media(session, author, content.media_id, media_type)
-    return build_message(
+    message = build_message(
         conversation,
         author_id=author.id if author else None,
         is_automatic=author is None,
@@ -125,6 +130,9 @@ async def _build_from_content(
         media=media,
         interactive=content.interactive,
     )
+    if content.template:
+        await fill_template(session, message, content.template)
+    return message
 
 
 async def _add_note(

@@ -33,7 +33,13 @@ async def build_outbound_message(
     if message.media:
         media = await prepare_outbound_media(context, capabilities, message.media)
     return OutboundMessage(
-        message.id, message.type, message.body, reply_to, media=media, interactive=interactive
+        message.id,
+        message.type,
+        message.body,
+        reply_to,
+        media=media,
+        interactive=interactive,
+        template=message.template,
     )
 
 

@@ -138,6 +138,21 @@ def upgrade() -> None:
         postgresql_where="archived_at IS NULL",
     )
     op.create_table(
+        "quick_replies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("shortcut", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_quick_replies_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_quick_replies")),
+        sa.UniqueConstraint(
+            "company_id", "shortcut", name=op.f("uq_quick_replies_company_id_shortcut")
+        ),
+    )
+    op.create_table(
         "tags",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -417,6 +432,37 @@ def upgrade() -> None:
         sa.UniqueConstraint("media_id", name=op.f("uq_stickers_media_id")),
     )
     op.create_table(
+        "templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("connection_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("approval", sa.String(32), nullable=False),
+        sa.Column("is_supported", sa.Boolean(), nullable=False),
+        sa.Column("header_text", sa.Text(), nullable=True),
+        sa.Column("header_media_type", sa.String(32), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("footer", sa.Text(), nullable=True),
+        sa.Column("buttons", postgresql.JSONB(), nullable=False),
+        sa.Column("variables", postgresql.JSONB(), nullable=False),
+        sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_templates_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["connection_id"], ["connections.id"], name=op.f("fk_templates_connection_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_templates")),
+        sa.UniqueConstraint(
+            "connection_id",
+            "name",
+            "language",
+            name=op.f("uq_templates_connection_id_name_language"),
+        ),
+    )
+    op.create_index(op.f("ix_templates_company_id"), "templates", ["company_id"], unique=False)
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -621,6 +667,7 @@ def upgrade() -> None:
         sa.Column("media_id", sa.Uuid(), nullable=True),
         sa.Column("reply_to_id", sa.Uuid(), nullable=True),
         sa.Column("template_name", sa.Text(), nullable=True),
+        sa.Column("template", postgresql.JSONB(), nullable=True),
         sa.Column("interactive", postgresql.JSONB(), nullable=True),
         sa.Column("details", postgresql.JSONB(), nullable=True),
         sa.Column("mention_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),

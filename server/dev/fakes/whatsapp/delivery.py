@@ -4,6 +4,7 @@ from typing import Any
 from uuid import uuid4
 
 from dev.fakes.state import ChatKey, ChatMessage, ChatOption, FakeState
+from dev.fakes.whatsapp.templates import render_template
 
 JsonObject = dict[str, Any]
 
@@ -18,12 +19,12 @@ def deliver_request(state: FakeState, phone_number_id: str, body: JsonObject) ->
         state.set_reaction(reaction["message_id"], "company", reaction["emoji"])
         return create_message_id()
     customer_id = f"+{body['to']}" if "to" in body else body["recipient"]
-    message = _parse_message(body)
+    message = _parse_message(state, body)
     state.deliver_message(ChatKey(phone_number_id, customer_id), message)
     return message.id
 
 
-def _parse_message(body: JsonObject) -> ChatMessage:
+def _parse_message(state: FakeState, body: JsonObject) -> ChatMessage:
     content = body[body["type"]]
     reply_to_id = body.get("context", {}).get("message_id")
     message = ChatMessage(id=create_message_id(), type=body["type"], reply_to_id=reply_to_id)
@@ -34,7 +35,7 @@ def _parse_message(body: JsonObject) -> ChatMessage:
             message.body = content["body"]["text"]
             message.options = _parse_options(content["action"])
         case "template":
-            message.body = content["name"]
+            render_template(state, message, content)
         case _:
             message.body = content.get("caption")
             message.media_url = content.get("link") or f"/files/{content['id']}"

@@ -49,6 +49,9 @@ class WhatsAppSimulator(ChannelSimulator):
         )
 
     def _build_content(self, draft: Draft) -> tuple[str, Any]:
+        prompt = self.state.messages.get(draft.reply_to_id or "")
+        if draft.option_id and prompt and prompt.type == "template":
+            return "button", {"payload": draft.option_id, "text": draft.body}
         if draft.option_id:
             reply = {"id": draft.option_id, "title": draft.body}
             return "interactive", {"type": "button_reply", "button_reply": reply}

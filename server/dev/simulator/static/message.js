@@ -38,7 +38,9 @@ export function renderMessage(message, quotedMessage, handlers) {
   return createElement('article', { className: `message ${message.sender}` }, bubble, actions);
 }
 
-function renderMedia({ type, media_url: src }) {
+function renderMedia(message) {
+  const type = message.media_type ?? message.type;
+  const src = message.media_url;
   switch (type) {
     case 'image':
     case 'sticker':

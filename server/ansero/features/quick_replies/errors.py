@@ -1,0 +1,6 @@
+from ansero.core.errors import ConflictError, ErrorCode
+
+
+class DuplicateShortcutError(ConflictError):
+    code = ErrorCode.DUPLICATE_SHORTCUT
+    field = "shortcut"

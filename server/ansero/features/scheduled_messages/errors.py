@@ -1,0 +1,5 @@
+from ansero.core.errors import ConflictError, ErrorCode
+
+
+class MessageNotScheduledError(ConflictError):
+    code = ErrorCode.MESSAGE_NOT_SCHEDULED
