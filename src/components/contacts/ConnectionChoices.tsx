@@ -37,8 +37,9 @@ export function ConnectionChoices({ contact, onResolved }: Props) {
     else mutate({ contactId: contact.id, connectionId }, { onSuccess: ({ id }) => onResolved(id) });
   }
 
-  function describeStart({ capabilities }: Connection): string {
+  function describeStart({ capabilities, status }: Connection): string {
     if (!isConnected) return 'Needs a connection';
+    if (status !== 'connected') return 'Not connected right now';
     return capabilities.has_templates ? 'Start with a template' : 'Start a conversation';
   }
 
@@ -54,6 +55,7 @@ export function ConnectionChoices({ contact, onResolved }: Props) {
     <>
       {choices.map(({ connection, conversation }, index) => {
         const isStarting = isPending && variables.connectionId === connection.id;
+        const isReachable = isConnected && connection.status === 'connected';
         return (
           <ListRow
             key={connection.id}
@@ -66,7 +68,7 @@ export function ConnectionChoices({ contact, onResolved }: Props) {
             gutter={spacing.xl}
             hasChevron={!isStarting}
             hasDivider={index > 0}
-            isDisabled={isPending || (!conversation && !isConnected)}
+            isDisabled={isPending || (!conversation && !isReachable)}
             onPress={() => selectConnection(connection.id, conversation)}
           />
         );

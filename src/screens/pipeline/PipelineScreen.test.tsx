@@ -10,6 +10,9 @@ import {
 import { buildErrorResponse } from '../../../test/fakeServer/defineRoute';
 import { renderSignedIn } from '../../../test/render';
 
+// FlatList renders on a timer, which must fire inside act().
+jest.useFakeTimers();
+
 const deal = buildDeal();
 
 async function renderBoard() {

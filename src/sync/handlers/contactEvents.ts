@@ -2,6 +2,7 @@ import type { Contact } from '../../api/contacts';
 import { mapPageItems, type Pages, removeFromPages, upsertInPages } from '../../api/pages';
 import { queryKeys } from '../../api/queryKeys';
 import { type ChangeEvent, getRemovedId } from '../../api/sync';
+import { matchesContactSearch } from '../../lib/contactMatching';
 import { isOlderVersion } from '../../lib/records';
 import type { CacheWriter } from '../cacheWriter';
 
@@ -12,7 +13,9 @@ export function applyContactEvent(cache: CacheWriter, event: ChangeEvent): void 
       current.id === contact.id && isOlderVersion(current, contact) ? contact : current;
     cache.updateQueries([...queryKeys.contact, contact.id], replaceIfOlder);
     cache.updateQueries<Pages<Contact>>(queryKeys.contactLists, (pages, [, searchText]) =>
-      searchText ? mapPageItems(pages, replaceIfOlder) : upsertInPages(pages, contact),
+      matchesContactSearch(contact, searchText as string)
+        ? upsertInPages(pages, contact)
+        : mapPageItems(pages, replaceIfOlder),
     );
     cache.refreshQueries(queryKeys.contactCount);
   }

@@ -1,0 +1,20 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import { ContactsScreen } from './ContactsScreen';
+import { buildContact, createCrmServer } from '../../../test/fakeServer/crmRoutes';
+import { renderSignedIn } from '../../../test/render';
+
+// FlashList renders on a timer, which must fire inside act().
+jest.useFakeTimers();
+
+test('a contact that is added replaces the empty result of a matching search', async () => {
+  const server = createCrmServer();
+  await renderSignedIn(<ContactsScreen />, server);
+  await userEvent.paste(screen.getByRole('searchbox'), 'joao');
+  await screen.findByText('No matches');
+
+  const data = buildContact({ name: 'João Pereira' });
+  await act(async () => server.publishEvent({ type: 'contact.updated', data }));
+
+  expect(await screen.findByText('João Pereira')).toBeOnTheScreen();
+});
