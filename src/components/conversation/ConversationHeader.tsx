@@ -1,18 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 
 import { type ConversationSheet, ConversationSheets } from './ConversationSheets';
 import { ConversationStatusLine } from './ConversationStatusLine';
+import { ResolveButton } from './ResolveButton';
 import type { Conversation } from '../../api/conversations';
 import { useConnection } from '../../hooks/conversation/useConnection';
 import { useHeaderMenuActions } from '../../hooks/conversation/useHeaderMenuActions';
-import { useQuickActions } from '../../hooks/conversation/useQuickActions';
-import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { StackHeader } from '../../ui/StackHeader';
-import { StatusLabel } from '../../ui/StatusLabel';
 import { PersonAvatar } from '../common/PersonAvatar';
 import { ContactStrip } from '../contacts/ContactStrip';
 
@@ -21,18 +18,13 @@ type Props = { conversation: Conversation };
 export function ConversationHeader({ conversation }: Props) {
   const navigation = useNavigation();
   const connection = useConnection(conversation);
-  const { resolve } = useQuickActions(conversation);
   const menuActions = useHeaderMenuActions(conversation);
   const [openSheet, setOpenSheet] = useState<ConversationSheet>();
   const { contact, channel } = conversation;
 
   const actions = (
     <>
-      {resolve ? (
-        <Button label="Resolve" variant="tint" hue="green" size="pill" onPress={resolve.onPress} />
-      ) : (
-        <StatusLabel label="Resolved" hue="green" icon={Check} />
-      )}
+      <ResolveButton conversation={conversation} />
       <IconButton
         icon={Ellipsis}
         label="Conversation actions"

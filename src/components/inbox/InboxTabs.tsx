@@ -4,6 +4,7 @@ import type { InboxQuery, InboxTab } from '../../api/conversations';
 import { getEffectiveTab } from '../../api/inboxQuery';
 import { useInboxCounts } from '../../hooks/inbox/useInboxCounts';
 import { useIsSupervisor } from '../../hooks/session/useCurrentUser';
+import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { capitalizeText } from '../../lib/capitalizeText';
 import { controlSize, spacing } from '../../theme/tokens';
 import { Divider } from '../../ui/Divider';
@@ -15,6 +16,7 @@ type Props = { query: InboxQuery; onChange: (tab: InboxTab) => void };
 /** A query that reaches past the tabs replaces them with a line that states its scope. */
 export function InboxTabs({ query, onChange }: Props) {
   const isSupervisor = useIsSupervisor();
+  const isOnline = useIsOnline();
   const counts = useInboxCounts();
   const tab = getEffectiveTab(query);
 
@@ -26,11 +28,12 @@ export function InboxTabs({ query, onChange }: Props) {
     return <Tabs options={options} value={tab} onChange={onChange} />;
   }
 
+  const scope = isSupervisor ? 'all conversations' : 'all your queues';
   return (
     <>
       <View style={styles.scope}>
         <Typography variant="caption" weight="semibold" color="textSecondary">
-          {isSupervisor ? 'Results from all conversations' : 'Results from all your queues'}
+          {isOnline ? `Results from ${scope}` : 'Results'}
         </Typography>
       </View>
       <Divider />

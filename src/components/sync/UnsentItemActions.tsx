@@ -32,11 +32,7 @@ export function UnsentItemActions({ item }: Props) {
         <Button {...buttonProps} label="Copy" onPress={() => void copyText(typedText)} />
       ) : null}
       {canDeleteItem(item) && (
-        <Button
-          {...buttonProps}
-          label={typedText === undefined ? 'Undo' : 'Delete'}
-          onPress={typedText === undefined ? deleteItem : () => setIsDialogOpen(true)}
-        />
+        <Button {...buttonProps} label="Delete" onPress={() => setIsDialogOpen(true)} />
       )}
       {item.attemptCount > 0 && item.state !== 'sending' && (
         <Button

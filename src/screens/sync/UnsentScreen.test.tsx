@@ -32,7 +32,7 @@ test('sends a failed message on retry', async () => {
 test('sends the waiting resolve once the failed message is deleted', async () => {
   const server = await renderWithFailedMessage();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  await userEvent.press(screen.getAllByRole('button', { name: 'Delete' })[0]!);
   expect(screen.getByText('Delete without sending?')).toBeOnTheScreen();
   await userEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1)!);
 

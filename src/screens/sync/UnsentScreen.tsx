@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import { StyleSheet } from 'react-native';
 
 import { UnsentItemCard } from '../../components/sync/UnsentItemCard';
 import { useUnsentItems } from '../../hooks/sync/useOutboundQueue';
+import { spacing } from '../../theme/tokens';
 import { EmptyView } from '../../ui/EmptyView';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
@@ -28,7 +30,7 @@ export function UnsentScreen() {
           message="Messages and changes made offline wait here until they reach the server."
         />
       ) : (
-        <ScrollContent>
+        <ScrollContent contentContainerStyle={styles.list}>
           {items.map((item) => (
             <UnsentItemCard key={item.id} item={item} />
           ))}
@@ -37,3 +39,7 @@ export function UnsentScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.cardGap, paddingTop: spacing.md },
+});
