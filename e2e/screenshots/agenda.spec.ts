@@ -46,7 +46,7 @@ test('appointment form', async ({ app, page, demo, capture }) => {
 
 test('appointment in a conversation and on the contact', async ({ app, page, demo, capture }) => {
   await app.signIn(demo.admin);
-  await getButton(page, /^Marina Costa/).click();
+  await getButton(page, /Marina Costa/).click();
   await getButton(page, /^Next appointment/).waitFor();
   await capture('agenda-conversation', { small: true });
 

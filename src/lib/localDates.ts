@@ -20,6 +20,10 @@ export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
   return format(addDays(parseISO(date), dayCount), LOCAL_DATE_PATTERN);
 }
 
+export function isSameLocalYear(first: LocalDate, second: LocalDate): boolean {
+  return first.slice(0, 4) === second.slice(0, 4);
+}
+
 /** Returns the Monday on or before `date`. */
 export function getWeekStart(date: LocalDate): LocalDate {
   return format(startOfISOWeek(parseISO(date)), LOCAL_DATE_PATTERN);

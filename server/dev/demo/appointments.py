@@ -84,7 +84,7 @@ def _generate_bookings(today: date, contact_names: set[str]) -> Iterator[tuple[d
         *((today, booking) for booking in TODAY_BOOKINGS),
         (today + timedelta(days=1), TOMORROW_BOOKING),
         (today + timedelta(days=days_until_friday), FRIDAY_BOOKING),
-        (today - timedelta(days=45), EARLIER_BOOKING),
+        (today - timedelta(days=12), EARLIER_BOOKING),
     ]
     yield from mentioned_bookings
 

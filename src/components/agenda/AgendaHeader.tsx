@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { formatLocalDate, type LocalDate } from '../../lib/localDates';
+import { formatLocalDate, isSameLocalYear, type LocalDate } from '../../lib/localDates';
 import { spacing } from '../../theme/tokens';
 import { IconButton } from '../../ui/IconButton';
 import { Segments } from '../../ui/Segments';
@@ -32,7 +32,7 @@ type Props = {
 export function AgendaHeader({ date, today, view, children, ...handlers }: Props) {
   const { width } = useWindowDimensions();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const isThisYear = formatLocalDate(date, 'yyyy') === formatLocalDate(today, 'yyyy');
+  const isThisYear = isSameLocalYear(date, today);
   const monthPattern = width < MIN_WIDTH_FOR_FULL_MONTH ? 'MMM' : 'MMMM';
 
   return (

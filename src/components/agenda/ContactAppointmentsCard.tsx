@@ -5,8 +5,8 @@ import { AppointmentSheet } from './AppointmentSheet';
 import { statusStyles } from './statusStyles';
 import { useContactAppointments } from '../../hooks/agenda/useAppointments';
 import { useAppointmentSelection } from '../../hooks/agenda/useAppointmentSelection';
-import { useCompany } from '../../hooks/session/useCompany';
-import { formatDayAndTime } from '../../lib/agenda/periods';
+import { useCompanyClock } from '../../hooks/agenda/useCompanyClock';
+import { formatDatedTime } from '../../lib/agenda/periods';
 import { CardRow } from '../../ui/CardRow';
 import { StatusLabel } from '../../ui/StatusLabel';
 import { ContactSection } from '../contacts/ContactSection';
@@ -14,7 +14,7 @@ import { ContactSection } from '../contacts/ContactSection';
 type Props = { contactId: string };
 
 export function ContactAppointmentsCard({ contactId }: Props) {
-  const { timezone } = useCompany();
+  const { timeZone, localNow } = useCompanyClock();
   const { query, appointments } = useContactAppointments(contactId);
   const { selectedAppointment, selectAppointment, clearSelection } =
     useAppointmentSelection(appointments);
@@ -29,7 +29,7 @@ export function ContactAppointmentsCard({ contactId }: Props) {
         renderRow={(appointment, index) => (
           <CardRow
             key={appointment.id}
-            title={formatDayAndTime(appointment.start, timezone)}
+            title={formatDatedTime(appointment.start, timeZone, localNow.date)}
             subtitle={[appointment.professional_name, appointment.notes]
               .filter(Boolean)
               .join(' · ')}

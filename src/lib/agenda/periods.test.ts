@@ -1,4 +1,4 @@
-import { arePeriodsOverlapping, formatMinutes, formatTimeRange } from './periods';
+import { arePeriodsOverlapping, formatDatedTime, formatMinutes, formatTimeRange } from './periods';
 
 test.each([
   ['2027-01-15T09:29:00Z', true],
@@ -24,4 +24,11 @@ test.each([
   [90, '1 h 30 min'],
 ])('formats %d minutes as %s', (minuteCount, expected) => {
   expect(formatMinutes(minuteCount)).toBe(expected);
+});
+
+test.each([
+  ['2027-01-15T14:30:00Z', 'Fri 15 Jan, 14:30'],
+  ['2026-11-25T16:00:00Z', '25 Nov 2026, 16:00'],
+])('names the year of %s only if it is not the current one', (instant, expected) => {
+  expect(formatDatedTime(instant, 'UTC', '2027-01-13')).toBe(expected);
 });

@@ -1,6 +1,6 @@
 import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
 
-import { formatLocalDate } from '../localDates';
+import { formatLocalDate, isSameLocalYear, type LocalDate } from '../localDates';
 import { convertToLocal } from '../timeZones';
 
 export type Period = { start: string; duration_min: number };
@@ -22,6 +22,13 @@ export function arePeriodsOverlapping(first: Period, second: Period): boolean {
 export function formatDayAndTime(instant: string | Date, timeZone: string): string {
   const { date, time } = convertToLocal(instant, timeZone);
   return `${formatLocalDate(date, 'EEE d MMM')}, ${time}`;
+}
+
+/** Like formatDayAndTime, but "25 Nov 2026, 16:00" in another year than that of `today`. */
+export function formatDatedTime(instant: string, timeZone: string, today: LocalDate): string {
+  const { date, time } = convertToLocal(instant, timeZone);
+  if (isSameLocalYear(date, today)) return formatDayAndTime(instant, timeZone);
+  return `${formatLocalDate(date, 'd MMM yyyy')}, ${time}`;
 }
 
 /** Returns "09:00–09:45", or "Fri 23:30–Sat 00:30" across midnight. */
