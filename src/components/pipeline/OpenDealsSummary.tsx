@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
   line: {
     minHeight: textStyles.secondary.lineHeight,
     marginTop: -spacing.xs,
+    marginBottom: spacing.inline,
     paddingHorizontal: spacing.lg,
   },
 });
