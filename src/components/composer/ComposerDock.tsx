@@ -1,20 +1,26 @@
-import type { ReactNode } from 'react';
+import { LinearGradient } from 'expo-linear-gradient';
+import { type ReactNode, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useColors } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
+import { BackgroundContext } from '../../ui/BackgroundContext';
 
 type Props = { children: ReactNode };
 
-/** Goes below a ThreadList, and moves with the keyboard. */
+/** Goes below a ThreadList, and moves over it with the keyboard. */
 export function ComposerDock({ children }: Props) {
   const insets = useSafeAreaInsets();
+  const backgroundColor = useColors()[useContext(BackgroundContext)];
+
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
-      style={[styles.dock, { paddingBottom: insets.bottom + spacing.sm }]}
+      style={[styles.dock, { backgroundColor, paddingBottom: insets.bottom + spacing.sm }]}
     >
+      <LinearGradient colors={[`${backgroundColor}00`, backgroundColor]} style={styles.fade} />
       {children}
     </KeyboardStickyView>
   );
@@ -22,4 +28,12 @@ export function ComposerDock({ children }: Props) {
 
 const styles = StyleSheet.create({
   dock: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  fade: {
+    position: 'absolute',
+    top: -spacing.md,
+    left: 0,
+    right: 0,
+    height: spacing.md,
+    pointerEvents: 'none',
+  },
 });

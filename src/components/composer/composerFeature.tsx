@@ -34,6 +34,6 @@ export type ComposerFeature = Slots & {
 };
 
 export function renderSlot(features: ComposerFeature[], slot: keyof Slots): ReactNode {
-  if (!features.some((feature) => feature[slot])) return undefined;
+  if (!features.some((feature) => Boolean(feature[slot]))) return undefined;
   return features.map((feature, index) => <Fragment key={index}>{feature[slot]}</Fragment>);
 }

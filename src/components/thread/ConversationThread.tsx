@@ -7,6 +7,7 @@ import { ThreadList } from './ThreadList';
 import { ThreadProvider } from './ThreadProvider';
 import type { Conversation } from '../../api/conversations';
 import { useIsOnline } from '../../hooks/sync/useIsOnline';
+import { useFailureHaptic } from '../../hooks/thread/useFailureHaptic';
 import { useHighlightedId } from '../../hooks/thread/useHighlightedId';
 import { useMarkRead } from '../../hooks/thread/useMarkRead';
 import { useOnMessageQueued } from '../../hooks/thread/useOnMessageQueued';
@@ -28,6 +29,7 @@ export function ConversationThread({ conversation, linkedMessageId }: Props) {
   const isOnline = useIsOnline();
   const isLoaded = query.data !== undefined;
   useMarkRead(conversation, isLoaded && !isOpeningLink && !query.hasPreviousPage);
+  useFailureHaptic(conversation.id);
   useOnMessageQueued('sendMessage', conversation.id, goToLatest);
 
   if (isOpeningLink || (!isLoaded && entries.length === 0)) return <ThreadFallback query={query} />;

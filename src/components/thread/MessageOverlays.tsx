@@ -81,7 +81,7 @@ export function MessageOverlays({ conversation, overlay, isOpen, onClose }: Prop
         isOpen={openType === 'deletion'}
         icon={Trash}
         title="Delete this message?"
-        message="It will be removed from the conversation and won’t be sent."
+        message="It will be removed from the conversation. This can’t be undone."
         confirmLabel="Delete"
         onConfirm={() => thread.deleteMessage(message)}
         onClose={onClose}

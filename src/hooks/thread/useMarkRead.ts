@@ -18,6 +18,7 @@ export function useMarkRead(conversation: Conversation, hasLatestMessages: boole
   const handleUnread = useEffectEvent(() => {
     if (handledNumberRef.current === sequenceNumber) return;
     handledNumberRef.current = sequenceNumber;
+    // A markUnread item that is already queued on the first run predates this visit.
     if (isFirstRunRef.current || !isMarkingUnread) void markRead();
   });
 

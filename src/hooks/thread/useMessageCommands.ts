@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { buildMessagePreview } from '../../api/messages';
 import { triggerHaptic } from '../../lib/haptics';
+import type { Draft } from '../../stores/drafts';
 import { canDeleteItem } from '../../stores/outboundQueue';
 import type { ThreadMessage } from '../../sync/optimistic/optimisticMessages';
 import { showToast } from '../../ui/toast';
@@ -17,16 +18,26 @@ export function useMessageCommands(conversationId: string) {
   return useMemo(() => {
     const getTarget = (message: ThreadMessage) => ({ conversationId, messageId: message.id });
 
+    /** Replaces an edit in progress only if nothing has been typed into it. */
+    function setComposerSubject(update: Partial<Draft>): void {
+      const edit = drafts.store.getState()[conversationId]?.edit;
+      if (edit && edit.text !== edit.message.body) {
+        showToast({ tone: 'info', title: 'Save or cancel your edit first' });
+      } else {
+        drafts.updateDraft(conversationId, { edit: undefined, ...update });
+      }
+    }
+
     return {
       /** The answer to a note is always a note. */
       startReply: (message: ThreadMessage) =>
-        drafts.updateDraft(conversationId, {
+        setComposerSubject({
           replyTo: buildMessagePreview(message),
           ...(message.direction === 'note' && { isNote: true }),
         }),
 
       startEdit: (message: ThreadMessage) =>
-        drafts.updateDraft(conversationId, { edit: { message, text: message.body ?? '' } }),
+        setComposerSubject({ edit: { message, text: message.body ?? '' } }),
 
       /** Null removes the user's reaction. */
       setReaction: (message: ThreadMessage, emoji: string | null) => {
