@@ -23,7 +23,7 @@ test('thread and its overlays', async ({ page, app, demo, capture }) => {
   await capture('thread-emoji-picker');
   await page.getByRole('button', { name: 'Close' }).click();
 
-  await page.getByRole('button', { name: 'Reactions:' }).last().click();
+  await page.getByRole('button', { name: 'Reactions: ❤️' }).click();
   await capture('thread-reactions');
   await page.getByRole('button', { name: 'Close' }).click();
 

@@ -51,6 +51,7 @@ const toneColors = {
     hint: 'red',
     accent: 'red',
   },
+  composer: { ...neutralColors, fill: 'card', hint: 'textHint', inset: 'inset' },
   team: { ...neutralColors, fill: 'inset' },
   ownTeam: { ...neutralColors, fill: 'ownTeamBubble' },
 } satisfies Record<string, BubbleColors>;

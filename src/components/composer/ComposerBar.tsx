@@ -64,7 +64,7 @@ export function ComposerBar({
           { backgroundColor: colors[mode.fill], borderColor: colors[mode.outline] },
         ]}
       >
-        <BubbleToneContext value={isNote ? 'note' : 'inbound'}>
+        <BubbleToneContext value={isNote ? 'note' : 'composer'}>
           {renderSlot(features, 'strip')}
           {excessCount > 0 && (
             <Typography

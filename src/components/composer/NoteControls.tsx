@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.card,
     paddingRight: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, marginRight: -spacing.md },
 });
