@@ -79,10 +79,7 @@ export function PasswordLinkDetails({ user, link, isAlreadyMailed }: Props) {
           {format(link.expires_at, 'd MMMM')}.
         </Typography>
       </View>
-      <CardSection
-        title="Send the link"
-        hint="Anyone who has the link can use it, so send it only to them."
-      >
+      <CardSection title="Send the link" hint="Send it only to them: anyone with it can use it.">
         <CardRow
           icon={Share2}
           hue="blue"

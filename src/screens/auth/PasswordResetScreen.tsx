@@ -32,7 +32,7 @@ export function PasswordResetScreen({ route }: Props) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues: route.params });
   const { errors, isSubmitting } = form.formState;
 
-  const submitForm = form.handleSubmit(async (body) => {
+  const requestLink = form.handleSubmit(async (body) => {
     try {
       const response = await requestPasswordReset(createApiClient({ fetch, serverUrl }), body);
       if (response.is_mail_configured) setRecipient(body.email);
@@ -41,6 +41,10 @@ export function PasswordResetScreen({ route }: Props) {
       setServerError(form, error);
     }
   });
+
+  function submitForm(): void {
+    if (!isSubmitting) void requestLink();
+  }
 
   if (recipient) {
     return (
@@ -79,12 +83,12 @@ export function PasswordResetScreen({ route }: Props) {
         icon={Mail}
         autoComplete="email"
         enterKeyHint="send"
-        onSubmitEditing={() => void submitForm()}
+        onSubmitEditing={submitForm}
       />
       {errors.root?.message ? (
         <Notice hue="red" icon={CircleAlert} message={errors.root.message} />
       ) : null}
-      <Button label="Send reset link" isBusy={isSubmitting} onPress={() => void submitForm()} />
+      <Button label="Send reset link" isBusy={isSubmitting} onPress={submitForm} />
       <Button
         label="Back to sign in"
         variant="plain"

@@ -42,7 +42,7 @@ export function PasswordFormScreen() {
           isPassword
           autoComplete="new-password"
         />
-        <Hint text="You stay signed in here. Your other phones are signed out." />
+        <Hint text="This signs you out on your other phones." />
       </View>
     </FormScreen>
   );

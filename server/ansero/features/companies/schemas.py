@@ -14,7 +14,7 @@ def normalize_timezone(name: str) -> str:
     timezone = timezones.get(name.strip().lower().replace(" ", "_"))
     if timezone is None:
         raise ValueError(f"timezone must be an IANA name such as Europe/Lisbon, got {name!r}")
-    return timezone
+    return "UTC" if timezone == "Etc/UTC" else timezone
 
 
 def normalize_country_code(text: str) -> str:
