@@ -20,6 +20,8 @@ async function renderWithFailedMessage() {
   return server;
 }
 
+const getDeleteButtons = () => screen.getAllByRole('button', { name: 'Delete' });
+
 test('sends a failed message on retry', async () => {
   const server = await renderWithFailedMessage();
 
@@ -32,9 +34,10 @@ test('sends a failed message on retry', async () => {
 test('sends the waiting resolve once the failed message is deleted', async () => {
   const server = await renderWithFailedMessage();
 
-  await userEvent.press(screen.getAllByRole('button', { name: 'Delete' })[0]!);
+  await userEvent.press(getDeleteButtons()[0]!);
   expect(screen.getByText('Delete without sending?')).toBeOnTheScreen();
-  await userEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1)!);
+  // The dialog's button follows that of its card.
+  await userEvent.press(getDeleteButtons()[1]!);
 
   expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
   expect(server.data).toMatchObject({ messages: [], conversations: [{ status: 'resolved' }] });
