@@ -1,5 +1,6 @@
 import { ApiError, type ErrorCode, NetworkError } from './errors';
 import { formatSentence } from '../lib/formatSentence';
+import { TOO_SOON_MESSAGE } from '../lib/scheduling';
 
 type Message = string | ((parameters: Record<string, string>) => string);
 
@@ -26,7 +27,7 @@ const messages: Partial<Record<ErrorCode, Message>> = {
   invalid_media: 'This file is damaged, or isn’t what its name says.',
   invalid_mention: 'Someone you mentioned can’t see this conversation.',
   invalid_phone: 'Enter a complete phone number, with its area code.',
-  invalid_schedule: 'Pick a time at least 2 minutes from now.',
+  invalid_schedule: TOO_SOON_MESSAGE,
   invalid_template_values: 'This template has changed. Choose it again to fill it in.',
   last_admin: 'This is the only administrator. Make someone else an admin first.',
   last_stage: 'A pipeline needs at least one stage.',

@@ -9,6 +9,8 @@ export type Draft = {
   isNote?: boolean;
   attachments?: Media[];
   replyTo?: MessagePreview;
+  /** While set, replies are scheduled for this time. */
+  scheduledFor?: string;
   /** While set, the composer shows this instead of the fields above. */
   edit?: { message: Message; text: string };
 };

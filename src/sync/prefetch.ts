@@ -8,8 +8,10 @@ import { getStickersQuery } from '../api/media';
 import { getThreadQuery } from '../api/messages';
 import { flattenPages } from '../api/pages';
 import { getQueuesQuery } from '../api/queues';
+import { getQuickRepliesQuery } from '../api/quickReplies';
 import { getStagesQuery } from '../api/stages';
 import { getTagsQuery } from '../api/tags';
+import { getTemplatesQuery } from '../api/templates';
 import { getUsersQuery } from '../api/users';
 import { createTimer } from '../lib/timer';
 import { isOnline } from '../stores/syncStatus';
@@ -32,6 +34,8 @@ export function startPrefetching(runtime: Runtime): void {
       queryClient.prefetchQuery(getStagesQuery(client)),
       queryClient.prefetchQuery(getStickersQuery(client)),
       queryClient.prefetchQuery(getTagsQuery(client)),
+      queryClient.prefetchQuery(getTemplatesQuery(client)),
+      queryClient.prefetchQuery(getQuickRepliesQuery(client)),
       queryClient.prefetchQuery(getUsersQuery(client)),
     ]);
     await prefetchAgenda(runtime);

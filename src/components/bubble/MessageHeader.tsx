@@ -1,5 +1,6 @@
 import Bot from 'lucide-react-native/icons/bot';
 import Forward from 'lucide-react-native/icons/forward';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { BubbleLabel } from './BubbleLabel';
 import { QuoteBox } from './QuoteBox';
 import type { Message } from '../../api/messages';
+import { formatTemplateName } from '../../hooks/templates/templateText';
 import { useThreadContext } from '../../hooks/thread/useThreadContext';
 import { spacing } from '../../theme/tokens';
 import { Touchable } from '../../ui/Touchable';
@@ -49,6 +51,10 @@ function getLabels(message: Message, senderName: string): ComponentProps<typeof 
     message.direction === 'note' && { icon: Lock, label: `Internal note · ${senderName}` },
     message.is_automatic && { icon: Bot, label: 'Automatic message' },
     message.is_forwarded && { icon: Forward, label: 'Forwarded' },
+    message.template && {
+      icon: LayoutTemplate,
+      label: `Template · ${formatTemplateName(message.template.name)}`,
+    },
   ].flatMap((label) => label || []);
 }
 

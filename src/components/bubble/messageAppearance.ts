@@ -4,9 +4,9 @@ import type { BubbleTone } from './bubbleTones';
 import { buildMessagePreview, type Message } from '../../api/messages';
 import type { ThreadContextValue } from '../../hooks/thread/useThreadContext';
 import { formatTime } from '../../lib/formatTime';
-import { formatLocalDate } from '../../lib/localDates';
 import { removeFormatting } from '../../lib/richText';
-import { convertToLocal, getTimeZoneLabel } from '../../lib/timeZones';
+import { formatSendTime } from '../../lib/scheduling';
+import { getTimeZoneLabel } from '../../lib/timeZones';
 import type { DeliveryState } from '../../sync/optimistic/deliveryState';
 import { formatMessagePreview } from '../conversation/messagePreview';
 
@@ -64,9 +64,16 @@ function getEditLabel(message: Message): string | undefined {
 }
 
 function formatTiming(message: Message, delivery: Delivery, timeZone: string): string {
-  if (delivery === 'queued' || delivery === 'retrying') return deliveryLabels[delivery];
-  if (delivery !== 'scheduled' || !message.scheduled_for) return formatTime(message.created_at);
-  const { date, time } = convertToLocal(message.scheduled_for, timeZone);
-  const zoneLabel = getTimeZoneLabel(timeZone, message.scheduled_for);
-  return ['Sends', formatLocalDate(date, 'EEE'), time, zoneLabel].filter(Boolean).join(' ');
+  const { scheduled_for, status } = message;
+  const isQueued = delivery === 'queued' || delivery === 'retrying';
+  const isUnreleased = message.sequence_number === null && status !== 'failed';
+  if (!scheduled_for || !isUnreleased) {
+    return isQueued ? deliveryLabels[delivery] : formatTime(message.created_at);
+  }
+  const parts = [
+    isQueued ? `${deliveryLabels[delivery]} · for` : 'Sends',
+    formatSendTime(scheduled_for, timeZone),
+    getTimeZoneLabel(timeZone, scheduled_for),
+  ];
+  return parts.filter(Boolean).join(' ');
 }

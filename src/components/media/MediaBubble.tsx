@@ -8,11 +8,10 @@ import { PendingMediaRow } from './PendingMediaRow';
 import { VisualPreview } from './VisualPreview';
 import type { Media } from '../../api/media';
 import { spacing } from '../../theme/tokens';
-import { BubbleFrame, type BubbleFrameProps } from '../bubble/BubbleFrame';
+import { BubbleFrame, type BubbleFrameProps, FIXED_BUBBLE_WIDTH } from '../bubble/BubbleFrame';
 import { BubbleText } from '../bubble/BubbleText';
 import { FramelessBubble } from '../bubble/FramelessBubble';
 
-const BUBBLE_WIDTH = 258;
 const STICKER_SIZE = 128;
 
 type Props = Omit<ComponentProps<typeof BubbleText>, 'text'> & {
@@ -57,7 +56,7 @@ export function MediaBubble({ messageId, media, caption, frame, mentions, footer
 }
 
 const styles = StyleSheet.create({
-  frame: { width: BUBBLE_WIDTH },
+  frame: { width: FIXED_BUBBLE_WIDTH },
   aboveCaption: { marginBottom: -spacing.inline },
   sticker: {
     width: STICKER_SIZE,

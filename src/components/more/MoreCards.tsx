@@ -6,6 +6,8 @@ import { useIsAdmin, useIsSupervisor } from '../../hooks/session/useCurrentUser'
 import { spacing } from '../../theme/tokens';
 import { ConnectionsCard } from '../connections/ConnectionsCard';
 import { ContactsMoreCard } from '../contacts/ContactsMoreCard';
+import { QuickRepliesMoreCard } from '../quickReplies/QuickRepliesMoreCard';
+import { ScheduledMoreCard } from '../scheduled/ScheduledMoreCard';
 
 export function MoreCards() {
   const isAdmin = useIsAdmin();
@@ -14,6 +16,8 @@ export function MoreCards() {
   return (
     <View style={styles.grid}>
       <ContactsMoreCard />
+      <QuickRepliesMoreCard />
+      <ScheduledMoreCard />
       {isSupervisor && <ConnectionsCard />}
       {isAdmin && <TeamAdminCard />}
       <SettingsCard />

@@ -37,6 +37,11 @@ export function MessageNotice(props: DisplayedMessage) {
     );
   }
   return (
-    delivery === 'queued' && isLastInRun && <DeliveryNotice text="Sends when you’re back online" />
+    delivery === 'queued' &&
+    isLastInRun && (
+      <DeliveryNotice
+        text={`${message.scheduled_for ? 'Will be scheduled' : 'Sends'} when you’re back online`}
+      />
+    )
   );
 }

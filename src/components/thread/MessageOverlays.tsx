@@ -13,6 +13,7 @@ import { Dialog } from '../../ui/Dialog';
 import { bubbleRowStyles } from '../bubble/BubbleFrame';
 import { getBubbleSide } from '../bubble/messageAppearance';
 import { MessageBubble } from '../bubble/MessageBubble';
+import { RescheduleSheet } from '../scheduled/RescheduleSheet';
 
 type Props = {
   conversation: Conversation;
@@ -74,6 +75,12 @@ export function MessageOverlays({ conversation, overlay, isOpen, onClose }: Prop
         isOpen={openType === 'deliveredText'}
         message={message}
         contactName={conversation.contact.name}
+        onClose={onClose}
+      />
+      <RescheduleSheet
+        isOpen={openType === 'sendTime'}
+        message={message}
+        conversation={conversation}
         onClose={onClose}
       />
       <Dialog

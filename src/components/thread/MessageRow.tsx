@@ -6,6 +6,7 @@ import { AccessibleMessage } from './AccessibleMessage';
 import { canReferToMessage, getMessageActions } from './messageActions';
 import { MessageGestures } from './MessageGestures';
 import { MessageNotice } from './MessageNotice';
+import { canRescheduleMessage } from '../../hooks/scheduled/useReschedule';
 import { type DisplayedMessage, useThreadContext } from '../../hooks/thread/useThreadContext';
 import type { MenuAnchor } from '../../lib/menuPlacement';
 import { useColors } from '../../theme/ThemeProvider';
@@ -14,6 +15,7 @@ import { bubbleRowStyles, getBubbleGap } from '../bubble/BubbleFrame';
 import { formatSpokenLabel, getBubbleSide } from '../bubble/messageAppearance';
 import { MessageBubble } from '../bubble/MessageBubble';
 import { ReactionPills } from '../bubble/ReactionPills';
+import { ScheduledBubble } from '../scheduled/ScheduledBubble';
 
 type Props = DisplayedMessage & { isHighlighted: boolean };
 
@@ -59,7 +61,11 @@ export const MessageRow = memo(function MessageRow({ isHighlighted, ...displayed
               hasControls={message.type !== 'text'}
               onActivate={() => openMenu()}
             >
-              <MessageBubble {...displayed} />
+              {canRescheduleMessage(message) ? (
+                <ScheduledBubble {...displayed} />
+              ) : (
+                <MessageBubble {...displayed} />
+              )}
             </AccessibleMessage>
             {message.reactions.length > 0 && (
               <ReactionPills

@@ -1,11 +1,15 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Copy from 'lucide-react-native/icons/copy';
 import Eye from 'lucide-react-native/icons/eye';
+import Forward from 'lucide-react-native/icons/forward';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
 
 import type { MenuAction } from './MenuActionList';
 import { canEditMessage } from '../../api/messageRules';
+import { hasForwardableContent } from '../../hooks/forwarding/forwardedContent';
+import { canRescheduleMessage } from '../../hooks/scheduled/useReschedule';
 import type { DisplayedMessage, ThreadContextValue } from '../../hooks/thread/useThreadContext';
 import { canDeleteItem } from '../../stores/outboundQueue';
 import type { ThreadMessage } from '../../sync/optimistic/optimisticMessages';
@@ -44,6 +48,18 @@ export function getMessageActions(
       icon: Pencil,
       isAvailable: canEditMessage(message, thread.userId) && !isInFlight,
       onPress: () => thread.startEdit(message),
+    },
+    {
+      label: 'Edit time',
+      icon: CalendarClock,
+      isAvailable: canRescheduleMessage(message),
+      onPress: () => thread.openOverlay({ ...displayed, type: 'sendTime' }),
+    },
+    {
+      label: 'Forward',
+      icon: Forward,
+      isAvailable: canReferToMessage(message) && hasForwardableContent(message),
+      onPress: () => thread.navigation.navigate('Forward', { message }),
     },
     {
       label: 'See original',

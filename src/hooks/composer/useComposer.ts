@@ -47,6 +47,7 @@ export function useComposer(conversation: Conversation) {
   const sendMessage: typeof enqueueMessage = (fields, payloadFields) =>
     enqueueMessage(
       {
+        scheduled_for: isNote ? undefined : draft.scheduledFor,
         ...fields,
         direction: isNote ? 'note' : 'out',
         mention_ids: getMentionIds(fields.body ?? ''),

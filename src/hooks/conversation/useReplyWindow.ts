@@ -17,7 +17,14 @@ export function useReplyWindow(
   conversation: Pick<Conversation, 'connection_id' | 'last_customer_message_at'>,
 ): ReplyWindow {
   const windowHours = useConnection(conversation)?.capabilities.reply_window_hours;
-  const now = useNow();
+  return getReplyWindow(conversation, windowHours, useNow());
+}
+
+export function getReplyWindow(
+  conversation: Pick<Conversation, 'last_customer_message_at'>,
+  windowHours: number | null | undefined,
+  now: number,
+): ReplyWindow {
   if (!windowHours) return { state: 'unlimited', remainingMs: Infinity };
 
   const windowMs = windowHours * millisecondsInHour;

@@ -1,4 +1,4 @@
-import type { useNavigation } from '@react-navigation/native';
+import type { NavigationProp } from '@react-navigation/native';
 import { createContext, useContext } from 'react';
 
 import type { MessageCommands } from './useMessageCommands';
@@ -12,7 +12,7 @@ import type { ThreadMessage } from '../../sync/optimistic/optimisticMessages';
 export type DisplayedMessage = RunPosition & { message: ThreadMessage; delivery?: DeliveryState };
 
 export type MessageOverlay = DisplayedMessage & {
-  type: 'menu' | 'emojiPicker' | 'reactions' | 'deliveredText' | 'deletion';
+  type: 'menu' | 'emojiPicker' | 'reactions' | 'deliveredText' | 'deletion' | 'sendTime';
   anchor?: MenuAnchor;
 };
 
@@ -21,7 +21,7 @@ export type ThreadContextValue = MessageCommands & {
   userId: string;
   timeZone: string;
   shortNames: ShortNames;
-  navigation: ReturnType<typeof useNavigation>;
+  navigation: Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>;
   getSenderName: (message: Pick<MessagePreview, 'direction' | 'author_id'>) => string;
   goToMessage: (messageId: string) => void;
   openOverlay: (overlay: MessageOverlay) => void;

@@ -3,6 +3,7 @@ import { applyCollectionEvent } from './collectionEvents';
 import { applyContactEvent } from './contactEvents';
 import { applyConversationEvent } from './conversationEvents';
 import { applyDealEvent } from './dealEvents';
+import { applyScheduledMessageEvent } from './scheduledMessageEvents';
 import { applyThreadEvent } from './threadEvents';
 import type { ChangeEvent } from '../../api/sync';
 import type { CacheWriter } from '../cacheWriter';
@@ -14,5 +15,6 @@ export const eventHandlers: ((cache: CacheWriter, event: ChangeEvent) => void)[]
   applyContactEvent,
   applyConversationEvent,
   applyDealEvent,
+  applyScheduledMessageEvent,
   applyThreadEvent,
 ];

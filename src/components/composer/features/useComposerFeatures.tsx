@@ -4,7 +4,11 @@ import { useNoteFeature } from './useNoteFeature';
 import { useReplyFeature } from './useReplyFeature';
 import type { Composer } from '../../../hooks/composer/useComposer';
 import { ConnectionWarning } from '../../connections/ConnectionWarning';
+import { useInteractiveFeature } from '../../interactive/useInteractiveFeature';
 import { useConversationMediaFeature } from '../../media/useConversationMediaFeature';
+import { useQuickReplyFeature } from '../../quickReplies/useQuickReplyFeature';
+import { useScheduleFeature } from '../../scheduled/useScheduleFeature';
+import { useTemplateFeature } from '../../templates/useTemplateFeature';
 import { type ComposerFeature, renderSlot } from '../composerFeature';
 import { WindowClosedStrip } from '../WindowClosedStrip';
 
@@ -19,6 +23,10 @@ export function useComposerFeatures(composer: Composer): ComposerFeature[] {
     // The reply strip stays directly below the note heading.
     useReplyFeature(composer),
     useConversationMediaFeature(composer),
+    useQuickReplyFeature(composer),
+    useTemplateFeature(composer),
+    useInteractiveFeature(composer),
+    useScheduleFeature(composer),
   ];
   if (draft.edit) return [editFeature, mentionFeature];
 

@@ -1,0 +1,88 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import Forward from 'lucide-react-native/icons/forward';
+import { useState } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import type { Message } from '../../api/messages';
+import { loadNextPage, NextPageFooter } from '../../components/common/NextPageFooter';
+import { QueryFallback } from '../../components/common/QueryFallback';
+import {
+  HeaderSearchField,
+  NoMatchesView,
+  searchResultListProps,
+} from '../../components/common/searchResults';
+import { ForwardFooter } from '../../components/forwarding/ForwardFooter';
+import { ForwardTargetRow } from '../../components/forwarding/ForwardTargetRow';
+import { buildForwardedContent } from '../../hooks/forwarding/forwardedContent';
+import { useForwardSections } from '../../hooks/forwarding/useForwardSections';
+import { useForwardSelection } from '../../hooks/forwarding/useForwardSelection';
+import { spacing } from '../../theme/tokens';
+import { EmptyView } from '../../ui/EmptyView';
+import { Screen } from '../../ui/Screen';
+import { SectionLabel } from '../../ui/SectionLabel';
+import { StackHeader } from '../../ui/StackHeader';
+
+type Props = StaticScreenProps<{ message: Message }>;
+
+export function ForwardScreen({ route }: Props) {
+  const { message } = route.params;
+  const navigation = useNavigation();
+  const [search, setSearch] = useState('');
+  const content = buildForwardedContent(message);
+  const { query, isLoaded, sections } = useForwardSections(content, search);
+  const selection = useForwardSelection();
+
+  function renderFallback() {
+    if (!isLoaded) return <QueryFallback query={query} />;
+    if (search.trim()) return <NoMatchesView />;
+    return <EmptyView icon={Forward} title="No other conversations" />;
+  }
+
+  return (
+    <Screen>
+      <StackHeader
+        variant="close"
+        title="Forward to"
+        subtitle={content.isNote ? 'Only your team will see it' : undefined}
+        hasDivider
+        onBack={() => navigation.goBack()}
+      >
+        <HeaderSearchField
+          placeholder="Search by name or phone"
+          value={search}
+          onChangeText={setSearch}
+        />
+      </StackHeader>
+      <View style={styles.content}>
+        {sections.length === 0 ? (
+          renderFallback()
+        ) : (
+          <SectionList
+            {...searchResultListProps}
+            sections={sections}
+            stickySectionHeadersEnabled={false}
+            onEndReached={() => loadNextPage(query)}
+            ListFooterComponent={<NextPageFooter query={query} />}
+            renderSectionHeader={({ section }) => (
+              <SectionLabel title={section.title} style={styles.section} />
+            )}
+            renderItem={({ item: target, index }) => (
+              <ForwardTargetRow
+                target={target}
+                isChecked={selection.isSelected(target)}
+                hasDivider={index > 0}
+                onPress={() => selection.toggleTarget(target)}
+              />
+            )}
+          />
+        )}
+      </View>
+      <ForwardFooter message={message} selection={selection} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, overflow: 'hidden' },
+  section: { paddingTop: spacing.lg, paddingBottom: spacing.xxs, paddingHorizontal: spacing.lg },
+});
