@@ -25,6 +25,9 @@ class Interactive(BaseModel):
     kind: Literal["buttons", "list"]
     options: list[InteractiveOption] = Field(min_length=1, max_length=MAX_LIST_ROW_COUNT)
     list_label: TrimmedText = Field(default="Choose", max_length=MAX_BUTTON_TITLE_LENGTH)
+    is_rating: bool = Field(
+        default=False, description="Only the server sets it. Option index 0 is one star."
+    )
 
     @model_validator(mode="after")
     def validate_options(self) -> Self:

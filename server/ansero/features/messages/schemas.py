@@ -60,6 +60,12 @@ class MessageCreate(MessageContent):
         default=False, description="Refuse the reply if a colleague has the conversation."
     )
 
+    @model_validator(mode="after")
+    def refuse_rating_request(self) -> Self:
+        if self.interactive and self.interactive.is_rating:
+            raise ValueError("interactive.is_rating must be false in a user's message")
+        return self
+
 
 class MessageEdit(RequestModel):
     body: Body = Field(min_length=1)
