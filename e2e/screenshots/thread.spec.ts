@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { longPress } from '../support/app';
 import { selectTab } from '../support/inbox';
 import { expect, test } from '../support/scenes';
@@ -10,6 +12,13 @@ import {
   sendText,
 } from '../support/thread';
 
+/** Playwright scrolls the list when a closing overlay intercepts its next click. */
+async function closeSheet(page: Page): Promise<void> {
+  const closeButton = page.getByRole('button', { name: 'Close' });
+  await closeButton.click();
+  await expect(closeButton).toBeHidden();
+}
+
 test('thread and its overlays', async ({ page, app, demo, capture }) => {
   await app.signIn(demo.admin);
   await openConversation(page, 'Marina Costa');
@@ -21,15 +30,15 @@ test('thread and its overlays', async ({ page, app, demo, capture }) => {
   await page.getByRole('button', { name: 'More reactions' }).click();
   await expect(page.getByRole('heading', { name: 'React' })).toBeVisible();
   await capture('thread-emoji-picker');
-  await page.getByRole('button', { name: 'Close' }).click();
+  await closeSheet(page);
 
   await page.getByRole('button', { name: 'Reactions: ❤️' }).click();
   await capture('thread-reactions');
-  await page.getByRole('button', { name: 'Close' }).click();
+  await closeSheet(page);
 
   await chooseMessageAction(editedBubble, 'See original');
   await capture('thread-original');
-  await page.getByRole('button', { name: 'Close' }).click();
+  await closeSheet(page);
   await capture('thread', { small: true });
 });
 
