@@ -39,6 +39,7 @@ class ErrorCode(StrEnum):
     RATE_LIMITED = auto()
     REASSIGN_FORBIDDEN = auto()
     SUPERVISOR_REQUIRED = auto()
+    TEAM_CHANNEL_CLOSED = auto()
     TEMPLATE_UNAVAILABLE = auto()
     TEXT_TOO_LONG = auto()
     UNAUTHENTICATED = auto()

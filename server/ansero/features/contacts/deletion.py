@@ -9,6 +9,7 @@ from ansero.features.contacts.errors import SupervisorRequiredError
 from ansero.features.contacts.schemas import ContactDeletionPreview
 from ansero.features.conversations.visibility import VIEWER_IDS, build_visibility_condition
 from ansero.features.media.erasure import release_media
+from ansero.features.team_chat.forwards import erase_forwarded_copies
 from ansero.models.appointments import Appointment
 from ansero.models.contacts import Contact
 from ansero.models.conversations import Conversation
@@ -43,6 +44,7 @@ async def delete_contact(session: AsyncSession, user: User, contact_id: UUID) ->
     await _lock_for_deletion(session, contact)
     await _require_visible_conversations(session, user, contact)
     await _record_removals(session, contact)
+    await erase_forwarded_copies(session, _build_message_condition(contact))
     media_ids = await session.scalars(
         select(Message.media_id).distinct().where(_build_message_condition(contact))
     )

@@ -23,6 +23,7 @@ from ansero.features.messages.queries import lock_message_unscoped
 from ansero.features.messages.quotes import record_quote_changes
 from ansero.features.messages.store import record_message_change, set_body, set_reaction
 from ansero.features.outbox.statuses import advance_status, fail_message
+from ansero.features.team_chat.forwards import erase_forwarded_copies
 from ansero.models.jobs import InboundEvent
 from ansero.models.messages import Message
 
@@ -133,4 +134,5 @@ async def _apply_deletion(session: AsyncSession, message: Message, now: datetime
     message.details = None
     message.deleted_at = message.deleted_at or now
     record_message_change(session, message)
+    await erase_forwarded_copies(session, Message.id == message.id)
     await record_quote_changes(session, message)

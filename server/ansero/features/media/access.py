@@ -10,11 +10,13 @@ from ansero.core.errors import NotFoundError
 from ansero.core.queries import select_records
 from ansero.features.conversations.visibility import build_visibility_condition
 from ansero.features.media.references import build_is_referenced_condition
+from ansero.features.team_chat.membership import build_membership_condition
 from ansero.integrations.media.errors import InvalidMediaError
 from ansero.models.contacts import Contact
 from ansero.models.conversations import Conversation
 from ansero.models.media import Media, Sticker
 from ansero.models.messages import Message
+from ansero.models.team_chat import TeamMessage
 from ansero.models.users import User
 
 
@@ -28,6 +30,10 @@ def _build_access_conditions(user: User) -> list[ColumnElement[bool]]:
             Message.media_id == Media.id,
             Message.conversation_id == Conversation.id,
             build_visibility_condition(user),
+        ),
+        exists().where(
+            TeamMessage.media_id == Media.id,
+            build_membership_condition(user, TeamMessage.channel_key),
         ),
     ]
 

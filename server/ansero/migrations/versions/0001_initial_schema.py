@@ -265,6 +265,22 @@ def upgrade() -> None:
         postgresql_with={"gin_pending_list_limit": 256},
     )
     op.create_table(
+        "team_channels",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("queue_id", sa.Uuid(), nullable=True),
+        sa.Column("last_sequence_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_team_channels_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["queue_id"], ["queues.id"], name=op.f("fk_team_channels_queue_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_team_channels")),
+        sa.UniqueConstraint("company_id", "key", name=op.f("uq_team_channels_company_id_key")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -430,6 +446,22 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_stickers_media_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stickers")),
         sa.UniqueConstraint("media_id", name=op.f("uq_stickers_media_id")),
+    )
+    op.create_table(
+        "team_read_marks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("channel_key", sa.Text(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_team_read_marks_company_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_team_read_marks_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_team_read_marks")),
+        sa.UniqueConstraint(
+            "user_id", "channel_key", name=op.f("uq_team_read_marks_user_id_channel_key")
+        ),
     )
     op.create_table(
         "templates",
@@ -802,4 +834,61 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_appointments_contact_id"), "appointments", ["contact_id"], unique=False
+    )
+    op.create_table(
+        "team_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("channel_key", sa.Text(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("body", sa.Text(), nullable=True),
+        sa.Column("media_id", sa.Uuid(), nullable=True),
+        sa.Column("mention_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("forwarded_message_id", sa.Uuid(), nullable=True),
+        sa.Column("source", postgresql.JSONB(), nullable=True),
+        sa.Column("is_erased", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_team_messages_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_team_messages_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["forwarded_message_id"],
+            ["messages.id"],
+            name=op.f("fk_team_messages_forwarded_message_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_team_messages_media_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_team_messages")),
+        sa.UniqueConstraint(
+            "company_id",
+            "channel_key",
+            "sequence_number",
+            name=op.f("uq_team_messages_company_id_channel_key_sequence_number"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_team_messages_forwarded_message_id"),
+        "team_messages",
+        ["forwarded_message_id"],
+        unique=False,
+        postgresql_where="forwarded_message_id IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_team_messages_media_id"),
+        "team_messages",
+        ["media_id"],
+        unique=False,
+        postgresql_where="media_id IS NOT NULL",
+    )
+    op.create_index(
+        "ix_team_messages_mentions",
+        "team_messages",
+        ["company_id", "channel_key", "sequence_number"],
+        unique=False,
+        postgresql_where="mention_ids <> '{}'",
     )

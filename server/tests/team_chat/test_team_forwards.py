@@ -1,0 +1,74 @@
+from uuid import UUID
+
+import pytest
+
+from ansero.models.media import Media
+from tests.support.api import get_sync_cursor, list_changes, list_only_thread_messages
+from tests.support.factories import create_message, create_note
+from tests.support.media import download_file, list_stored_files, upload_media
+from tests.support.team_chat import list_team_messages, post_team_message
+
+
+async def forward_message(client, message):
+    media_id = message.media_id and str(message.media_id)
+    return await post_team_message(
+        client, body=message.body, media_id=media_id, forwarded_message_id=str(message.id)
+    )
+
+
+@pytest.fixture
+async def photo_message(supervisor_client, session, hidden_conversation):
+    upload = await upload_media(supervisor_client)
+    media = await session.get_one(Media, UUID(upload["id"]))
+    return await create_message(session, hidden_conversation, "My X-ray", media=media)
+
+
+async def test_copy_names_its_source(agent_client, session, conversation, agent):
+    note = await create_note(session, conversation, agent)
+
+    response = await forward_message(agent_client, note)
+
+    assert response.json()["source"] == {
+        "message_id": str(note.id),
+        "conversation_id": str(conversation.id),
+        "contact_name": "Marina Costa",
+        "direction": "note",
+    }
+
+
+async def test_members_can_download_forwarded_media(supervisor_client, agent_client, photo_message):
+    response = await forward_message(supervisor_client, photo_message)
+
+    assert await download_file(agent_client, response.json()["media_url"])
+
+
+async def test_hidden_message_cannot_be_forwarded(agent_client, session, hidden_conversation):
+    message = await create_message(session, hidden_conversation)
+
+    assert (await forward_message(agent_client, message)).status_code == 404
+
+
+async def test_contact_deletion_erases_copy_and_file(
+    supervisor_client, agent_client, photo_message, hidden_conversation, settings
+):
+    await forward_message(supervisor_client, photo_message)
+    cursor = await get_sync_cursor(agent_client)
+
+    await supervisor_client.delete(f"/contacts/{hidden_conversation.contact_id}")
+
+    [copy] = await list_team_messages(agent_client)
+    assert copy["is_erased"]
+    assert (copy["body"], copy["media"], copy["source"]) == (None, None, None)
+    assert {"type": "team.message", "data": copy} in await list_changes(agent_client, cursor)
+    assert list_stored_files(settings) == []
+
+
+async def test_customer_deletion_erases_copy(whatsapp, agent_client):
+    external_id = await whatsapp.post_text("My card number")
+    [source] = await list_only_thread_messages(agent_client)
+    await post_team_message(agent_client, body=source["body"], forwarded_message_id=source["id"])
+
+    await whatsapp.post_message("revoke", {"original_message_id": external_id})
+
+    [copy] = await list_team_messages(agent_client)
+    assert copy["body"] is None
