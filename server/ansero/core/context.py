@@ -10,6 +10,7 @@ from ansero.core.clock import Clock, get_utc_now
 from ansero.core.database import create_engine
 from ansero.core.settings import Settings
 from ansero.integrations.mail import MailSender, create_mail_sender
+from ansero.integrations.push import PushSender, create_push_sender
 
 HTTP_TIMEOUT = httpx.Timeout(20, connect=5)
 
@@ -24,6 +25,8 @@ class AppContext:
     http_client: httpx.AsyncClient
     # None when SMTP_URL is not set.
     mail_sender: MailSender | None = None
+    # None when PUSH_GATEWAY_URL is not set.
+    push_sender: PushSender | None = None
     background: BackgroundTasks = field(default_factory=BackgroundTasks)
 
 
@@ -36,6 +39,7 @@ async def open_context(settings: Settings) -> AsyncIterator[AppContext]:
             clock=get_utc_now,
             http_client=http_client,
             mail_sender=create_mail_sender(settings),
+            push_sender=create_push_sender(settings, http_client),
         )
         try:
             yield context

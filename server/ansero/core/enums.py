@@ -109,6 +109,15 @@ class AppointmentStatus(StrEnum):
     DONE = auto()
 
 
+class NotificationKind(StrEnum):
+    MESSAGE = auto()
+    ASSIGNMENT = auto()
+    MENTION = auto()
+    TEAM_MESSAGE = auto()
+    FAILED_SEND = auto()
+    BROKEN_CONNECTION = auto()
+
+
 class EventType(StrEnum):
     """The name of a change, in the change log, on the socket and in /sync."""
 

@@ -5,6 +5,7 @@ from typing import Annotated
 from pydantic import Field
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from ansero.core.enums import EventType
 from ansero.core.errors import DomainError, ErrorCode
 from ansero.core.pagination import CursorCodec
 from ansero.models.changes import ChangeLogEntry
@@ -38,7 +39,9 @@ async def get_changes(session: AsyncSession, user: User, cursor: str | None) -> 
     if not entries or _encode_cursor(entries[0], user) != cursor:
         raise CursorExpiredError("cursor is not in the change log, or the user's access changed")
 
-    events = await build_events(session, entries[1:])
+    # A notification is only delivered live: a catch-up must not replay it.
+    changes = [entry for entry in entries[1:] if entry.event_type != EventType.NOTIFICATION_NEW]
+    events = await build_events(session, changes)
     return SyncPage(
         items=[
             {"type": event.type, "data": event.data}

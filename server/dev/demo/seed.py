@@ -3,7 +3,7 @@
 from collections.abc import Awaitable, Callable
 from datetime import datetime, timedelta
 
-from sqlalchemy import exists, select
+from sqlalchemy import delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from tzlocal import get_localzone_name
 
@@ -12,6 +12,7 @@ from ansero.core.enums import Role
 from ansero.features.companies.schemas import CompanyCreate
 from ansero.features.companies.service import create_company
 from ansero.models.companies import Company
+from ansero.models.notifications import Notification
 from ansero.realtime.change_log import write_changes
 from dev.demo.appointments import seed_appointments
 from dev.demo.connections import seed_connections
@@ -62,6 +63,7 @@ async def seed_demo(context: AppContext) -> Demo:
         await create_test_user(
             session, empty_company, "Olivia Hart", EMPTY_COMPANY_EMAIL, Role.ADMIN
         )
+        await session.execute(delete(Notification).where(Notification.company_id == company.id))
         await write_changes(session)
     return demo
 

@@ -17,6 +17,7 @@ PUBLIC_ROUTES = {
     "GET /password/{token}",
     "POST /password/{token}",
     "GET /media/{media_id}/signed",
+    "GET /notifications/initials.png",
     "GET /webhooks/meta",
     "POST /webhooks/meta",
     "POST /webhooks/whatsapp-direct/{connection_id}",

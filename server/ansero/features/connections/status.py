@@ -4,20 +4,25 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.channels.adapter import AccountState
 from ansero.core.enums import ConnectionStatus, EventType
+from ansero.features.notifications.triggers import notify_broken_connection
 from ansero.models.connections import Connection
 from ansero.realtime.change_log import record_change
 
 # Updating the row for every event would serialize a connection's webhooks.
 LAST_EVENT_RESOLUTION = timedelta(seconds=30)
+BROKEN_STATUSES = {ConnectionStatus.ERROR, ConnectionStatus.DISCONNECTED}
 
 
 def set_connection_status(
     session: AsyncSession, connection: Connection, status: ConnectionStatus, error: str | None
 ) -> None:
     if (connection.status, connection.error) != (status, error):
+        was_broken = connection.status in BROKEN_STATUSES
         connection.status = status
         connection.error = error
         record_change(session, EventType.CONNECTION_STATUS, connection)
+        if status in BROKEN_STATUSES and not was_broken:
+            notify_broken_connection(session, connection)
 
 
 def record_event_time(session: AsyncSession, connection: Connection, now: datetime) -> None:

@@ -13,6 +13,7 @@ from ansero.features.conversations.queries import lock_conversation
 from ansero.features.conversations.read_marks import clear_unread
 from ansero.features.conversations.schemas import AssignRequest, ResolveRequest, TagsUpdate
 from ansero.features.conversations.timeline import add_event
+from ansero.features.notifications.triggers import notify_owner_change
 from ansero.features.users.queries import get_active_user
 from ansero.models.companies import Queue, Tag
 from ansero.models.conversations import Conversation
@@ -39,6 +40,7 @@ async def assign_conversation(
         await state.assign_to_user(session, conversation, assignee, user, now)
         if assignee.id == user.id:
             await clear_unread(session, conversation, conversation.last_sequence_number, now)
+    notify_owner_change(session, conversation, user)
     await session.flush()
     return conversation
 
@@ -51,6 +53,7 @@ async def transfer_conversation(
     queue = await get_record(session, Queue, user.company_id, queue_id)
     if (conversation.queue_id, conversation.status) != (queue.id, ConversationStatus.WAITING):
         await state.transfer_to_queue(session, conversation, queue, user, now)
+        notify_owner_change(session, conversation, user, queue.name)
     await session.flush()
     return conversation
 

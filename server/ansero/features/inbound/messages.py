@@ -10,7 +10,7 @@ from ansero.features.appointments.answers import handle_confirmation_choice
 from ansero.features.conversations.state import reopen_for_customer, update_cycle
 from ansero.features.inbound.choices import Choice, find_choice
 from ansero.features.inbound.conversations import lock_or_create_conversation
-from ansero.features.inbound.profiles import enqueue_profile_fetch
+from ansero.features.inbound.profiles import enqueue_profile_fetch, get_profile_deadline
 from ansero.features.inbound.queries import (
     build_external_id_condition,
     find_quoted_message,
@@ -20,6 +20,7 @@ from ansero.features.inbound.updates import apply_retained_updates
 from ansero.features.media.inbound import attach_inbound_media
 from ansero.features.messages import store
 from ansero.features.messages.queries import lock_message_unscoped
+from ansero.features.notifications.triggers import notify_inbound_message
 from ansero.models.conversations import Conversation
 from ansero.models.messages import Message
 
@@ -62,6 +63,8 @@ async def store_inbound_message(
     enqueue_profile_fetch(session, message, previous_message_at, now)
     if needs_agent:
         await _mark_unanswered(session, conversation, sent_at)
+        profile_deadline = get_profile_deadline(conversation, previous_message_at, now)
+        notify_inbound_message(session, message, deferred_until=profile_deadline)
     await apply_retained_updates(session, message, now)
 
 

@@ -17,6 +17,7 @@ from ansero.core.transactions import open_transaction
 from ansero.features.connections.adapters import create_adapter
 from ansero.features.contacts.identities import apply_profile
 from ansero.features.media.service import store_media
+from ansero.features.notifications.triggers import release_deferred_notifications
 from ansero.features.outbox.actions import is_permanent_failure
 from ansero.features.outbox.conversion import build_recipient
 from ansero.models.contacts import Contact
@@ -25,6 +26,7 @@ from ansero.models.messages import Message
 from ansero.realtime.change_log import record_change
 
 MIN_IDLE_TIME = timedelta(hours=24)
+MAX_NOTIFICATION_DELAY = timedelta(seconds=3)
 
 
 def enqueue_profile_fetch(
@@ -33,6 +35,14 @@ def enqueue_profile_fetch(
     is_due = previous_message_at is None or message.created_at - previous_message_at > MIN_IDLE_TIME
     if is_due and issubclass(ADAPTERS[message.conversation.channel], ProfileProvider):
         enqueue_job(session, FETCH_PROFILE, message.id, now)
+
+
+def get_profile_deadline(
+    conversation: Conversation, previous_message_at: datetime | None, now: datetime
+) -> datetime | None:
+    """Return until when a first message's notification waits for the sender's name and photo."""
+    has_profile = issubclass(ADAPTERS[conversation.channel], ProfileProvider)
+    return now + MAX_NOTIFICATION_DELAY if has_profile and previous_message_at is None else None
 
 
 async def fetch_sender_profile(context: AppContext, message_id: UUID) -> None:
@@ -52,6 +62,8 @@ async def fetch_sender_profile(context: AppContext, message_id: UUID) -> None:
             context, conversation.company_id, chunks, media_type=MessageType.IMAGE
         )
         await _store_photo(context, conversation, photo.id)
+    async with open_transaction(context) as session:
+        await release_deferred_notifications(session, conversation.id)
 
 
 async def _store_name(context: AppContext, conversation: Conversation, profile: Profile) -> None:

@@ -12,6 +12,7 @@ from ansero.features.messages.queries import lock_message
 from ansero.features.messages.quotes import record_quote_changes
 from ansero.features.messages.schemas import MessageEdit
 from ansero.features.messages.store import record_message_change, set_body
+from ansero.features.notifications.triggers import notify_mentions
 from ansero.features.outbox.actions import SEND_EDIT
 from ansero.models.messages import Message
 from ansero.models.users import User
@@ -31,6 +32,7 @@ async def edit_message(
     if request.body == message.body:
         return message
 
+    added_ids: set[UUID] = set()
     if message.direction == Direction.OUT:
         rules.require_supported_content(message.conversation, message.type, request.body)
         if _may_have_been_delivered(message):
@@ -42,6 +44,7 @@ async def edit_message(
     set_body(message, request.body)
     message.edited_at = now
     record_message_change(session, message)
+    notify_mentions(session, message, user, added_ids)
     await record_quote_changes(session, message)
     return message
 

@@ -22,6 +22,7 @@ from ansero.features.messages.errors import NoteIsInternalError, UnsupportedMess
 from ansero.features.messages.queries import get_thread_message, lock_message
 from ansero.features.messages.schemas import MessageContent, MessageCreate
 from ansero.features.messages.store import append_to_thread, build_message, record_message_change
+from ansero.features.notifications.triggers import notify_mentions
 from ansero.features.outbox.dispatch import dispatch_conversation
 from ansero.features.templates.filling import fill_template
 from ansero.models.conversations import Conversation
@@ -54,6 +55,7 @@ async def create_message(
         message.quoted_message = quoted_message
     if request.direction == Direction.NOTE:
         await _add_note(session, message, request, now)
+        notify_mentions(session, message, user, request.mention_ids)
     else:
         if request.scheduled_for is None:
             await _claim_for_reply(session, conversation, user, now, is_claim=request.is_claim)

@@ -8,6 +8,7 @@ from ansero.channels.errors import ChannelFailure, FailureKind
 from ansero.core.enums import ConnectionStatus, EventType, FailureCode, MessageStatus
 from ansero.features.connections.status import set_connection_status
 from ansero.features.messages.store import record_message_change
+from ansero.features.notifications.triggers import notify_failed_send
 from ansero.features.outbox.responses import record_response, retract_response
 from ansero.models.messages import Message
 
@@ -53,6 +54,7 @@ async def fail_message(session: AsyncSession, message: Message, failure: Channel
     message.failure_reason = failure.reason
     message.sent_at = None
     record_message_change(session, message, EventType.MESSAGE_STATUS)
+    notify_failed_send(session, message)
     await retract_response(session, message)
     if failure.kind == FailureKind.CONNECTION:
         connection = message.conversation.connection
