@@ -24,9 +24,15 @@ export function startActivityTracker({ socket, conversationId, signal, onChange 
   const repeatTimer = createTimer(() => announceState(hasTyped ? 'typing' : 'viewing'), signal);
   let ownState: ActiveState = 'viewing';
   let hasTyped = false;
+  let isReply = false;
 
   function sendState(state: Activity['state']): void {
-    socket.sendFrame({ type: 'activity', conversation_id: conversationId, state });
+    socket.sendFrame({
+      type: 'activity',
+      conversation_id: conversationId,
+      state,
+      is_reply: isReply,
+    });
   }
 
   function announceState(state: ActiveState): void {
@@ -36,8 +42,12 @@ export function startActivityTracker({ socket, conversationId, signal, onChange 
     repeatTimer.restart(REPEAT_INTERVAL_MS[state]);
   }
 
-  /** Call it on every keystroke, and with false once the input is empty. */
-  function setTyping(isTyping: boolean): void {
+  /**
+   * Call it on every keystroke, and with false once the input is empty. A web chat visitor sees
+   * the typing only if `draft.isReply`.
+   */
+  function setTyping(isTyping: boolean, draft = { isReply: false }): void {
+    isReply = draft.isReply;
     const state = isTyping ? 'typing' : 'viewing';
     if (state === ownState) hasTyped = isTyping;
     else announceState(state);

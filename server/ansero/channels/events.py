@@ -35,6 +35,8 @@ class InboundContent(BaseModel):
     type: MessageType
     body: str | None = None
     media: InboundMedia | None = None
+    # A file that the customer uploaded to this server, in place of media.
+    stored_media_id: UUID | None = None
     details: MessageDetails | None = None
     # The id of the button or list row that the customer tapped.
     option_id: str | None = None

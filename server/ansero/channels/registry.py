@@ -2,6 +2,7 @@ from ansero.channels.adapter import ChannelAdapter
 from ansero.channels.capabilities import Capabilities
 from ansero.channels.instagram.adapter import InstagramAdapter
 from ansero.channels.messenger.adapter import MessengerAdapter
+from ansero.channels.webchat.adapter import WebChatAdapter
 from ansero.channels.whatsapp_direct.adapter import WhatsAppDirectAdapter
 from ansero.channels.whatsapp_official.adapter import WhatsAppOfficialAdapter
 from ansero.core.enums import Channel
@@ -11,6 +12,7 @@ ADAPTERS: dict[Channel, type[ChannelAdapter]] = {
     Channel.WHATSAPP_DIRECT: WhatsAppDirectAdapter,
     Channel.INSTAGRAM: InstagramAdapter,
     Channel.MESSENGER: MessengerAdapter,
+    Channel.WEBCHAT: WebChatAdapter,
 }
 
 

@@ -61,6 +61,8 @@ class Conversation(CompanyRecord, Versioned):
     # Messages and events share one sequence, which orders the thread.
     last_sequence_number: Mapped[int] = mapped_column(default=0)
     last_inbound_sequence_number: Mapped[int] = mapped_column(default=0)
+    # What the assignee has read. Unlike unread, it never moves backwards.
+    last_read_sequence_number: Mapped[int] = mapped_column(default=0)
     # The latest ConversationCycle, and copies of its figures.
     cycle_id: Mapped[UUID]
     first_inbound_at: Mapped[datetime | None]

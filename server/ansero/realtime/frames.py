@@ -35,6 +35,7 @@ class Activity(ResponseModel):
     conversation_id: UUID
     user_id: UUID | None = Field(description="Null for the customer.")
     state: ActivityState
+    is_reply: bool = False
 
 
 class AuthFrame(BaseModel):
@@ -50,6 +51,9 @@ class ActivityFrame(BaseModel):
     type: Literal["activity"]
     conversation_id: UUID
     state: ActivityState
+    is_reply: bool = Field(
+        default=False, description="The text is not a note, so a web chat visitor sees the typing."
+    )
 
 
 class ClientFrame(RootModel[AuthFrame | PingFrame | ActivityFrame]):

@@ -49,9 +49,12 @@ class UserSubscriber(Subscriber):
             case PingFrame():
                 self.queue_frame(PONG_FRAME)
                 await self.verify_session()
-            case ActivityFrame(conversation_id=conversation_id, state=state):
+            case ActivityFrame(conversation_id=conversation_id, state=state, is_reply=is_reply):
                 activity = Activity(
-                    conversation_id=conversation_id, user_id=self._user_id, state=state
+                    conversation_id=conversation_id,
+                    user_id=self._user_id,
+                    state=state,
+                    is_reply=is_reply,
                 )
                 await publish_activity(self._context, activity)
 

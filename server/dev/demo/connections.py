@@ -23,14 +23,13 @@ STATUSES = {
     "Front desk phone": ConnectionStatus.DISCONNECTED,
     "Sales line": ConnectionStatus.PENDING,
 }
+WEBSITE_ORIGIN = "https://www.lumendental.example"
 ERRORS = {"Facebook page": "the access token is invalid or has expired"}
 
 
 async def seed_connections(session: AsyncSession, demo: Demo) -> None:
     """The fakes are not running yet, so the rows are stored without the channels' check."""
     for index, (label, channel, external_id, handle, queue_name) in enumerate(CONNECTIONS):
-        if channel not in SIMULATORS:
-            channel = Channel.WHATSAPP_OFFICIAL
         credentials = SIMULATORS[channel].build_credentials(external_id)
         demo.connections[label] = Connection(
             company_id=demo.company.id,
@@ -41,6 +40,7 @@ async def seed_connections(session: AsyncSession, demo: Demo) -> None:
             handle=handle,
             status=STATUSES.get(label, ConnectionStatus.CONNECTED),
             error=ERRORS.get(label),
+            allowed_origins=[WEBSITE_ORIGIN] if channel == Channel.WEBCHAT else [],
             default_queue_id=demo.queues[queue_name].id,
             encrypted_credentials=encrypt_credentials(demo.context.settings, credentials),
             created_at=demo.company.created_at + timedelta(days=index),

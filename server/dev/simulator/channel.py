@@ -11,6 +11,7 @@ from ansero.channels.adapter import ChannelAccount
 from ansero.core.clock import get_utc_now
 from ansero.core.content import ContactCard, Location
 from ansero.core.enums import MessageType
+from ansero.core.settings import Settings
 from dev.fakes.state import FakeState
 
 
@@ -43,6 +44,7 @@ class ChannelSimulator(ABC):
     account: ChannelAccount
     api_client: httpx.AsyncClient
     state: FakeState
+    settings: Settings
 
     @staticmethod
     def build_credentials(external_id: str) -> dict[str, str]:
@@ -56,6 +58,10 @@ class ChannelSimulator(ABC):
     @abstractmethod
     async def send_receipts(self, customer_id: str, message_id: str) -> None:
         """Report that the customer has received and read the company's message."""
+
+    async def refresh_chat(self, customer_id: str) -> None:
+        """Update state, on a channel whose adapter calls no fake."""
+        return
 
     async def send_edit(self, customer_id: str, message_id: str, body: str) -> None:
         raise UnsupportedActionError("Customers can’t edit messages on this channel.")

@@ -11,7 +11,7 @@ from ansero.core.transactions import open_transaction
 from ansero.models.connections import Connection
 from dev.fakes.state import ChatKey, ChatMessage, FakeState
 from dev.simulator import queries
-from dev.simulator.channel import ChannelSimulator, Draft, UnsupportedActionError
+from dev.simulator.channel import ChannelSimulator, Draft
 from dev.simulator.registry import SIMULATORS
 
 
@@ -25,14 +25,15 @@ class Simulator:
     async def get_channel(self, connection_id: UUID) -> ChannelSimulator:
         async with open_transaction(self.context) as session:
             connection = await session.get_one(Connection, connection_id)
-        if connection.channel not in SIMULATORS:
-            raise UnsupportedActionError("The simulator can’t write on this channel.")
         credentials = decrypt_credentials(self.context.settings, connection.encrypted_credentials)
         account = ChannelAccount(connection.id, connection.external_id, credentials)
-        return SIMULATORS[connection.channel](account, self.api_client, self.state)
+        return SIMULATORS[connection.channel](
+            account, self.api_client, self.state, self.context.settings
+        )
 
     async def list_messages(self, channel: ChannelSimulator, customer_id: str) -> list[ChatMessage]:
         """Messages since started_at are only those that the channel's fake has seen."""
+        await channel.refresh_chat(customer_id)
         key = ChatKey(channel.account.external_id, customer_id)
         async with open_transaction(self.context) as session:
             history = await queries.list_history(

@@ -58,7 +58,7 @@ async def test_invalid_frame_closes_socket(connect_user, agent):
 async def test_colleague_sees_who_is_typing(connect_user, agent, colleague, conversation):
     agent_socket = await connect_user(agent)
     colleague_socket = await connect_user(colleague)
-    activity = {"conversation_id": str(conversation.id), "state": "typing"}
+    activity = {"conversation_id": str(conversation.id), "state": "typing", "is_reply": True}
 
     await agent_socket.send_frame({"type": "activity", **activity})
 

@@ -33,7 +33,9 @@ async def create_account(session, settings, client, fake_state, company, channel
         session, settings, company, credentials, channel=channel, external_id=external_id, **fields
     )
     fake_state.gateway_sessions[external_id] = {"status": "WORKING"}
-    simulator = SIMULATORS[channel](build_account(settings, connection), client, fake_state)
+    simulator = SIMULATORS[channel](
+        build_account(settings, connection), client, fake_state, settings
+    )
     customer_id = "+14155550142" if channel in PHONE_CHANNELS else "7000000001"
     return ConnectedAccount(connection, simulator, customer_id)
 

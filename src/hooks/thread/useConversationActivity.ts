@@ -21,8 +21,9 @@ export function useConversationActivity(conversationId: string): Activity[] {
       onChange: setActivities,
     });
     const unsubscribe = drafts.store.subscribe((state, previousState) => {
-      const text = state[conversationId]?.text;
-      if (text !== previousState[conversationId]?.text) tracker.setTyping(Boolean(text));
+      const draft = state[conversationId];
+      if (draft?.text === previousState[conversationId]?.text) return;
+      tracker.setTyping(Boolean(draft?.text), { isReply: !draft?.isNote });
     });
     return () => {
       unsubscribe();

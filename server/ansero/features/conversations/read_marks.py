@@ -57,6 +57,10 @@ async def clear_unread(
     )
     unread, message_id = result.one()
     conversation.unread = min(conversation.unread, unread)
+    conversation.last_read_sequence_number = max(
+        conversation.last_read_sequence_number,
+        min(last_seen_sequence_number, conversation.last_sequence_number),
+    )
     record_change(session, EventType.CONVERSATION_UPDATED, conversation)
     if message_id:
         enqueue_job(session, SEND_READ_RECEIPT, message_id, now)

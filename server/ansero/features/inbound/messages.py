@@ -22,6 +22,7 @@ from ansero.features.messages import store
 from ansero.features.messages.queries import lock_message_unscoped
 from ansero.features.notifications.triggers import notify_inbound_message
 from ansero.models.conversations import Conversation
+from ansero.models.media import Media
 from ansero.models.messages import Message
 
 # A handler returns True when it has dealt with the choice, so that no agent needs to.
@@ -50,12 +51,14 @@ async def store_inbound_message(
     quoted_message = (
         choice.prompt if choice else await find_quoted_message(session, conversation, event)
     )
+    media_id = event.content.stored_media_id
     message = store.build_message(
         conversation,
         direction=Direction.IN,
         status=MessageStatus.RECEIVED,
         external_id=event.external_id,
         quoted_message=quoted_message,
+        media=await session.get_one(Media, media_id) if media_id else None,
         body=None,
     )
     set_inbound_content(session, message, event.content, now)

@@ -523,6 +523,7 @@ def upgrade() -> None:
         sa.Column("last_customer_message_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("last_sequence_number", sa.Integer(), nullable=False),
         sa.Column("last_inbound_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("last_read_sequence_number", sa.Integer(), nullable=False),
         sa.Column("cycle_id", sa.Uuid(), nullable=False),
         sa.Column("first_inbound_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("first_response_at", sa.DateTime(timezone=True), nullable=True),
