@@ -1,6 +1,8 @@
-import type { Locator, Page } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
+import { type Locator, type Page, test } from '@playwright/test';
+import { execFile } from 'node:child_process';
 import { readFileSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
 
 import type { Customer } from './customer';
 import { urls } from './servers';
@@ -11,9 +13,16 @@ function readFile(path: string, name: string, type: string): File {
   return new File([readFileSync(path)], name, { type });
 }
 
-function synthesizeFile(kind: 'audio' | 'video', name: string, type: string): File {
-  const content = execFileSync('node', ['scripts/python.js', '-m', 'dev.samples', kind]);
-  return new File([content], name, { type });
+async function synthesizeFile(kind: 'audio' | 'video', name: string, type: string): Promise<File> {
+  const command = ['scripts/python.js', '-m', 'dev.samples', kind];
+  const { stdout } = await promisify(execFile)('node', command, { encoding: 'buffer' });
+  return new File([stdout], name, { type });
+}
+
+async function saveFile(file: File): Promise<string> {
+  const path = test.info().outputPath(file.name);
+  await writeFile(path, Buffer.from(await file.arrayBuffer()));
+  return path;
 }
 
 export const buildPhoto = () => readFile(`${DEMO_DIRECTORY}/x-ray.jpg`, 'x-ray.jpg', 'image/jpeg');
@@ -39,12 +48,7 @@ export async function chooseTile(page: Page, name: string): Promise<void> {
 
 export async function pickFiles(page: Page, openPicker: () => Promise<void>, files: File[]) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()]);
-  const buildPayload = async (file: File) => ({
-    name: file.name,
-    mimeType: file.type,
-    buffer: Buffer.from(await file.arrayBuffer()),
-  });
-  await chooser.setFiles(await Promise.all(files.map(buildPayload)));
+  await chooser.setFiles(await Promise.all(files.map(saveFile)));
 }
 
 export function attachFiles(page: Page, tile: 'Gallery' | 'Document', ...files: File[]) {

@@ -24,7 +24,7 @@ const messages: Partial<Record<ErrorCode, Message>> = {
   duplicate_shortcut: 'Another quick reply has this shortcut.',
   forbidden: 'Your role doesn’t allow this.',
   invalid_credentials: 'Invalid credentials. Please try again.',
-  invalid_media: 'This file is damaged, or isn’t what its name says.',
+  invalid_media: 'This file is damaged or mislabelled.',
   invalid_mention: 'Someone you mentioned can’t see this conversation.',
   invalid_phone: 'Enter a complete phone number, with its area code.',
   invalid_schedule: TOO_SOON_MESSAGE,

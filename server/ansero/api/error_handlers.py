@@ -3,6 +3,7 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from ansero.core.errors import DomainError, ErrorCode
 from ansero.core.schemas import ErrorRead
@@ -15,6 +16,7 @@ def add_error_handlers(app: FastAPI) -> None:
     app.exception_handler(DomainError)(handle_domain_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_error)
+    app.exception_handler(ClientDisconnect)(handle_client_disconnect)
     app.exception_handler(ReplayedRequestError)(handle_replayed_request)
 
 
@@ -43,6 +45,11 @@ async def handle_http_error(request: Request, error: HTTPException) -> Response:
     is_not_found = error.status_code == HTTPStatus.NOT_FOUND
     code = ErrorCode.NOT_FOUND if is_not_found else ErrorCode.VALIDATION_ERROR
     return build_error_response(error.status_code, ErrorRead(code=code, detail=error.detail))
+
+
+async def handle_client_disconnect(request: Request, error: ClientDisconnect) -> Response:
+    """A cancelled upload is not a server error. Nobody reads this response."""
+    return Response(status_code=HTTPStatus.BAD_REQUEST)
 
 
 async def handle_replayed_request(request: Request, error: ReplayedRequestError) -> Response:

@@ -1,3 +1,5 @@
+import random
+
 import pytest
 
 from ansero.features.media.service import MAX_UPLOAD_SIZE_BYTES
@@ -91,6 +93,18 @@ async def test_mislabelled_or_empty_file_is_refused(agent_client, content, media
     response = await post_media(agent_client, content, "results.pdf", type=media_type)
 
     assert (response.status_code, response.json()["code"]) == (400, "invalid_media")
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "GIF"])
+async def test_damaged_image_causes_no_server_error(agent_client, image_format):
+    generator = random.Random(1)
+    for _ in range(15):
+        content = bytearray(build_image(image_format=image_format, exif=b"Exif\0\0damaged"))
+        content[generator.randrange(len(content))] = generator.randrange(256)
+
+        response = await post_media(agent_client, bytes(content), type="image")
+
+        assert response.status_code in (201, 400)
 
 
 async def test_form_without_file_is_refused(agent_client):

@@ -1,5 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 
+import { BubbleTouchable } from './BubbleTouchable';
 import { FileRow } from './FileRow';
 import { ProgressRing } from './ProgressRing';
 import { UploadControl } from './UploadControl';
@@ -9,7 +10,6 @@ import { useShareMedia, useTransferProgress } from '../../hooks/media/useMediaFi
 import { formatFileSize } from '../../lib/formatFileSize';
 import { controlSize } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
-import { Touchable } from '../../ui/Touchable';
 import type { FooterContent } from '../bubble/BubbleFooter';
 import { useBubbleColors } from '../bubble/bubbleTones';
 
@@ -34,8 +34,8 @@ export function DocumentRow({ media, footer }: Props) {
     return <FileRow {...rowProps} tile={tile} />;
   }
   return (
-    <Touchable aria-label={`Open ${title}`} onPress={() => shareMedia(media)}>
+    <BubbleTouchable aria-label={`Open ${title}`} onPress={() => shareMedia(media)}>
       <FileRow {...rowProps} tile={<Icon icon={FileText} color={accent} />} />
-    </Touchable>
+    </BubbleTouchable>
   );
 }

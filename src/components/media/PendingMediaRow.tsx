@@ -1,13 +1,13 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { ActivityIndicator } from 'react-native';
 
+import { BubbleTouchable } from './BubbleTouchable';
 import { FileRow } from './FileRow';
 import { type Media, retryMediaDownload } from '../../api/media';
 import { getMediaLabel } from '../../hooks/media/attachmentRules';
 import { useServerMutation } from '../../hooks/sync/useServerMutation';
 import { useColors } from '../../theme/ThemeProvider';
 import { Icon } from '../../ui/Icon';
-import { Touchable } from '../../ui/Touchable';
 import type { FooterContent } from '../bubble/BubbleFooter';
 import { useBubbleColors } from '../bubble/bubbleTones';
 import { showErrorToast } from '../common/showErrorToast';
@@ -31,13 +31,13 @@ export function PendingMediaRow({ media, footer }: Props) {
     );
   }
   return (
-    <Touchable onPress={() => retry.mutate(media.id, { onError: showRetryError })}>
+    <BubbleTouchable onPress={() => retry.mutate(media.id, { onError: showRetryError })}>
       <FileRow
         {...rowProps}
         detail="Not received · Try again"
         tile={<Icon icon={RotateCw} color={accent} />}
       />
-    </Touchable>
+    </BubbleTouchable>
   );
 }
 

@@ -4,11 +4,11 @@ import Image from 'lucide-react-native/icons/image';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { StyleSheet, View } from 'react-native';
 
+import { BubbleTouchable } from './BubbleTouchable';
 import type { Schemas } from '../../api/types';
 import { useColors } from '../../theme/ThemeProvider';
 import { controlSize, iconSize, radius, spacing } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
-import { Touchable } from '../../ui/Touchable';
 import { Typography } from '../../ui/Typography';
 import { useBubbleColors } from '../bubble/bubbleTones';
 import { openLink } from '../bubble/openLink';
@@ -50,10 +50,10 @@ export function ReferralCard({ referral }: { referral: Schemas['Referral'] }) {
 
   if (!url) return <View style={style}>{content}</View>;
   return (
-    <Touchable role="link" onPress={() => openLink(url)} style={style}>
+    <BubbleTouchable role="link" onPress={() => openLink(url)} style={style}>
       {content}
       <Icon icon={ExternalLink} size={iconSize.md} color={hint} />
-    </Touchable>
+    </BubbleTouchable>
   );
 }
 

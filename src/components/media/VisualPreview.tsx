@@ -3,6 +3,7 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BubbleTouchable } from './BubbleTouchable';
 import { OverlayLabel } from './OverlayLabel';
 import { UploadControl } from './UploadControl';
 import type { Media } from '../../api/media';
@@ -10,7 +11,6 @@ import { useTransferProgress } from '../../hooks/media/useMediaFile';
 import { formatPlaybackTime } from '../../lib/formatPlaybackTime';
 import { useColors } from '../../theme/ThemeProvider';
 import { iconSize, radius, spacing } from '../../theme/tokens';
-import { Touchable } from '../../ui/Touchable';
 import { BubbleFooter, type FooterContent } from '../bubble/BubbleFooter';
 import { useBubbleColors } from '../bubble/bubbleTones';
 
@@ -41,13 +41,13 @@ export function VisualPreview({ media, footer, hasHeader, onPress, children }: P
     <View
       style={[styles.container, hasHeader && styles.belowHeader, { aspectRatio, backgroundColor }]}
     >
-      <Touchable
+      <BubbleTouchable
         aria-label={isVideo ? 'Play video' : 'Open photo'}
         onPress={onPress}
         style={StyleSheet.absoluteFill}
       >
         {children}
-      </Touchable>
+      </BubbleTouchable>
       {isUploading && <UploadControl mediaId={media.id} progress={progress} size={DISC_SIZE} />}
       {isVideo && !isUploading && (
         <View style={[styles.disc, overlayStyle]}>

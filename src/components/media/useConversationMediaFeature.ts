@@ -6,7 +6,8 @@ export function useConversationMediaFeature(composer: Composer): ComposerFeature
   return useMediaFeature({
     draftKey: composer.conversation.id,
     capabilities: composer.isNote ? undefined : composer.capabilities,
-    isBlocked: composer.isBlocked,
+    // During an edit, isNote describes the edited message and not the draft.
+    isBlocked: composer.isBlocked || composer.draft.edit !== undefined,
     sendPart: ({ text, media }) =>
       composer.sendMessage({ type: media?.type, body: text || undefined }, { media }),
   });

@@ -1,5 +1,6 @@
 """Opens audio and video files."""
 
+import errno
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
@@ -21,9 +22,9 @@ def open_input(path: Path) -> Iterator[InputContainer]:
     try:
         with av.open(str(path), container_options={"format_whitelist": DEMUXER_NAMES}) as container:
             yield container
-    except av.FFmpegError as error:
-        # FFmpeg reports a full disk as an OSError, which says nothing about the input.
-        if isinstance(error, OSError):
+    except (av.FFmpegError, ValueError) as error:
+        # A full disk says nothing about the input, and the request can be repeated.
+        if isinstance(error, OSError) and error.errno == errno.ENOSPC:
             raise
         raise InvalidMediaError("file is not complete audio or video in a known format") from error
 

@@ -1,4 +1,5 @@
 import shutil
+import struct
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
@@ -14,6 +15,16 @@ register_heif_opener()
 INPUT_FORMATS = ["JPEG", "PNG", "WEBP", "GIF", "HEIF", "AVIF", "BMP"]
 OUTPUT_FORMATS = {"image/jpeg": "JPEG", "image/png": "PNG", "image/webp": "WEBP"}
 ANIMATED_MIME_TYPES = {"GIF": "image/gif", "WEBP": "image/webp"}
+DECODER_ERRORS = (
+    OSError,
+    ValueError,
+    SyntaxError,
+    EOFError,
+    RuntimeError,
+    IndexError,
+    TypeError,
+    struct.error,
+)
 
 MAX_PHOTO_SIDE = 2560
 THUMBNAIL_SIDE = 640
@@ -26,7 +37,7 @@ def normalize_photo(source: Path, destination: Path, thumbnail_path: Path) -> Me
     """Store an upright image without EXIF data, which can hold the phone's location."""
     with _open_image(source) as original:
         metadata = _copy_animation(original, source, destination)
-        image = _decode_upright(original)
+        image = _convert_pixels(original)
         is_lossless = original.format == "PNG" or image.mode == "RGBA"
     save_thumbnail(image, thumbnail_path)
     return metadata or _save_image(image, destination, "image/png" if is_lossless else "image/jpeg")
@@ -37,13 +48,13 @@ def normalize_sticker(source: Path, destination: Path) -> MediaMetadata:
         is_sticker = original.format == "WEBP" and original.size == STICKER_SIZE
         if is_sticker and (metadata := _copy_animation(original, source, destination)):
             return metadata
-        image = _decode_upright(original).convert("RGBA")
+        image = _convert_pixels(original).convert("RGBA")
     return _save_image(ImageOps.pad(image, STICKER_SIZE), destination, "image/webp")
 
 
 def convert_image(source: Path, destination: Path, mime_type: str, max_size_bytes: int) -> None:
     with _open_image(source) as original:
-        image = _decode_upright(original)
+        image = _convert_pixels(original)
     for quality in QUALITY_STEPS:
         _save_image(image, destination, mime_type, quality)
         if destination.stat().st_size <= max_size_bytes:
@@ -64,10 +75,13 @@ def _open_image(path: Path) -> Iterator[Image.Image]:
             require_pixel_limit(*image.size)
             # A JPEG decodes directly to a smaller size, which bounds memory use.
             image.draft(None, _fit_size(image, MAX_PHOTO_SIDE * 3 // 4))
+            # Counting frames parses the whole file, so damage surfaces inside this block.
+            image.info["frame_count"] = getattr(image, "n_frames", 1)
             image.load()
+            ImageOps.exif_transpose(image, in_place=True)
         except Image.DecompressionBombError as error:
             raise MediaTooLargeError(str(error)) from error
-        except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
+        except DECODER_ERRORS as error:
             raise InvalidMediaError("file is not a complete image in a known format") from error
         yield image
 
@@ -77,9 +91,7 @@ def _fit_size(image: Image.Image, side: int) -> tuple[int, int]:
     return max(round(image.width * scale), 1), max(round(image.height * scale), 1)
 
 
-def _decode_upright(original: Image.Image) -> Image.Image:
-    ImageOps.exif_transpose(original, in_place=True)
-    image = original
+def _convert_pixels(image: Image.Image) -> Image.Image:
     if image.mode == "I;16":
         # convert() clips 16-bit samples instead of scaling them.
         image = image.point(lambda sample: sample / 256)
@@ -92,7 +104,7 @@ def _decode_upright(original: Image.Image) -> Image.Image:
 
 def _copy_animation(image: Image.Image, source: Path, destination: Path) -> MediaMetadata | None:
     mime_type = ANIMATED_MIME_TYPES.get(image.format or "")
-    if mime_type is None or not getattr(image, "is_animated", False):
+    if mime_type is None or image.info["frame_count"] == 1:
         return None
     shutil.copyfile(source, destination)
     return MediaMetadata(mime_type, *image.size)

@@ -31,7 +31,7 @@ def normalize_video(
         stream = _get_video_stream(container)
         frame = _decode_first_frame(container)
         is_playable = (stream.cctx.name, frame.format.name) == ("h264", "yuv420p") and all(
-            audio.cctx.name == "aac" for audio in container.streams.audio[:1]
+            audio.cctx.name == "aac" for audio in _select_audio_streams(container)
         )
         poster = frame.to_image().rotate(frame.rotation, expand=True)
     save_thumbnail(poster, thumbnail_path)
@@ -63,7 +63,7 @@ def transcode_video(source: Path, destination: Path, max_size_bytes: int) -> Non
         if stream.time_base:
             # Phones record at a variable frame rate, which 1 / rate cannot represent.
             video.cctx.time_base = stream.time_base
-        audio_streams = container.streams.audio[:1]
+        audio_streams = _select_audio_streams(container)
         if audio_streams:
             audio = output.add_stream("aac", SAMPLE_RATE, layout="mono", bit_rate=AAC_BIT_RATE)
         for frame in container.decode(stream, *audio_streams):
@@ -79,7 +79,7 @@ def transcode_video(source: Path, destination: Path, max_size_bytes: int) -> Non
 
 def _remux_video(source: Path, destination: Path) -> None:
     with open_input(source) as container, open_mp4_output(destination) as output:
-        streams = (_get_video_stream(container), *container.streams.audio[:1])
+        streams = (_get_video_stream(container), *_select_audio_streams(container))
         copies = {stream.index: output.add_stream_from_template(stream) for stream in streams}
         for packet in container.demux(streams):
             if packet.size and packet.stream:
@@ -93,6 +93,11 @@ def _get_video_stream(container: InputContainer) -> VideoStream:
         raise InvalidMediaError("file has no video stream in a known codec")
     require_pixel_limit(stream.cctx.width, stream.cctx.height)
     return stream
+
+
+def _select_audio_streams(container: InputContainer) -> list[av.AudioStream]:
+    """Return the first audio stream that has a decoder, or none."""
+    return [stream for stream in container.streams.audio if stream.cctx is not None][:1]
 
 
 def _decode_first_frame(container: InputContainer) -> av.VideoFrame:

@@ -17,18 +17,20 @@ export function useComposerFeatures(composer: Composer): ComposerFeature[] {
   const { capabilities, draft, isBlocked } = composer;
   const mentionFeature = useMentionFeature(composer);
   const editFeature = useEditFeature(composer);
+  const mediaFeature = useConversationMediaFeature(composer);
   const features = [
     mentionFeature,
     useNoteFeature(composer),
     // The reply strip stays directly below the note heading.
     useReplyFeature(composer),
-    useConversationMediaFeature(composer),
+    mediaFeature,
     useQuickReplyFeature(composer),
     useTemplateFeature(composer),
     useInteractiveFeature(composer),
     useScheduleFeature(composer),
   ];
-  if (draft.edit) return [editFeature, mentionFeature];
+  // An edit waits for a recording in progress, which unmounting would discard.
+  if (draft.edit && !mediaFeature.inputRow) return [editFeature, mentionFeature];
 
   const strip = isBlocked && capabilities && (
     <WindowClosedStrip

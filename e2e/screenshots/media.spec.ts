@@ -1,0 +1,128 @@
+import {
+  attachFiles,
+  buildLogo,
+  buildOversizedPdf,
+  buildPdf,
+  buildPhoto,
+  buildTruncatedPdf,
+  buildVideo,
+  buildVoiceNote,
+  chooseTile,
+  getButton,
+  pickFiles,
+} from '../support/media';
+import { expect, test } from '../support/scenes';
+import { urls } from '../support/servers';
+import { getBubble, getComposerInput, openConversation } from '../support/thread';
+
+test.beforeEach(async ({ page, app, company, customer }) => {
+  await customer.startConversation('Hi! I have a few things to show you.', company.agent);
+  await app.signIn(company.agent);
+  await openConversation(page, customer.name);
+});
+
+test('received media', async ({ page, app, customer, capture }) => {
+  await customer.sendFile('image', buildPhoto(), 'Here’s the X-ray you asked for');
+  await customer.sendFile('video', await buildVideo());
+  await customer.sendFile('document', buildPdf('Referral letter from Dr. Whitfield (signed).pdf'));
+  await customer.sendFile('audio', await buildVoiceNote());
+  await page.getByRole('slider').click();
+  await capture('media-received', { small: true });
+
+  await getButton(page, 'Open photo').click();
+  await expect(page.getByText('1 of 2')).toBeVisible();
+  await capture('media-viewer');
+  await getButton(page, 'Zoom in').click();
+  await capture('media-viewer-zoomed');
+  await app.goOffline();
+  await getButton(page, 'Next').click();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await capture('media-viewer-offline');
+  await app.goOnline();
+  await getButton(page, 'Try again').click();
+  await expect(page.locator('video')).toBeVisible();
+  await capture('media-viewer-video');
+  await getButton(page, 'Close').click();
+
+  const location = { latitude: 37.7955, longitude: -122.3937, name: 'Ferry Building' };
+  await customer.sendMessage(null, { type: 'location', location });
+  const contact_card = { name: 'Paulo Costa', phones: ['+1 415-555-0114'] };
+  await customer.sendMessage(null, { type: 'contact_card', contact_card });
+  await customer.sendMessage(null, { type: 'unsupported' });
+  const referral = {
+    source_url: 'https://ads.example/1',
+    headline: 'Whitening in one visit',
+    body: 'Book in January and save 20%.',
+  };
+  await customer.sendMessage('Is this offer still on?', { referral });
+  await customer.sendFile('image', new File([], 'empty.jpg'));
+  await expect(page.getByText('Not received')).toBeVisible();
+  await capture('media-other-types');
+});
+
+test('composing media', async ({ page, capture }) => {
+  await getButton(page, 'Add to message').click();
+  await capture('media-add-sheet', { small: true });
+  await getButton(page, 'Sticker').click();
+  await pickFiles(page, () => getButton(page, 'Add a sticker').click(), [buildLogo()]);
+  await expect(getButton(page, 'Team sticker 1')).toBeVisible();
+  await capture('media-stickers');
+  await getButton(page, 'Hello sticker').click();
+
+  await getButton(page, 'Record voice message').click();
+  await expect(page.getByRole('timer')).toHaveText(/0:0[3-9]/);
+  await capture('media-recording', { small: true });
+  await getButton(page, 'Pause recording').click();
+  await capture('media-recording-paused', { small: true });
+  await getButton(page, 'Review').click();
+  await expect(getButton(page, 'Play voice message')).toBeVisible();
+  await capture('media-recording-review');
+  await getButton(page, 'Send').click();
+
+  await chooseTile(page, 'Camera');
+  await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
+  await getButton(page, 'Take photo').click();
+  await expect(getButton(page, 'Done')).toBeVisible();
+  await capture('media-camera');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Remove Photo').click();
+
+  await attachFiles(page, 'Document', buildPhoto(), buildPdf(), buildOversizedPdf());
+  await getComposerInput(page).fill('Your X-ray and invoice');
+  await expect(page.getByText('over the 16 MB limit')).toBeVisible();
+  await capture('media-staged', { small: true });
+  await getButton(page, 'Remove Full scan.pdf').click();
+  await getButton(page, 'Send').click();
+  await expect(getBubble(page, /Invoice.*Read/)).toBeVisible();
+  await capture('media-sent');
+});
+
+test('unsent media', async ({ page, capture }) => {
+  await getButton(page, 'Note').click();
+  await attachFiles(page, 'Gallery', buildPhoto());
+  await getButton(page, 'Add note').click();
+  await getButton(page, 'Leave note mode').click();
+  await attachFiles(page, 'Document', buildTruncatedPdf());
+  await getButton(page, 'Send').click();
+  await expect(getBubble(page, 'Not sent')).toBeVisible();
+
+  await page.route(`${urls.api}/media?*`, () => undefined);
+  await attachFiles(page, 'Document', buildPhoto(), buildPdf());
+  await expect(getButton(page, 'Remove Invoice-2041.pdf')).toBeVisible();
+  await getButton(page, 'Send').click();
+  await expect(getButton(page, 'Cancel upload')).toBeVisible();
+  await capture('media-uploading');
+});
+
+test.describe('without permissions', () => {
+  test.use({ permissions: [] });
+
+  test('denied media access', async ({ page, capture }) => {
+    await getButton(page, 'Add to message').click();
+    await expect(page.getByText('let Ansero use the microphone')).toBeVisible();
+    await capture('media-microphone-denied');
+    await getButton(page, 'Camera').click();
+    await expect(page.getByText('The camera is off')).toBeVisible();
+    await capture('media-camera-denied');
+  });
+});
