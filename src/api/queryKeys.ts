@@ -19,6 +19,7 @@ export const queryKeys = {
   qrCode: ['qrCode'],
   queues: ['queues'],
   quickReplies: ['quickReplies'],
+  ratings: ['ratings'],
   regionOptions: ['regionOptions'],
   report: ['report'],
   scheduledMessages: ['scheduledMessages'],

@@ -14,6 +14,7 @@ from ansero.features.pipeline_stages import router as pipeline_stages
 from ansero.features.professionals import router as professionals
 from ansero.features.queues import router as queues
 from ansero.features.quick_replies import router as quick_replies
+from ansero.features.ratings import router as ratings
 from ansero.features.reports import router as reports
 from ansero.features.scheduled_messages import router as scheduled_messages
 from ansero.features.stickers import router as stickers
@@ -43,6 +44,7 @@ ROUTERS = [
     queues.router,
     quick_replies.router,
     realtime.router,
+    ratings.router,
     reports.router,
     scheduled_messages.router,
     stickers.router,

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ansero.core.content import MessagePreview
@@ -80,6 +80,7 @@ class ConversationCycle(CompanyRecord):
     """One period from opening to resolving. It outlives a deleted contact, anonymously."""
 
     __tablename__ = "conversation_cycles"
+    __table_args__ = (Index(None, "company_id", "last_event_at", "opened_at"),)
 
     conversation_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("conversations.id", ondelete="SET NULL"), index=True
@@ -91,8 +92,14 @@ class ConversationCycle(CompanyRecord):
     first_inbound_at: Mapped[datetime | None]
     first_response_at: Mapped[datetime | None]
     resolved_at: Mapped[datetime | None]
+    # A message id. It has no foreign key, because the cycle outlives the message.
+    rating_request_id: Mapped[UUID | None]
     rating: Mapped[int | None]
     rated_at: Mapped[datetime | None]
+    # Lets one index range find every cycle that has an event in a report's period.
+    last_event_at: Mapped[datetime] = mapped_column(
+        Computed("GREATEST(opened_at, first_response_at, resolved_at, rated_at)", persisted=True)
+    )
 
     conversation: Mapped[Conversation | None] = relationship(lazy="raise")
 

@@ -28,6 +28,7 @@ from ansero.models.messages import Message
 from ansero.models.users import User
 from dev.demo import transcript
 from dev.demo.files import create_demo_media
+from dev.demo.ratings import rate_conversation
 from dev.demo.records import Demo
 from dev.samples.recordings import build_audio
 
@@ -69,6 +70,8 @@ class Playback:
             case transcript.ResolveStep():
                 actor = self._get_user(step.resolved_by)
                 await state.mark_resolved(session, conversation, actor, now)
+                if step.rating:
+                    await rate_conversation(session, conversation, self.customer, step.rating, now)
 
     async def _receive_message(self, step: transcript.InboundStep, now: datetime) -> Message:
         event = MessageReceived(

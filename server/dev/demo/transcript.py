@@ -85,6 +85,7 @@ class TagStep(BaseStep):
 
 class ResolveStep(BaseStep):
     resolved_by: str
+    rating: int | None = None
 
 
 Step = (

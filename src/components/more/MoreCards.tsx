@@ -7,6 +7,7 @@ import { spacing } from '../../theme/tokens';
 import { ConnectionsCard } from '../connections/ConnectionsCard';
 import { ContactsMoreCard } from '../contacts/ContactsMoreCard';
 import { QuickRepliesMoreCard } from '../quickReplies/QuickRepliesMoreCard';
+import { ReportsMoreCard } from '../reports/ReportsMoreCard';
 import { ScheduledMoreCard } from '../scheduled/ScheduledMoreCard';
 
 export function MoreCards() {
@@ -18,6 +19,7 @@ export function MoreCards() {
       <ContactsMoreCard />
       <QuickRepliesMoreCard />
       <ScheduledMoreCard />
+      {isSupervisor && <ReportsMoreCard />}
       {isSupervisor && <ConnectionsCard />}
       {isAdmin && <TeamAdminCard />}
       <SettingsCard />

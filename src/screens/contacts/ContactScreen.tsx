@@ -10,6 +10,7 @@ import { ContactDealsCard } from '../../components/contacts/ContactDealsCard';
 import { ContactDetailsCard } from '../../components/contacts/ContactDetailsCard';
 import { ContactProfile } from '../../components/contacts/ContactProfile';
 import { DeleteContactButton } from '../../components/contacts/DeleteContactButton';
+import { ContactRatingsCard } from '../../components/reports/ContactRatingsCard';
 import { useContact } from '../../hooks/contacts/useContact';
 import { useColors } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
@@ -45,6 +46,7 @@ export function ContactScreen({ route }: Props) {
           <ContactDealsCard contactId={contact.id} />
           <ContactAppointmentsCard contactId={contact.id} />
           <ContactConversationsCard contactId={contact.id} />
+          <ContactRatingsCard contactId={contact.id} />
           <DeleteContactButton contact={contact} />
         </ScrollContent>
       ) : (

@@ -14,6 +14,7 @@ from ansero.features.conversations.read_marks import clear_unread
 from ansero.features.conversations.schemas import AssignRequest, ResolveRequest, TagsUpdate
 from ansero.features.conversations.timeline import add_event
 from ansero.features.notifications.triggers import notify_owner_change
+from ansero.features.ratings.requests import send_rating_request
 from ansero.features.users.queries import get_active_user
 from ansero.models.companies import Queue, Tag
 from ansero.models.conversations import Conversation
@@ -71,6 +72,8 @@ async def resolve_conversation(
             f"got {last_seen}"
         )
     await state.mark_resolved(session, conversation, user, now)
+    if request.request_rating:
+        await send_rating_request(session, conversation, now)
     await session.flush()
     return conversation
 

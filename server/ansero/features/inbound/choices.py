@@ -21,6 +21,8 @@ OPTION_NUMBER = re.compile(r"\s*(10|[1-9])[.!]?\s*")
 class Choice:
     prompt: Message
     option_index: int
+    # Whether the customer wrote the option's number instead of tapping it.
+    is_typed: bool = False
 
 
 async def find_choice(
@@ -49,4 +51,4 @@ async def _find_numbered_choice(
     if latest_message is None or latest_message.interactive is None:
         return None
     is_option = option_index < len(latest_message.interactive.options)
-    return Choice(latest_message, option_index) if is_option else None
+    return Choice(latest_message, option_index, is_typed=True) if is_option else None

@@ -21,6 +21,7 @@ from ansero.features.media.inbound import attach_inbound_media
 from ansero.features.messages import store
 from ansero.features.messages.queries import lock_message_unscoped
 from ansero.features.notifications.triggers import notify_inbound_message
+from ansero.features.ratings.answers import handle_rating_choice
 from ansero.models.conversations import Conversation
 from ansero.models.media import Media
 from ansero.models.messages import Message
@@ -28,7 +29,7 @@ from ansero.models.messages import Message
 # A handler returns True when it has dealt with the choice, so that no agent needs to.
 ChoiceHandler = Callable[[AsyncSession, Conversation, Choice, datetime], Awaitable[bool]]
 
-CHOICE_HANDLERS: list[ChoiceHandler] = [handle_confirmation_choice]
+CHOICE_HANDLERS: list[ChoiceHandler] = [handle_confirmation_choice, handle_rating_choice]
 
 
 async def store_inbound_message(
@@ -44,7 +45,7 @@ async def store_inbound_message(
     conversation.last_customer_message_at = max(previous_message_at or sent_at, sent_at)
 
     choice = await find_choice(session, conversation, event.content)
-    needs_agent = choice is None or not await _handle_choice(session, conversation, choice, now)
+    needs_agent = choice is None or not await _handle_choice(session, conversation, choice, sent_at)
     if needs_agent and conversation.status == ConversationStatus.RESOLVED:
         await reopen_for_customer(session, conversation, sent_at)
 
@@ -100,10 +101,10 @@ async def _handle_redelivery(
 
 
 async def _handle_choice(
-    session: AsyncSession, conversation: Conversation, choice: Choice, now: datetime
+    session: AsyncSession, conversation: Conversation, choice: Choice, sent_at: datetime
 ) -> bool:
     for handle_choice in CHOICE_HANDLERS:
-        if await handle_choice(session, conversation, choice, now):
+        if await handle_choice(session, conversation, choice, sent_at):
             return True
     return False
 

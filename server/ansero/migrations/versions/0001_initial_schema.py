@@ -646,8 +646,17 @@ def upgrade() -> None:
         sa.Column("first_inbound_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("first_response_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("rating_request_id", sa.Uuid(), nullable=True),
         sa.Column("rating", sa.Integer(), nullable=True),
         sa.Column("rated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "last_event_at",
+            sa.DateTime(timezone=True),
+            sa.Computed(
+                "GREATEST(opened_at, first_response_at, resolved_at, rated_at)", persisted=True
+            ),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["assignee_id"], ["users.id"], name=op.f("fk_conversation_cycles_assignee_id")
         ),
@@ -664,6 +673,12 @@ def upgrade() -> None:
             ["queue_id"], ["queues.id"], name=op.f("fk_conversation_cycles_queue_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_conversation_cycles")),
+    )
+    op.create_index(
+        op.f("ix_conversation_cycles_company_id_last_event_at_opened_at"),
+        "conversation_cycles",
+        ["company_id", "last_event_at", "opened_at"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_conversation_cycles_conversation_id"),

@@ -1,0 +1,85 @@
+import Star from 'lucide-react-native/icons/star';
+import { StyleSheet, View } from 'react-native';
+
+import { durationMetrics } from './durationMetrics';
+import type { InboxFilters } from '../../api/conversations';
+import type { Metrics } from '../../api/reports';
+import { useOpenInbox } from '../../hooks/reports/useOpenInbox';
+import { formatAverageDuration, formatInteger, formatRating } from '../../lib/reports/figures';
+import { iconSize, spacing } from '../../theme/tokens';
+import { CardRow } from '../../ui/CardRow';
+import { Icon } from '../../ui/Icon';
+import type { ListRowProps } from '../../ui/ListRow';
+import { Typography } from '../../ui/Typography';
+
+type Props = Pick<ListRowProps, 'title' | 'icon' | 'hue' | 'leading' | 'hasDivider'> & {
+  metrics: Metrics;
+  /** Undefined when the Inbox has no filter for this row. */
+  filters: InboxFilters | undefined;
+};
+
+export function BreakdownRow({ metrics, filters, ...rowProps }: Props) {
+  const openInbox = useOpenInbox();
+  const averages = [
+    ...durationMetrics.map(({ title, icon, hue, averageKey, countKey }) => {
+      const value = formatAverageDuration(metrics[averageKey]);
+      return { title, icon, color: hue, value, sampleCount: metrics[countKey] };
+    }),
+    {
+      title: 'Rating',
+      icon: Star,
+      color: 'rating' as const,
+      value: formatRating(metrics.average_rating),
+      sampleCount: metrics.rating_count,
+    },
+  ];
+
+  return (
+    <CardRow
+      {...rowProps}
+      titleAccessory={
+        <Typography variant="caption" color="textSecondary" style={styles.count}>
+          {metrics.resolved_count === 0 && metrics.opened_count > 0
+            ? `${formatInteger(metrics.opened_count)} opened`
+            : `${formatInteger(metrics.resolved_count)} resolved`}
+        </Typography>
+      }
+      onPress={filters && (() => openInbox({ tab: 'all', ...filters, status: getStatus(metrics) }))}
+    >
+      <View style={styles.averages}>
+        {averages.map(({ title, icon, color, value, sampleCount }) => (
+          <View
+            key={title}
+            accessible
+            role="group"
+            aria-label={`${title}: ${sampleCount > 0 ? `${value}, average of ${sampleCount}` : 'no data'}`}
+            style={styles.average}
+          >
+            <Icon icon={icon} size={iconSize.xs} color={color} />
+            <Typography variant="footnote" weight="medium" color="textSecondary">
+              {icon === Star && sampleCount > 0
+                ? `${value} (${formatInteger(sampleCount)})`
+                : value}
+            </Typography>
+          </View>
+        ))}
+      </View>
+    </CardRow>
+  );
+}
+
+function getStatus(metrics: Metrics): InboxFilters['status'] {
+  return metrics.resolved_count > 0 ? ['resolved'] : undefined;
+}
+
+const styles = StyleSheet.create({
+  count: { flexShrink: 0, marginLeft: 'auto' },
+  averages: { flexDirection: 'row', flexWrap: 'wrap', paddingTop: spacing.xs },
+  average: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minWidth: '31%',
+    paddingRight: spacing.xs,
+  },
+});
