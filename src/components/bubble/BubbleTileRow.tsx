@@ -47,7 +47,7 @@ export const tileFooterStyle = {
 } as const;
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.cardGap, width: 250, padding: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.cardGap, width: 258, padding: spacing.sm },
   tile: {
     width: controlSize.touchTarget,
     height: controlSize.touchTarget,
