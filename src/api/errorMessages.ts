@@ -41,6 +41,7 @@ const messages: Partial<Record<ErrorCode, Message>> = {
   rate_limited: 'Too many attempts. Please wait a few minutes.',
   reassign_forbidden: 'Only a supervisor can move a colleague’s conversation.',
   supervisor_required: 'Only a supervisor can do this for this contact.',
+  team_channel_closed: 'This chat has been archived.',
   template_unavailable: 'This template is no longer approved.',
   text_too_long: ({ max_length }) => `This channel takes up to ${max_length} characters.`,
   unauthenticated: 'Your session has ended. Please sign in again.',

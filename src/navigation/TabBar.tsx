@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TabBarButton } from './TabBarButton';
 import { useInboxCounts } from '../hooks/inbox/useInboxCounts';
+import { useUnreadTeamChannelCount } from '../hooks/teamChat/useTeamChannels';
 import { useColors } from '../theme/ThemeProvider';
 
 const tabs = {
@@ -24,6 +25,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { surface: backgroundColor, cardOutline: borderColor } = useColors();
   const unreadCounts: Partial<Record<TabName, number>> = {
     Inbox: useInboxCounts()?.unread,
+    TeamChat: useUnreadTeamChannelCount(),
   };
 
   function selectTab({ key, name }: { key: string; name: string }): void {

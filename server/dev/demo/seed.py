@@ -24,6 +24,7 @@ from dev.demo.quick_replies import seed_quick_replies
 from dev.demo.records import Demo
 from dev.demo.scheduled_messages import seed_scheduled_messages
 from dev.demo.team import EMPTY_COMPANY_EMAIL, create_test_user, seed_team
+from dev.demo.team_chat import seed_team_chat
 from dev.demo.templates import seed_templates
 
 COMPANY_NAME = "Lumen Dental"
@@ -41,6 +42,7 @@ SEED_FUNCTIONS: list[Callable[[AsyncSession, Demo], Awaitable[None]]] = [
     seed_deals,
     seed_photos,
     seed_appointments,
+    seed_team_chat,
 ]
 
 

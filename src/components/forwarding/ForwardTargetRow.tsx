@@ -22,6 +22,7 @@ export function ForwardTargetRow({ target, ...rowProps }: Props) {
         label: target.name,
         subtitle: error ?? target.subtitle,
         icon: target.icon,
+        hue: target.hue,
         leading: person && <PersonAvatar person={person} channel={channel} />,
         isDisabled: error !== undefined,
       }}

@@ -1,13 +1,12 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 
+import { LastMessageTime } from './LastMessageTime';
 import type { Conversation } from '../../api/conversations';
 import { useNow } from '../../hooks/conversation/useNow';
-import { formatListTime } from '../../lib/formatListTime';
 import { formatTimeSpan } from '../../lib/formatTimeSpan';
 import type { Hue } from '../../theme/colors';
 import { StatusLabel } from '../../ui/StatusLabel';
-import { Typography } from '../../ui/Typography';
 
 const WARNING_WAIT_MS = 5 * millisecondsInMinute;
 const CRITICAL_WAIT_MS = 15 * millisecondsInMinute;
@@ -23,16 +22,7 @@ export function RowTime({ conversation, showsWait }: Props) {
     return <StatusLabel label={label} icon={Hourglass} hue={getWaitHue(waitMs)} />;
   }
 
-  const isUnread = conversation.unread > 0;
-  return (
-    <Typography
-      variant="footnote"
-      weight={isUnread ? 'semibold' : 'regular'}
-      color={isUnread ? 'blue' : 'textHint'}
-    >
-      {formatListTime(conversation.last_message_at, now)}
-    </Typography>
-  );
+  return <LastMessageTime time={conversation.last_message_at} isUnread={conversation.unread > 0} />;
 }
 
 function getWaitHue(waitMs: number): Hue {

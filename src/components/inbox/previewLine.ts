@@ -18,7 +18,7 @@ import { formatMessagePreview, getMessagePreviewIcon } from '../conversation/mes
 /** `label` is written out when `isLabelVisible`, and otherwise only spoken. */
 type Marker = { label: string; color: ColorName; icon?: LucideIcon; isLabelVisible?: boolean };
 
-type PreviewLine = { text: string; marker?: Marker; icon?: LucideIcon };
+export type PreviewLine = { text: string; marker?: Marker; icon?: LucideIcon };
 
 type Sources = {
   conversation: Conversation;
@@ -46,18 +46,20 @@ export function buildPreviewLine(sources: Sources): PreviewLine {
     return { text: contact.formatted_phone, icon: Phone };
   }
   if (failedMessage) return buildMessageLine(failedMessage);
-  if (draft && hasDraftContent(draft)) {
-    const type = draft.attachments?.[0]?.type ?? 'text';
-    return { text: formatMessagePreview({ type, body: draft.text }), marker: draftMarker };
-  }
+  if (draft && hasDraftContent(draft)) return buildDraftLine(draft);
   return lastMessage ? buildMessageLine(lastMessage) : { text: 'No messages yet' };
 }
 
-function buildMessageLine(message: MessagePreview): PreviewLine {
+export function buildDraftLine(draft: Draft): PreviewLine {
+  const type = draft.attachments?.[0]?.type ?? 'text';
+  return { text: formatMessagePreview({ type, body: draft.text }), marker: draftMarker };
+}
+
+export function buildMessageLine(message: Parameters<typeof formatMessagePreview>[0]): PreviewLine {
   const isNote = message.direction === 'note' && message.status !== 'failed';
   return {
     text: removeFormatting(formatMessagePreview(message)),
     icon: getMessagePreviewIcon(message),
-    marker: isNote ? noteMarker : statusMarkers[message.status],
+    marker: isNote ? noteMarker : message.status && statusMarkers[message.status],
   };
 }

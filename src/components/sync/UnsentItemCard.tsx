@@ -9,6 +9,7 @@ import { getMediaLabel } from '../../hooks/media/attachmentRules';
 import { useRuntime } from '../../hooks/session/useRuntime';
 import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { useQueueItems } from '../../hooks/sync/useOutboundQueue';
+import { useTeamChannel } from '../../hooks/teamChat/useTeamChannels';
 import { capitalizeText } from '../../lib/capitalizeText';
 import { formatListTime } from '../../lib/formatListTime';
 import { findCachedConversation } from '../../sync/cachedRecords';
@@ -21,6 +22,7 @@ import { Notice } from '../../ui/Notice';
 import { StatusLabel } from '../../ui/StatusLabel';
 import { Typography } from '../../ui/Typography';
 import { PersonAvatar } from '../common/PersonAvatar';
+import { ChannelAvatar } from '../teamChat/ChannelAvatar';
 
 type Props = { item: QueueItem };
 
@@ -34,6 +36,8 @@ const statuses = {
 export function UnsentItemCard({ item }: Props) {
   const isOnline = useIsOnline();
   const conversation = findCachedConversation(useRuntime().queryClient, item.partition);
+  const teamChannel = useTeamChannel(item.partition).channel;
+  const targetName = conversation?.contact.name ?? teamChannel?.name;
   const followsFailedItem = useQueueItems(item.partition).some(
     ({ state, position }) => state === 'failed' && position < item.position,
   );
@@ -47,20 +51,22 @@ export function UnsentItemCard({ item }: Props) {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        {conversation ? (
+        {conversation && (
           <PersonAvatar person={conversation.contact} channel={conversation.channel} />
-        ) : (
+        )}
+        {teamChannel && <ChannelAvatar channel={teamChannel} size={40} />}
+        {targetName === undefined && (
           <IconTile icon={CloudUpload} hue="gray" shape="circle" size={40} />
         )}
         <View style={styles.text}>
           <View style={styles.row}>
             <Typography variant="label" numberOfLines={1} style={styles.text}>
-              {conversation?.contact.name ?? action}
+              {targetName ?? action}
             </Typography>
             <StatusLabel {...statuses[isBlocked ? 'queued' : getQueueItemState(item, isOnline)]} />
           </View>
           <Typography variant="caption" color="textHint">
-            {conversation ? `${action} · ${time}` : time}
+            {targetName ? `${action} · ${time}` : time}
           </Typography>
         </View>
       </View>

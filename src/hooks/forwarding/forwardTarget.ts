@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 
 import type { Conversation } from '../../api/conversations';
+import type { Hue } from '../../theme/colors';
 
 export type ForwardTarget = {
   id: string;
@@ -10,6 +11,7 @@ export type ForwardTarget = {
   person?: { name: string; photo_url: string | null };
   channel?: Conversation['channel'];
   icon?: LucideIcon;
+  hue?: Hue;
   /** Why the target cannot be chosen, in the user's words. */
   error?: string;
   /** Resolves to whether the copy was queued. */

@@ -10,6 +10,7 @@ const MAP_URL = 'https://www.google.com/maps/search/?api=1&query=';
 export type ForwardedContent = {
   messageId: string;
   conversationId: string;
+  direction: Message['direction'];
   isNote: boolean;
   text: string;
   media: Media | null;
@@ -20,6 +21,7 @@ export function buildForwardedContent(message: Message): ForwardedContent {
   return {
     messageId: message.id,
     conversationId: message.conversation_id,
+    direction: message.direction,
     isNote: message.direction === 'note',
     text: formatText(message),
     media: message.media,

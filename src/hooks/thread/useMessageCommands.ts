@@ -3,16 +3,17 @@ import { useMemo } from 'react';
 import { buildMessagePreview } from '../../api/messages';
 import { triggerHaptic } from '../../lib/haptics';
 import type { Draft } from '../../stores/drafts';
-import { canDeleteItem } from '../../stores/outboundQueue';
 import type { ThreadMessage } from '../../sync/optimistic/optimisticMessages';
 import { showToast } from '../../ui/toast';
 import { useRuntime } from '../session/useRuntime';
+import { useDeleteUnsentMessage } from '../sync/useDeleteUnsentMessage';
 import { useEnqueueOperation } from '../sync/useOutboundQueue';
 
 export type MessageCommands = ReturnType<typeof useMessageCommands>;
 
 export function useMessageCommands(conversationId: string) {
-  const { drafts, queue, sender } = useRuntime();
+  const { drafts, sender } = useRuntime();
+  const deleteUnsentMessage = useDeleteUnsentMessage();
   const enqueueOperation = useEnqueueOperation();
 
   return useMemo(() => {
@@ -52,14 +53,9 @@ export function useMessageCommands(conversationId: string) {
       },
 
       deleteMessage: (message: ThreadMessage) => {
-        if (!message.queueItem) {
-          return void enqueueOperation({ type: 'deleteMessage', payload: getTarget(message) });
-        }
-        // The connection may have returned while the user was confirming.
-        const item = queue.getItem(message.queueItem.id);
-        if (item && canDeleteItem(item)) void queue.removeItem(item.id);
-        else showToast({ tone: 'warning', title: 'This message is already on its way' });
+        if (message.queueItem) deleteUnsentMessage(message.queueItem.id);
+        else void enqueueOperation({ type: 'deleteMessage', payload: getTarget(message) });
       },
     };
-  }, [conversationId, drafts, queue, sender, enqueueOperation]);
+  }, [conversationId, drafts, sender, deleteUnsentMessage, enqueueOperation]);
 }

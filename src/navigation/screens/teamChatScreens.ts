@@ -1,1 +1,5 @@
-export const teamChatScreens = {};
+import { TeamThreadScreen } from '../../screens/teamChat/TeamThreadScreen';
+
+export const teamChatScreens = {
+  TeamThread: TeamThreadScreen,
+};

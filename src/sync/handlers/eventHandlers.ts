@@ -4,6 +4,7 @@ import { applyContactEvent } from './contactEvents';
 import { applyConversationEvent } from './conversationEvents';
 import { applyDealEvent } from './dealEvents';
 import { applyScheduledMessageEvent } from './scheduledMessageEvents';
+import { applyTeamChatEvent } from './teamChatEvents';
 import { applyThreadEvent } from './threadEvents';
 import type { ChangeEvent } from '../../api/sync';
 import type { CacheWriter } from '../cacheWriter';
@@ -16,5 +17,6 @@ export const eventHandlers: ((cache: CacheWriter, event: ChangeEvent) => void)[]
   applyConversationEvent,
   applyDealEvent,
   applyScheduledMessageEvent,
+  applyTeamChatEvent,
   applyThreadEvent,
 ];

@@ -13,6 +13,7 @@ from ansero.features.team_chat.errors import TeamChannelClosedError
 from ansero.features.team_chat.forwards import lock_forward_source
 from ansero.features.team_chat.keys import parse_queue_id, parse_user_ids
 from ansero.features.team_chat.membership import require_member
+from ansero.features.team_chat.notifications import notify_members
 from ansero.features.team_chat.schemas import TeamMessageCreate
 from ansero.models.companies import Queue
 from ansero.models.team_chat import TeamChannel, TeamMessage
@@ -57,6 +58,7 @@ async def create_message(
     session.add(message)
     await flush_unique(session, conflict)
     record_change(session, EventType.TEAM_MESSAGE, message)
+    await notify_members(session, message, user, member_ids)
     return message
 
 

@@ -1,0 +1,55 @@
+import { randomUUID } from 'expo-crypto';
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
+
+import { INTERNAL_TEXT_LIMIT } from '../../api/messageRules';
+import { useCursorIndex } from '../../hooks/composer/useCursorIndex';
+import { useDraft } from '../../hooks/composer/useDraft';
+import type { MessagePart } from '../../hooks/media/attachmentRules';
+import { useEnqueueOperation } from '../../hooks/sync/useOutboundQueue';
+import { useChannelColleagues } from '../../hooks/teamChat/useTeamChannels';
+import { useShortNames } from '../../hooks/thread/useShortNames';
+import { findMentions } from '../../lib/mentions';
+import { ComposerBar } from '../composer/ComposerBar';
+import { useMentionFeature } from '../composer/features/useMentionFeature';
+import { useMediaFeature } from '../media/useMediaFeature';
+
+type Props = { channelKey: string };
+
+export function TeamComposer({ channelKey }: Props) {
+  const { draft, updateDraft, submitDraftText } = useDraft(channelKey);
+  const [cursorIndex, setCursorIndex] = useCursorIndex(draft.text);
+  const inputRef = useRef<TextInput>(null);
+  const colleagues = useChannelColleagues(channelKey);
+  const shortNames = useShortNames();
+  const enqueueOperation = useEnqueueOperation();
+  const setText = (text: string) => updateDraft({ text });
+
+  function sendPart({ text, media }: MessagePart): Promise<boolean> {
+    const colleagueIds = colleagues.map(({ id }) => id);
+    const mentionIds = findMentions(text, colleagueIds, shortNames).map(({ userId }) => userId);
+    const body = { client_id: randomUUID(), body: text, mention_ids: [...new Set(mentionIds)] };
+    return enqueueOperation({ type: 'sendTeamMessage', payload: { channelKey, body, media } });
+  }
+
+  const mentionFeature = useMentionFeature({
+    text: draft.text,
+    cursorIndex,
+    mentionableUsers: colleagues,
+    setText,
+    focusInput: () => inputRef.current?.focus(),
+  });
+  const mediaFeature = useMediaFeature({ draftKey: channelKey, sendPart });
+
+  return (
+    <ComposerBar
+      inputRef={inputRef}
+      text={draft.text}
+      textLimit={INTERNAL_TEXT_LIMIT}
+      features={[mentionFeature, mediaFeature]}
+      onChangeText={setText}
+      onCursorChange={setCursorIndex}
+      onSend={() => void submitDraftText((text) => sendPart({ text }))}
+    />
+  );
+}
