@@ -29,8 +29,10 @@ async def seed_templates(session: AsyncSession, demo: Demo) -> None:
     )
     request = MessageCreate(client_id=uuid4(), type=MessageType.TEMPLATE, template=selection)
     sent_at = demo.now - timedelta(minutes=57)
+    conversation = demo.conversations["Aisha Khan"]
+    conversation.unread = 0
     message = await create_message(
-        session, demo.users["Ana Reis"], demo.conversations["Aisha Khan"].id, request, sent_at
+        session, demo.users["Ana Reis"], conversation.id, request, sent_at
     )
     message.external_id = uuid4().hex
     await advance_status(session, message, MessageStatus.DELIVERED, sent_at)

@@ -3,32 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { buildMessagePreview, type Message } from '../../api/messages';
 import type { useForwardSelection } from '../../hooks/forwarding/useForwardSelection';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { Footer } from '../../ui/Footer';
-import { BubbleToneContext } from '../bubble/bubbleTones';
-import { QuoteBox } from '../bubble/QuoteBox';
 
-type Props = { message: Message; selection: ReturnType<typeof useForwardSelection> };
+type Props = { isNote: boolean; selection: ReturnType<typeof useForwardSelection> };
 
-export function ForwardFooter({ message, selection }: Props) {
+export function ForwardFooter({ isNote, selection }: Props) {
   const { bottom } = useSafeAreaInsets();
   const { targets, toggleTarget, sendCopies } = selection;
-  const isNote = message.direction === 'note';
 
   return (
     <KeyboardStickyView offset={{ opened: bottom }}>
       <Footer>
-        <BubbleToneContext value={isNote ? 'note' : 'inbound'}>
-          <QuoteBox
-            title={isNote ? 'Internal note' : 'Message'}
-            message={buildMessagePreview(message)}
-          />
-        </BubbleToneContext>
         {targets.length > 0 && (
           <View style={styles.chips}>
             <ChipGroup isScrollable>

@@ -1,5 +1,6 @@
 import List from 'lucide-react-native/icons/list';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { DEFAULT_LIST_LABEL } from '../../hooks/interactive/interactiveSchema';
@@ -30,23 +31,26 @@ export function InteractiveBubble({ body, interactive, frame, footer }: Props) {
         </BubbleFrame>
       </ButtonBubble>
       {kind === 'list' && (
-        <Sheet
-          isFlush
-          isOpen={isListOpen}
-          title={listLabel}
-          subtitle="The customer picks one of these"
-          onClose={() => setIsListOpen(false)}
-        >
-          {options.map(({ title, description }, index) => (
-            <ListRow
-              key={index}
-              title={title}
-              subtitle={description}
-              gutter={spacing.xl}
-              hasDivider={index > 0}
-            />
-          ))}
-        </Sheet>
+        // A touch in a modal bubbles to its React ancestors, and a scheduled bubble is pressable.
+        <View onStartShouldSetResponder={() => true}>
+          <Sheet
+            isFlush
+            isOpen={isListOpen}
+            title={listLabel}
+            subtitle="The customer picks one of these"
+            onClose={() => setIsListOpen(false)}
+          >
+            {options.map(({ title, description }, index) => (
+              <ListRow
+                key={index}
+                title={title}
+                subtitle={description}
+                gutter={spacing.xl}
+                hasDivider={index > 0}
+              />
+            ))}
+          </Sheet>
+        </View>
       )}
     </>
   );

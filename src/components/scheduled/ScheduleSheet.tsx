@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CustomTimeFields } from './CustomTimeFields';
 import { SchedulePreview } from './SchedulePreview';
 import { SendTimeOptions } from './SendTimeOptions';
 import type { Conversation } from '../../api/conversations';
@@ -72,7 +73,11 @@ export function ScheduleSheet({ title = 'Send later', previewText, ...props }: P
       onClosed={() => sendTime.setSelection(undefined)}
     >
       {previewText ? <SchedulePreview text={previewText} timeLabel={timeLabel} /> : null}
-      <SendTimeOptions sendTime={sendTime} closingTimeMs={closingTimeMs} />
+      {sendTime.customTime ? (
+        <CustomTimeFields sendTime={sendTime} value={sendTime.customTime} />
+      ) : (
+        <SendTimeOptions sendTime={sendTime} closingTimeMs={closingTimeMs} />
+      )}
     </Sheet>
   );
 }

@@ -6,13 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type ScheduledAction, ScheduledMessageCard } from './ScheduledMessageCard';
 import type { ScheduledMessage } from '../../api/scheduledMessages';
 import { useCompanyClock } from '../../hooks/agenda/useCompanyClock';
-import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
 import { formatLocalDate } from '../../lib/localDates';
 import { formatUpcomingDay } from '../../lib/scheduling';
 import { convertToLocal } from '../../lib/timeZones';
 import { spacing } from '../../theme/tokens';
-import { Notice } from '../../ui/Notice';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { loadNextPage, NextPageFooter } from '../common/NextPageFooter';
 import { TimeZoneHint } from '../dateTime/TimeZoneHint';
@@ -26,7 +24,6 @@ type Props = {
 export function ScheduledList({ messages, query, onAction }: Props) {
   const { bottom } = useSafeAreaInsets();
   const { timeZone, localNow } = useCompanyClock();
-  const isOnline = useIsOnline();
   const refreshProps = usePullToRefresh(query.refetch);
   const getDate = (message: ScheduledMessage) =>
     convertToLocal(message.scheduled_for, timeZone).date;
@@ -57,18 +54,7 @@ export function ScheduledList({ messages, query, onAction }: Props) {
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => loadNextPage(query)}
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottom + spacing.lg }}
-      ListHeaderComponent={
-        <>
-          {!isOnline && (
-            <Notice
-              hue="gray"
-              message="These still send on time. Editing and cancelling need a connection."
-              style={styles.hint}
-            />
-          )}
-          <TimeZoneHint date={localNow.date} style={styles.hint} />
-        </>
-      }
+      ListHeaderComponent={<TimeZoneHint date={localNow.date} style={styles.hint} />}
       ListFooterComponent={<NextPageFooter query={query} />}
     />
   );

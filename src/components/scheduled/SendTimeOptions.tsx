@@ -8,9 +8,9 @@ import type { SendTime } from '../../hooks/scheduled/useSendTime';
 import { formatDayAndTime } from '../../lib/agenda/periods';
 import { convertToLocal } from '../../lib/timeZones';
 import { spacing } from '../../theme/tokens';
+import { ListRow } from '../../ui/ListRow';
 import { OptionRow } from '../../ui/OptionRow';
 import { Typography } from '../../ui/Typography';
-import { DateTimeFields } from '../dateTime/DateTimeFields';
 import { TimeZoneHint } from '../dateTime/TimeZoneHint';
 
 const presetIcons = { hour: Clock, tomorrow: Sunrise, monday: Calendar };
@@ -18,7 +18,7 @@ const presetIcons = { hour: Clock, tomorrow: Sunrise, monday: Calendar };
 type Props = { sendTime: SendTime; closingTimeMs: number };
 
 export function SendTimeOptions({ sendTime, closingTimeMs }: Props) {
-  const { timeZone, today, presets, presetId, customTime, error, setSelection } = sendTime;
+  const { timeZone, today, presets, presetId, setSelection } = sendTime;
 
   function renderSubtitle(instant: Date) {
     const { date, time } = convertToLocal(instant, timeZone);
@@ -52,34 +52,20 @@ export function SendTimeOptions({ sendTime, closingTimeMs }: Props) {
           onPress={() => setSelection({ presetId: id })}
         />
       ))}
-      <OptionRow
-        type="radio"
-        option={{
-          value: 'custom',
-          label: 'Pick a date and time',
-          icon: CalendarClock,
-          hue: 'gray',
-        }}
-        isChecked={customTime !== undefined}
+      <ListRow
+        title="Pick a date and time"
+        icon={CalendarClock}
+        hue="gray"
+        gutter={spacing.xl}
+        hasChevron
         hasDivider
         onPress={() => setSelection({ customTime: convertToLocal(sendTime.instant, timeZone) })}
       />
-      <View style={styles.details}>
-        {customTime ? (
-          <DateTimeFields
-            value={customTime}
-            minimumDate={today}
-            error={error}
-            onChange={(value) => setSelection({ customTime: value })}
-          />
-        ) : (
-          <TimeZoneHint date={today} />
-        )}
-      </View>
+      <TimeZoneHint date={today} style={styles.hint} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  details: { paddingHorizontal: spacing.xl },
+  hint: { paddingHorizontal: spacing.xl },
 });

@@ -12,6 +12,7 @@ import {
   searchResultListProps,
 } from '../../components/common/searchResults';
 import { ForwardFooter } from '../../components/forwarding/ForwardFooter';
+import { ForwardPreview } from '../../components/forwarding/ForwardPreview';
 import { ForwardTargetRow } from '../../components/forwarding/ForwardTargetRow';
 import { buildForwardedContent } from '../../hooks/forwarding/forwardedContent';
 import { useForwardSections } from '../../hooks/forwarding/useForwardSections';
@@ -62,6 +63,7 @@ export function ForwardScreen({ route }: Props) {
             sections={sections}
             stickySectionHeadersEnabled={false}
             onEndReached={() => loadNextPage(query)}
+            ListHeaderComponent={<ForwardPreview message={message} />}
             ListFooterComponent={<NextPageFooter query={query} />}
             renderSectionHeader={({ section }) => (
               <SectionLabel title={section.title} style={styles.section} />
@@ -77,7 +79,7 @@ export function ForwardScreen({ route }: Props) {
           />
         )}
       </View>
-      <ForwardFooter message={message} selection={selection} />
+      <ForwardFooter isNote={content.isNote} selection={selection} />
     </Screen>
   );
 }

@@ -1,0 +1,28 @@
+import { fillFields } from './support/compose';
+import { expect, test } from './support/fixtures';
+import { chooseTile, getButton } from './support/media';
+import { getComposerInput, openConversation } from './support/thread';
+
+test('a saved reply is typed with a slash and fills in both names', async ({
+  page,
+  app,
+  company,
+  customer,
+}) => {
+  await customer.startConversation('Hello', company.agent);
+  await app.signIn(company.agent);
+  await openConversation(page, customer.name);
+  await chooseTile(page, 'Quick reply');
+  await getButton(page, 'Manage quick replies').click();
+  await getButton(page, 'New quick reply').click();
+  await fillFields(page, { Shortcut: 'Greeting', Reply: 'Hi {{contact}}, this is ' });
+  await getButton(page, 'Agent’s name').click();
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Back').click();
+
+  await getComposerInput(page).fill('/gre');
+  await page.getByRole('button', { name: '/greeting' }).click();
+  await getButton(page, 'Send').click();
+
+  await expect.poll(customer.listReceivedTexts).toEqual(['Hi Marina, this is Bea']);
+});

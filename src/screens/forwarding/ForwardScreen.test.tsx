@@ -1,0 +1,46 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { ForwardScreen } from './ForwardScreen';
+import { buildConversation, buildMessage } from '../../../test/factories';
+import { createFakeServer } from '../../../test/fakeServer/createFakeServer';
+import { renderSignedIn } from '../../../test/render';
+import type { Message } from '../../api/messages';
+
+async function renderPicker(fields: Partial<Message>, target = buildConversation()) {
+  const message = buildMessage({ ...fields, conversation_id: 'source' });
+  const server = createFakeServer({ conversations: [target] });
+  await renderSignedIn(<ForwardScreen route={{ params: { message } }} />, server);
+  return server.data;
+}
+
+async function forwardToTarget() {
+  await userEvent.press(await screen.findByRole('checkbox', { disabled: false }));
+  await userEvent.press(screen.getByRole('button', { name: /^Forward/ }));
+}
+
+test('forwards a note as a note, even where the window has closed', async () => {
+  const target = buildConversation({ last_customer_message_at: null });
+  const data = await renderPicker({ direction: 'note' }, target);
+
+  await forwardToTarget();
+
+  await waitFor(() =>
+    expect(data.messages).toMatchObject([{ conversation_id: target.id, direction: 'note' }]),
+  );
+});
+
+test('forwards a location as its name and a map link', async () => {
+  const location = { name: 'Clinic', address: null, latitude: 37.5, longitude: -122 };
+  const details = { location, contact_cards: [], referral: null };
+  const data = await renderPicker({ type: 'location', body: null, details });
+
+  await forwardToTarget();
+
+  await waitFor(() => expect(data.messages[0]?.body).toMatch(/^Clinic\nhttps:.*37\.5,-122$/));
+});
+
+test('disables a conversation whose channel cannot take the text', async () => {
+  await renderPicker({ body: 'a'.repeat(4097) });
+
+  expect(await screen.findByRole('checkbox', { name: /Too long/ })).toBeDisabled();
+});
