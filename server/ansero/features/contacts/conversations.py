@@ -8,7 +8,11 @@ from ansero.channels.events import Customer
 from ansero.channels.registry import get_capabilities
 from ansero.core.queries import get_record, lock_record
 from ansero.features.contacts.errors import CannotStartConversationError, SupervisorRequiredError
-from ansero.features.contacts.identities import build_identity_condition, create_identity
+from ansero.features.contacts.identities import (
+    IS_CUSTOMER_IDENTITY,
+    build_identity_parameters,
+    create_identity,
+)
 from ansero.features.conversations.state import assign_to_user, create_conversation
 from ansero.features.conversations.visibility import get_viewer_ids
 from ansero.models.connections import Connection
@@ -51,13 +55,15 @@ async def _find_conversation(
 ) -> Conversation | None:
     """With a customer, a conversation under the contact's former phone does not match."""
     condition = ContactIdentity.contact_id == contact.id
+    parameters = None
     if customer:
-        has_same_phone = build_identity_condition(connection.id, customer)
-        condition = has_same_phone | (condition & ContactIdentity.phone.is_(None))
-    return await session.scalar(
+        condition = IS_CUSTOMER_IDENTITY | (condition & ContactIdentity.phone.is_(None))
+        parameters = build_identity_parameters(connection.id, customer)
+    statement = (
         select(Conversation)
         .join(ContactIdentity)
         .where(ContactIdentity.connection_id == connection.id, condition)
         .order_by(Conversation.last_message_at.desc())
         .limit(1)
     )
+    return await session.scalar(statement, parameters)

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, and_, or_
+from sqlalchemy import ARRAY, Text, and_, any_, bindparam, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.channels.events import Customer
@@ -25,12 +25,19 @@ PLACEHOLDER_NAMES = {
     Channel.WEBCHAT: "Website visitor",
 }
 
+# Its parameters come from build_identity_parameters.
+IS_CUSTOMER_IDENTITY = and_(
+    ContactIdentity.connection_id == bindparam("connection_id"),
+    or_(
+        ContactIdentity.external_id == bindparam("external_id"),
+        ContactIdentity.phone == any_(bindparam("phones", type_=ARRAY(Text))),
+    ),
+)
 
-def build_identity_condition(connection_id: UUID, customer: Customer) -> ColumnElement[bool]:
-    conditions = [ContactIdentity.external_id == customer.external_id]
-    if customer.phone:
-        conditions.append(ContactIdentity.phone.in_(get_phone_variants(customer.phone)))
-    return and_(ContactIdentity.connection_id == connection_id, or_(*conditions))
+
+def build_identity_parameters(connection_id: UUID, customer: Customer) -> dict[str, object]:
+    phones = get_phone_variants(customer.phone) if customer.phone else []
+    return {"connection_id": connection_id, "external_id": customer.external_id, "phones": phones}
 
 
 async def find_contact_by_phone(

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.channels.events import Customer
@@ -11,6 +11,18 @@ from ansero.features.conversations.state import create_conversation
 from ansero.models.connections import Connection
 from ansero.models.contacts import ContactIdentity
 from ansero.models.conversations import Conversation
+
+# A match on the channel's user id wins over a match on the phone.
+CUSTOMER_IDENTITY_ID = (
+    select(ContactIdentity.id)
+    .where(identities.IS_CUSTOMER_IDENTITY)
+    .order_by(ContactIdentity.external_id != bindparam("external_id"))
+    .limit(1)
+    .scalar_subquery()
+)
+LOCK_CUSTOMER_CONVERSATION = add_row_lock(
+    select(Conversation).where(Conversation.identity_id == CUSTOMER_IDENTITY_ID), Conversation
+)
 
 
 async def lock_or_create_conversation(
@@ -31,13 +43,5 @@ async def lock_or_create_conversation(
 async def lock_customer_conversation(
     session: AsyncSession, connection_id: UUID, customer: Customer
 ) -> Conversation | None:
-    """A match on the channel's user id wins over a match on the phone."""
-    identity_id = (
-        select(ContactIdentity.id)
-        .where(identities.build_identity_condition(connection_id, customer))
-        .order_by(ContactIdentity.external_id != customer.external_id)
-        .limit(1)
-        .scalar_subquery()
-    )
-    statement = select(Conversation).where(Conversation.identity_id == identity_id)
-    return await session.scalar(add_row_lock(statement, Conversation))
+    parameters = identities.build_identity_parameters(connection_id, customer)
+    return await session.scalar(LOCK_CUSTOMER_CONVERSATION, parameters)

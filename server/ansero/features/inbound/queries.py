@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import ColumnElement, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.channels.events import NewMessage
@@ -9,13 +9,22 @@ from ansero.models.conversations import Conversation
 from ansero.models.messages import Message
 
 
-def build_external_id_condition(connection_id: UUID, external_id: str) -> ColumnElement[bool]:
+def build_external_id_condition(
+    connection_id: UUID | ColumnElement[UUID], external_id: str | ColumnElement[str]
+) -> ColumnElement[bool]:
     return (Message.connection_id == connection_id) & (Message.external_id == external_id)
 
 
+SELECT_IS_STORED = select(
+    exists().where(
+        build_external_id_condition(bindparam("connection_id"), bindparam("external_id"))
+    )
+)
+
+
 async def is_message_stored(session: AsyncSession, connection_id: UUID, external_id: str) -> bool:
-    is_same = build_external_id_condition(connection_id, external_id)
-    return bool(await session.scalar(select(exists().where(is_same))))
+    parameters = {"connection_id": connection_id, "external_id": external_id}
+    return bool(await session.scalar(SELECT_IS_STORED, parameters))
 
 
 async def find_quoted_message(

@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -40,6 +40,14 @@ logger = structlog.get_logger()
 FIRST_RETRY_DELAY = timedelta(seconds=5)
 MAX_RESPONSE_DELAY_SECONDS = 2
 MAX_CONFLICT_RETRY_COUNT = 3
+
+# Deleting the row claims the event. A rollback restores it for the worker.
+CLAIM_EVENT = (
+    delete(InboundEvent)
+    .where(InboundEvent.id == bindparam("event_id"))
+    .returning(InboundEvent.connection_id, InboundEvent.payload)
+    .execution_options(synchronize_session=False)
+)
 
 
 async def store_events(
@@ -88,16 +96,9 @@ async def process_events(context: AppContext, event_ids: Sequence[int]) -> None:
 
 
 async def _process_event(context: AppContext, event_id: int, retry_count: int) -> None:
-    """Deleting the row claims the event. A rollback restores it for the worker."""
-    statement = (
-        delete(InboundEvent)
-        .where(InboundEvent.id == event_id)
-        .returning(InboundEvent.connection_id, InboundEvent.payload)
-        .execution_options(synchronize_session=False)
-    )
     try:
         async with open_transaction(context) as session:
-            if row := (await session.execute(statement)).one_or_none():
+            if row := (await session.execute(CLAIM_EVENT, {"event_id": event_id})).one_or_none():
                 event = EVENT_ADAPTER.validate_python(row.payload)
                 await apply_event(session, row.connection_id, event, context.clock())
     except IntegrityError:

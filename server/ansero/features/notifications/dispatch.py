@@ -2,12 +2,12 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Sequence
-from datetime import datetime, timedelta
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
 import structlog
-from sqlalchemy import delete, or_, update
+from sqlalchemy import bindparam, delete, or_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.core.backoff import get_retry_delay
@@ -27,6 +27,16 @@ BATCH_INTERVAL_SECONDS = 0.1
 LEASE_DURATION = timedelta(minutes=1)
 MAX_ATTEMPT_COUNT = 8
 
+IS_DUE = or_(
+    Notification.next_attempt_at.is_(None), Notification.next_attempt_at <= bindparam("now")
+)
+LOCK_DUE_ROWS = (
+    SELECT_NOTIFICATIONS.where(Notification.is_pending, IS_DUE)
+    .order_by(Notification.created_at)
+    .limit(BATCH_SIZE)
+    .with_for_update(of=Notification, skip_locked=True)
+)
+
 
 async def dispatch_notifications(context: AppContext) -> None:
     """Concurrent calls share their batches, so a burst costs few statements and relay requests."""
@@ -45,7 +55,7 @@ async def _dispatch_batch(context: AppContext) -> int:
     now = context.clock()
     sender = context.push_sender
     async with open_transaction(context) as session:
-        rows = await _lock_due_rows(session, now)
+        rows = (await session.execute(LOCK_DUE_ROWS, {"now": now})).all()
         if not rows:
             return 0
         pushes = await build_pushes(session, context.settings, rows, now) if sender else []
@@ -61,17 +71,6 @@ async def _dispatch_batch(context: AppContext) -> int:
         # A slow relay must not delay the next batch's socket events.
         context.background.start_task(_send_pushes(context, sender, pushes, rows))
     return len(rows)
-
-
-async def _lock_due_rows(session: AsyncSession, now: datetime) -> Sequence[Any]:
-    rows = await session.execute(
-        SELECT_NOTIFICATIONS.where(Notification.is_pending)
-        .where(or_(Notification.next_attempt_at.is_(None), Notification.next_attempt_at <= now))
-        .order_by(Notification.created_at)
-        .limit(BATCH_SIZE)
-        .with_for_update(of=Notification, skip_locked=True)
-    )
-    return rows.all()
 
 
 def _publish_new_rows(session: AsyncSession, rows: Sequence[Any]) -> None:

@@ -3,7 +3,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import case, func, select
+from sqlalchemy import bindparam, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -51,17 +51,16 @@ UNREAD_CONVERSATION_COUNT = (
     .correlate(DeviceToken)
     .label("unread_count")
 )
+SELECT_DEVICES = (
+    select(DeviceToken.user_id, DeviceToken.token, DeviceToken.platform, UNREAD_CONVERSATION_COUNT)
+    .join(UserSession, UserSession.id == DeviceToken.session_id)
+    .where(DeviceToken.user_id.in_(bindparam("user_ids")))
+    .where(UserSession.last_used_at >= bindparam("min_last_used_at"))
+)
 
 
 async def list_devices(
     session: AsyncSession, user_ids: Collection[UUID], now: datetime
 ) -> Sequence[Any]:
-    rows = await session.execute(
-        select(
-            DeviceToken.user_id, DeviceToken.token, DeviceToken.platform, UNREAD_CONVERSATION_COUNT
-        )
-        .join(UserSession, UserSession.id == DeviceToken.session_id)
-        .where(DeviceToken.user_id.in_(user_ids))
-        .where(UserSession.last_used_at >= now - SESSION_LIFETIME)
-    )
-    return rows.all()
+    parameters = {"user_ids": list(user_ids), "min_last_used_at": now - SESSION_LIFETIME}
+    return (await session.execute(SELECT_DEVICES, parameters)).all()

@@ -1,15 +1,12 @@
 import hmac
-from collections.abc import Sequence
 
-from sqlalchemy import ARRAY, Text, any_, literal, or_, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import ARRAY, Text, any_, bindparam, or_, select
 
 from ansero.channels.events import AccountEvents, ChannelEvent
 from ansero.channels.meta.signature import is_signature_valid
 from ansero.channels.meta.webhook import parse_webhook
 from ansero.core.context import AppContext
 from ansero.core.encryption import decrypt_credentials, derive_key
-from ansero.core.enums import Channel
 from ansero.core.errors import ForbiddenError
 from ansero.core.settings import Settings
 from ansero.core.transactions import open_transaction
@@ -17,6 +14,19 @@ from ansero.features.inbound.service import process_events_with_timeout, store_e
 from ansero.models.connections import Connection
 
 VERIFY_TOKEN_LENGTH = 32
+
+ACCOUNT_IDS = bindparam("account_ids", type_=ARRAY(Text))
+SELECT_ADDRESSED_CONNECTIONS = (
+    select(Connection)
+    .where(Connection.channel == bindparam("channel"), Connection.archived_at.is_(None))
+    .where(
+        or_(
+            Connection.external_id == any_(ACCOUNT_IDS),
+            Connection.business_account_id == any_(ACCOUNT_IDS),
+        )
+    )
+    .order_by(Connection.id)
+)
 
 
 def get_verify_token(settings: Settings) -> str:
@@ -37,9 +47,10 @@ async def receive_webhook(context: AppContext, body: bytes, signature: str) -> N
     if webhook is None:
         return
     channel, batches = webhook
+    parameters = {"channel": channel, "account_ids": list({batch.account_id for batch in batches})}
     event_ids = []
     async with open_transaction(context) as session:
-        connections = await _find_connections(session, channel, batches)
+        connections = (await session.scalars(SELECT_ADDRESSED_CONNECTIONS, parameters)).all()
         verified_connections = [
             connection
             for connection in connections
@@ -51,22 +62,6 @@ async def receive_webhook(context: AppContext, body: bytes, signature: str) -> N
             events = _select_events(connection, batches)
             event_ids += await store_events(session, connection, events, context.clock())
     await process_events_with_timeout(context, event_ids)
-
-
-async def _find_connections(
-    session: AsyncSession, channel: Channel, batches: list[AccountEvents]
-) -> Sequence[Connection]:
-    account_ids = literal(list({batch.account_id for batch in batches}), ARRAY(Text))
-    is_addressed = or_(
-        Connection.external_id == any_(account_ids),
-        Connection.business_account_id == any_(account_ids),
-    )
-    statement = (
-        select(Connection)
-        .where(Connection.channel == channel, Connection.archived_at.is_(None), is_addressed)
-        .order_by(Connection.id)
-    )
-    return (await session.scalars(statement)).all()
 
 
 def _is_signed_for(settings: Settings, connection: Connection, body: bytes, signature: str) -> bool:
