@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { createApp } from '../src/App';
+import { createBrowserPush } from './browser/browserPush';
 import { browserServices } from './browser/browserServices';
 import { enableTextAreaGrowth } from './browser/textAreaGrowth';
 import { phoneServices } from '../src/services/phoneServices';
@@ -14,6 +15,11 @@ if (isBrowser) enableTextAreaGrowth();
 const host = isBrowser ? window.location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
 const defaultServerUrl = `http://${host}:${process.env.EXPO_PUBLIC_API_PORT ?? 8000}`;
 
+// The fake relay cannot reach a phone. Without a token, the app notifies from its socket.
+const push = isBrowser
+  ? createBrowserPush()
+  : { ...phoneServices.push, register: () => () => undefined };
+
 registerRootComponent(
-  createApp({ ...phoneServices, ...(isBrowser && browserServices), defaultServerUrl }),
+  createApp({ ...phoneServices, ...(isBrowser && browserServices), push, defaultServerUrl }),
 );

@@ -2,6 +2,7 @@ import { fakeDateTimePicker } from './fakeDateTimePicker';
 import { createFakeMediaServices } from './fakeMediaServices';
 import type { FakeServer } from './fakeServer/createFakeServer';
 import { createMemoryStorage } from './memoryStorage';
+import { createFakePush } from '../dev/fakePush';
 import { type AppContextValue, loadAppContext } from '../src/providers/AppContext';
 import type { Services } from '../src/services/Services';
 import type { Runtime } from '../src/sync/runtime';
@@ -21,9 +22,11 @@ function stopApp(context: AppContextValue): void {
 export function createFakePhone(server: FakeServer, serviceOverrides: Partial<Services> = {}) {
   const storage = createMemoryStorage();
   const media = createFakeMediaServices(server);
+  const push = createFakePush({ token: 'device-token', isForeground: () => isAppInForeground });
   const networkListeners = new Set<(isConnected: boolean) => void>();
   const appStateListeners = new Set<(isForeground: boolean) => void>();
   let hasNetwork = true;
+  let isAppInForeground = true;
   let context: AppContextValue | undefined;
 
   const services: Services = {
@@ -33,6 +36,7 @@ export function createFakePhone(server: FakeServer, serviceOverrides: Partial<Se
     storage,
     secureStorage: createMemoryStorage(),
     dateTimePicker: fakeDateTimePicker,
+    push: push.service,
     subscribeToNetwork: (listener) => {
       listener(hasNetwork);
       networkListeners.add(listener);
@@ -71,6 +75,7 @@ export function createFakePhone(server: FakeServer, serviceOverrides: Partial<Se
   return {
     storage,
     media,
+    push,
     launchApp,
     launchSignedIn,
     setAirplaneMode: (isOn: boolean) => {
@@ -79,7 +84,9 @@ export function createFakePhone(server: FakeServer, serviceOverrides: Partial<Se
       networkListeners.forEach((listener) => listener(hasNetwork));
       if (!hasNetwork) server.setReachable(false);
     },
-    setForeground: (isForeground: boolean) =>
-      appStateListeners.forEach((listener) => listener(isForeground)),
+    setForeground: (isForeground: boolean) => {
+      isAppInForeground = isForeground;
+      appStateListeners.forEach((listener) => listener(isForeground));
+    },
   };
 }

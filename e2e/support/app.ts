@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { createNetworkControl } from './network';
 import { urls } from './servers';
-import { storeServerUrl, storeSession } from './session';
+import { storePreferences, storeSession } from './session';
 
 const LONG_PRESS_DURATION_MS = 700;
 
@@ -14,7 +14,8 @@ export async function installApp(page: Page) {
   // Any document on the app's origin gives access to its storage.
   const blankUrl = `${urls.app}/metadata.json`;
   await page.goto(blankUrl);
-  await storeServerUrl(page);
+  // A banner covers the header, so only tests of notifications switch them on.
+  await storePreferences(page, { areNotificationsEnabled: false });
 
   /** Starts or restarts the app with what it has stored, also while offline. */
   async function launch(): Promise<void> {

@@ -10,8 +10,8 @@ export async function storeSession(page: Page, email: string): Promise<void> {
   await storeEntry(page, 'device/session', { serverUrl: urls.api, ...details });
 }
 
-export function storeServerUrl(page: Page): Promise<void> {
-  return storeEntry(page, 'device/preferences', { serverUrl: urls.api });
+export function storePreferences(page: Page, preferences: object): Promise<void> {
+  return storeEntry(page, 'device/preferences', { serverUrl: urls.api, ...preferences });
 }
 
 function storeEntry(page: Page, key: string, value: object): Promise<void> {

@@ -74,3 +74,15 @@ test('hides the queue of an expired session from another user', async () => {
 
   expect(getBodies(app.server.data.messages)).toEqual(['Hello']);
 });
+
+test('revokes a session that was signed out offline once the network returns', async () => {
+  const { server, phone, auth } = await startApp();
+  phone.setAirplaneMode(true);
+  await auth.signOut();
+  await jest.advanceTimersByTimeAsync(100);
+
+  phone.setAirplaneMode(false);
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(server.requests.filter(({ line }) => line === 'POST /auth/logout')).toHaveLength(1);
+});

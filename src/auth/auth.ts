@@ -1,7 +1,8 @@
 import { createStore } from 'zustand';
 
+import { createSessionRevoker } from './sessionRevoker';
 import { createSessionStorage } from './sessionStorage';
-import { createSession, revokeSession } from '../api/auth';
+import { createSession } from '../api/auth';
 import { createApiClient } from '../api/client';
 import type { ApiError } from '../api/errors';
 import type { Schemas } from '../api/types';
@@ -20,6 +21,7 @@ export type Auth = Awaited<ReturnType<typeof loadAuth>>;
 export async function loadAuth(services: Services, preferences: PreferencesStore) {
   const store = createStore<AuthState>(() => ({}));
   const sessionStorage = createSessionStorage(services);
+  const revoker = createSessionRevoker(services);
   let controller = new AbortController();
 
   async function startSession(session: Session): Promise<void> {
@@ -39,16 +41,24 @@ export async function loadAuth(services: Services, preferences: PreferencesStore
     return store.getState().runtime;
   }
 
+  function clearNotifications(): void {
+    void services.push.dismissNotifications();
+    void services.push.setBadgeCount(0);
+  }
+
   /** The queue and drafts stay on the phone, under keys that only the same user loads. */
   async function handleSessionError(sessionError: ApiError): Promise<void> {
     const runtime = stopRuntime();
     await Promise.all([runtime?.cache.clearCache(), runtime?.mediaLibrary.clearCache()]);
     await sessionStorage.removeSession();
     store.setState({ runtime: undefined, sessionError });
+    clearNotifications();
   }
 
   async function signIn(credentials: Schemas['LoginRequest']): Promise<void> {
     const { serverUrl } = preferences.getState();
+    // A later revocation would set the user to Away again.
+    await revoker.revokePendingSession(serverUrl);
     const client = createApiClient({ fetch: services.fetch, serverUrl });
     const session = { serverUrl, ...(await createSession(client, credentials)) };
     await sessionStorage.writeSession(session);
@@ -58,13 +68,16 @@ export async function loadAuth(services: Services, preferences: PreferencesStore
   async function signOut(): Promise<void> {
     const runtime = stopRuntime();
     if (!runtime) return;
-    // Signing out works offline too. The server's session then expires unused.
-    revokeSession(runtime.client).catch(() => undefined);
+    await revoker.scheduleRevocation(runtime.session);
     await runtime.eraseStoredData();
     await sessionStorage.removeSession();
     store.setState({ runtime: undefined });
+    clearNotifications();
   }
 
+  services.subscribeToNetwork((isConnected) => {
+    if (isConnected) void revoker.revokePendingSession();
+  });
   const storedSession = await sessionStorage.readSession();
   if (storedSession) await startSession(storedSession);
 

@@ -12,10 +12,12 @@ import { inboxScreens } from './screens/inboxScreens';
 import { mediaScreens } from './screens/mediaScreens';
 import { reportScreens } from './screens/reportScreens';
 import { teamChatScreens } from './screens/teamChatScreens';
+import { SignedInLayout } from './SignedInLayout';
 import { UnsentScreen } from '../screens/sync/UnsentScreen';
 
 export const SignedInStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
+  layout: SignedInLayout,
   screens: {
     Tabs: MainTabs,
     Unsent: { screen: UnsentScreen, options: modalOptions },

@@ -1,5 +1,6 @@
 import type { DateTimePickerService } from './dateTimePicker';
 import type { MediaServices } from './MediaServices';
+import type { PushService } from './PushService';
 
 export type Unsubscribe = () => void;
 
@@ -29,6 +30,7 @@ export type Services = MediaServices & {
   storage: Storage;
   secureStorage: SecureStorage;
   dateTimePicker: DateTimePickerService;
+  push: PushService;
   /** Reports the current state and then every change. */
   subscribeToNetwork(listener: (isConnected: boolean) => void): Unsubscribe;
   subscribeToAppState(listener: (isForeground: boolean) => void): Unsubscribe;

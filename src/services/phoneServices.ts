@@ -8,6 +8,7 @@ import { createLinkSubscriber } from './links';
 import { createPhoneAudioPlayer, phoneMicrophone } from './phoneAudio';
 import { phoneFiles } from './phoneFiles';
 import { phonePicker } from './phonePicker';
+import { phonePush } from './phonePush';
 import type { Services } from './Services';
 import { openWebSocket } from './webSocket';
 
@@ -24,6 +25,7 @@ export const phoneServices: Services = {
   dateTimePicker: createDateTimePickerService(),
   files: phoneFiles,
   picker: phonePicker,
+  push: phonePush,
   microphone: phoneMicrophone,
   createAudioPlayer: createPhoneAudioPlayer,
   subscribeToNetwork,

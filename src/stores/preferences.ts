@@ -10,6 +10,10 @@ export type Preferences = {
   serverUrl: string;
   theme: 'system' | 'light' | 'dark';
   cacheLimitMb: number;
+  areNotificationsEnabled: boolean;
+  wasPushPermissionRequested: boolean;
+  /** Android reports the tap that launched the app again when it is reopened from Recents. */
+  openedNotificationIds: string[];
 };
 
 export type PreferencesStore = StoreApi<Preferences>;
@@ -21,6 +25,9 @@ export async function loadPreferences(services: Services): Promise<PreferencesSt
     serverUrl: services.defaultServerUrl,
     theme: 'system',
     cacheLimitMb: 10,
+    areNotificationsEnabled: true,
+    wasPushPermissionRequested: false,
+    openedNotificationIds: [],
     ...entry?.value,
   }));
   store.subscribe((preferences) => void storage.writeEntry(ENTRY_KEY, preferences));

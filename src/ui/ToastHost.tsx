@@ -1,10 +1,9 @@
-import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import type { ToastContent } from './toast';
 import { ToastCard } from './ToastCard';
+import { WindowOverlay } from './WindowOverlay';
 import { spacing } from '../theme/tokens';
 
 const config: ToastConfig = {
@@ -17,13 +16,9 @@ const config: ToastConfig = {
 /** Mount once, after the navigator. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  const toast = <Toast config={config} type="none" topOffset={insets.top + spacing.sm} />;
-  if (Platform.OS !== 'ios') return toast;
-
-  // iOS presents modal screens above the React root view.
   return (
-    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
-      {toast}
-    </FullWindowOverlay>
+    <WindowOverlay>
+      <Toast config={config} type="none" topOffset={insets.top + spacing.sm} />
+    </WindowOverlay>
   );
 }

@@ -62,6 +62,8 @@ export function createCoreRoutes(
       company: data.company,
     })),
     defineRoute('post', '/auth/logout', () => undefined),
+    defineRoute('put', '/me/device-token', () => ({ has_push_gateway: true })),
+    defineRoute('delete', '/me/device-token', () => undefined),
     defineRoute('get', '/company', () => data.company),
     defineRoute('get', '/users', () => buildPage([data.user, ...data.colleagues])),
     defineRoute('get', '/queues', () => buildPage(data.queues)),

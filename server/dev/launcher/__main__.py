@@ -71,6 +71,7 @@ async def run_development(reset: bool) -> int:
         smtp_url=get_listener_url(mail_listener, "smtp"),
     )
     os.environ["EXPO_PUBLIC_API_PORT"] = str(ports.api_port)
+    os.environ["EXPO_PUBLIC_SIMULATOR_PORT"] = str(ports.simulator_port)
     os.environ.setdefault("EXPO_OFFLINE", "1")
     async with open_context(Settings()) as context:
         await seed_empty_database(context)

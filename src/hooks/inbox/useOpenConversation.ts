@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 /** The function opens a conversation directly above Inbox, wherever the user is. */
-export function useOpenConversation(): (conversationId: string) => void {
+export function useOpenConversation(): (conversationId: string, messageId?: string) => void {
   const navigation = useNavigation();
   return useCallback(
-    (conversationId) => {
+    (conversationId, messageId) => {
       navigation.navigate('Tabs', { screen: 'Inbox' }, { pop: true });
-      navigation.navigate('Conversation', { conversationId });
+      navigation.navigate('Conversation', { conversationId, messageId });
     },
     [navigation],
   );

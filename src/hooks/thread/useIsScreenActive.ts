@@ -1,12 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 
-import { useServices } from '../session/useAppContext';
+import { useIsForeground } from '../session/useIsForeground';
 
 /** Whether the screen is focused and the app is in the foreground. */
 export function useIsScreenActive(): boolean {
-  const services = useServices();
-  const [isForeground, setIsForeground] = useState(true);
-  useEffect(() => services.subscribeToAppState(setIsForeground), [services]);
+  const isForeground = useIsForeground();
   return useIsFocused() && isForeground;
 }

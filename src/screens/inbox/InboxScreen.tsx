@@ -13,6 +13,7 @@ import { RowMenu } from '../../components/inbox/RowMenu';
 import { useConversationLinks } from '../../hooks/inbox/useConversationLinks';
 import { useInboxCounts } from '../../hooks/inbox/useInboxCounts';
 import { type RequestedQuery, useInboxQuery } from '../../hooks/inbox/useInboxQuery';
+import { useNotificationTaps } from '../../hooks/notifications/useNotificationTaps';
 import { triggerHaptic } from '../../lib/haptics';
 import { Screen } from '../../ui/Screen';
 import { TabHeader } from '../../ui/TabHeader';
@@ -25,6 +26,7 @@ export function InboxScreen({ route }: Props) {
   const [menuConversationId, setMenuConversationId] = useState<string>();
   const [openSheet, setOpenSheet] = useState<ConversationSheet>();
   useConversationLinks();
+  useNotificationTaps();
 
   const openMenu = useCallback((conversationId: string) => {
     triggerHaptic('medium');

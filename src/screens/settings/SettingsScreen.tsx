@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 
 import { CardSection } from '../../components/common/CardSection';
+import { NotificationSettings } from '../../components/notifications/NotificationSettings';
 import { AppVersion } from '../../components/settings/AppVersion';
 import { CacheLimitRow } from '../../components/settings/CacheLimitRow';
 import { CacheUsageRow } from '../../components/settings/CacheUsageRow';
@@ -22,6 +23,7 @@ export function SettingsScreen() {
       <StackHeader title="Settings" onBack={() => navigation.goBack()} />
       <ScrollContent>
         <ProfileCard />
+        <NotificationSettings />
         <CardSection title="Appearance">
           <ThemeRow />
         </CardSection>

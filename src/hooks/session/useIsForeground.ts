@@ -1,0 +1,10 @@
+import { useEffect, useState } from 'react';
+
+import { useServices } from './useAppContext';
+
+export function useIsForeground(): boolean {
+  const services = useServices();
+  const [isForeground, setIsForeground] = useState(true);
+  useEffect(() => services.subscribeToAppState(setIsForeground), [services]);
+  return isForeground;
+}
