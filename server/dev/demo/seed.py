@@ -19,6 +19,7 @@ from dev.demo.connections import seed_connections
 from dev.demo.contacts import seed_contacts
 from dev.demo.conversations import seed_conversations
 from dev.demo.deals import seed_deals
+from dev.demo.history import seed_history
 from dev.demo.photos import seed_photos
 from dev.demo.quick_replies import seed_quick_replies
 from dev.demo.records import Demo
@@ -35,6 +36,7 @@ SEED_FUNCTIONS: list[Callable[[AsyncSession, Demo], Awaitable[None]]] = [
     seed_team,
     seed_connections,
     seed_conversations,
+    seed_history,
     seed_templates,
     seed_scheduled_messages,
     seed_quick_replies,

@@ -3,6 +3,7 @@ import { applyCollectionEvent } from './collectionEvents';
 import { applyContactEvent } from './contactEvents';
 import { applyConversationEvent } from './conversationEvents';
 import { applyDealEvent } from './dealEvents';
+import { applyReportEvent } from './reportEvents';
 import { applyScheduledMessageEvent } from './scheduledMessageEvents';
 import { applyTeamChatEvent } from './teamChatEvents';
 import { applyThreadEvent } from './threadEvents';
@@ -16,6 +17,7 @@ export const eventHandlers: ((cache: CacheWriter, event: ChangeEvent) => void)[]
   applyContactEvent,
   applyConversationEvent,
   applyDealEvent,
+  applyReportEvent,
   applyScheduledMessageEvent,
   applyTeamChatEvent,
   applyThreadEvent,
