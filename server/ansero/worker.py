@@ -6,8 +6,8 @@ from threading import Thread
 from anyio.from_thread import BlockingPortal, start_blocking_portal
 from celery import Celery
 from celery.beat import Scheduler, Service
-from sqlalchemy import make_url
 
+from ansero.broker import get_broker_settings
 from ansero.core.context import AppContext, open_context
 from ansero.core.logs import configure_logging
 from ansero.core.periodic import PeriodicTask
@@ -37,11 +37,9 @@ def run_worker(settings: Settings) -> None:
 
 
 def create_celery(settings: Settings) -> Celery:
-    database_url = make_url(settings.database_url).set(drivername="sqla+postgresql+psycopg")
-    celery = Celery(
-        broker=settings.broker_url or database_url.render_as_string(hide_password=False)
-    )
+    celery = Celery()
     celery.conf.update(
+        get_broker_settings(settings),
         broker_connection_max_retries=None,
         task_ignore_result=True,
         worker_hijack_root_logger=False,

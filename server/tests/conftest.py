@@ -6,6 +6,7 @@ pytest_plugins = [
     "tests.fixtures.clients",
     "tests.fixtures.accounts",
     "tests.fixtures.channels",
+    "tests.fixtures.processes",
 ]
 
 settings.register_profile("seeded", derandomize=True, deadline=None, max_examples=50, database=None)

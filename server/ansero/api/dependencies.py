@@ -67,6 +67,7 @@ async def authorize_request(
 ) -> User:
     now = context.clock()
     user = await authenticate_token(session, context.settings, token, now)
+    context.user_rate_limiter.count_request(user.id, now)
     [min_role] = security_scopes.scopes
     require_role(user, Role(min_role))
     if request.method != "GET" and (key := request.headers.get("Idempotency-Key")):

@@ -7,11 +7,15 @@ from contextlib import suppress
 from fastapi import WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
 
+from ansero.core.context import AppContext
+from ansero.core.errors import RateLimitedError
+from ansero.core.local_rate_limiter import LocalRateLimiter
 from ansero.realtime.frames import AuthFrame, CloseCode, ControlFrame
 from ansero.realtime.hub import Hub
 from ansero.realtime.subscriber import Subscriber
 
 MAX_FRAME_SIZE_BYTES = 16 * 1024
+MAX_FRAMES_PER_MINUTE = 600
 AUTH_TIMEOUT_SECONDS = 10
 CLOSE_TIMEOUT_SECONDS = 5
 
@@ -64,9 +68,15 @@ async def _send_frames(websocket: WebSocket, subscriber: Subscriber) -> CloseCod
 
 
 async def _receive_frames(websocket: WebSocket, subscriber: Subscriber) -> CloseCode:
+    context: AppContext = websocket.app.state.context
+    rate_limiter = LocalRateLimiter(MAX_FRAMES_PER_MINUTE)
     try:
         while True:
-            await subscriber.handle_frame(await _receive_text(websocket))
+            text = await _receive_text(websocket)
+            rate_limiter.count_request(subscriber, context.clock())
+            await subscriber.handle_frame(text)
+    except RateLimitedError:
+        return CloseCode.RATE_LIMITED
     except ValidationError:
         return CloseCode.INVALID_FRAME
 

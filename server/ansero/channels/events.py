@@ -103,6 +103,7 @@ class StatusChanged(MessageUpdate):
     kind: Literal["status"] = "status"
     # Our own id, when the channel returns it. It matches before the send response has arrived.
     message_id: UUID | None = None
+    sequence_number: int | None = None
     status: MessageStatus
     failure: ChannelFailure | None = None
 

@@ -40,6 +40,8 @@ class OutboundMessage:
     media: OutboundMedia | None = None
     interactive: Interactive | None = None
     template: FilledTemplate | None = None
+    # Retry assigns a new one, so it tells the receipts of two attempts apart.
+    sequence_number: int | None = None
 
     def get_option_id(self, option_index: int) -> str:
         """The channel returns this id with the customer's choice."""

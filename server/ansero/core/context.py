@@ -8,11 +8,13 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from ansero.core.background import BackgroundTasks
 from ansero.core.clock import Clock, get_utc_now
 from ansero.core.database import create_engine
+from ansero.core.local_rate_limiter import LocalRateLimiter
 from ansero.core.settings import Settings
 from ansero.integrations.mail import MailSender, create_mail_sender
 from ansero.integrations.push import PushSender, create_push_sender
 
 HTTP_TIMEOUT = httpx.Timeout(20, connect=5)
+MAX_USER_REQUESTS_PER_MINUTE = 30_000
 
 
 @dataclass(frozen=True)
@@ -28,6 +30,9 @@ class AppContext:
     # None when PUSH_GATEWAY_URL is not set.
     push_sender: PushSender | None = None
     background: BackgroundTasks = field(default_factory=BackgroundTasks)
+    user_rate_limiter: LocalRateLimiter = field(
+        default_factory=lambda: LocalRateLimiter(MAX_USER_REQUESTS_PER_MINUTE)
+    )
 
 
 @asynccontextmanager

@@ -22,8 +22,14 @@ def configure_logging() -> None:
         structlog.stdlib.ProcessorFormatter(foreign_pre_chain=processors, processor=renderer)
     )
     logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
+    logging.captureWarnings(True)
 
 
 def format_exception(exc_info: ExcInfo) -> str:
-    exception_type, _, stack = exc_info
-    return "".join([*traceback.format_tb(stack), exception_type.__qualname__])
+    _, exception, stack = exc_info
+    return "".join([*traceback.format_tb(stack), _format_types(exception)])
+
+
+def _format_types(exception: BaseException) -> str:
+    name = type(exception).__qualname__
+    return f"{name} from {_format_types(exception.__cause__)}" if exception.__cause__ else name

@@ -49,6 +49,14 @@ async def lock_record(
     return record
 
 
+async def prevent_deletion(
+    session: AsyncSession, model: type[RecordT], company_id: UUID, record_ids: Collection[UUID]
+) -> list[RecordT]:
+    """Wait for any deletion in progress, then hold the remaining records FOR SHARE until commit."""
+    statement = select_records(model, company_id).where(model.id.in_(record_ids))
+    return list(await session.scalars(statement.with_for_update(read=True)))
+
+
 def add_row_lock(statement: Select[RecordT], model: type[RecordT]) -> Select[RecordT]:
     """FOR NO KEY UPDATE does not block inserts that reference the row."""
     return statement.with_for_update(of=model, key_share=True).execution_options(

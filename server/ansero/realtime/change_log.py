@@ -57,7 +57,7 @@ def record_removal(
     record: CompanyRecord,
     former_viewer_ids: Collection[UUID] | None = None,
 ) -> None:
-    """Tell those of former_viewer_ids (by default everyone) who no longer see the record."""
+    """Tell former_viewer_ids (by default everyone) that they no longer see the record."""
     viewer_ids = None if former_viewer_ids is None else frozenset(former_viewer_ids)
     change = Change(event_type, record.id, is_removal=True, former_viewer_ids=viewer_ids)
     add_change(session, record.company_id, change)

@@ -22,11 +22,9 @@ class Event:
     data: BaseModel
     # None means every user of the company.
     recipient_ids: Collection[UUID] | None
-    excluded_ids: Collection[UUID] = ()
 
     def is_visible_to(self, user_id: UUID) -> bool:
-        is_recipient = self.recipient_ids is None or user_id in self.recipient_ids
-        return is_recipient and user_id not in self.excluded_ids
+        return self.recipient_ids is None or user_id in self.recipient_ids
 
     @cached_property
     def frame(self) -> str:
@@ -58,27 +56,24 @@ async def get_latest_entry(session: AsyncSession, company_id: UUID) -> ChangeLog
 
 
 async def build_events(session: AsyncSession, entries: Sequence[ChangeLogEntry]) -> list[Event]:
-    """State and visibility are read now, not as of the change."""
+    """State and visibility are read now, not as of the change.
+
+    A removal is sent even if access has returned since. Events built in between left the user out,
+    so the client must discard what it has cached.
+    """
     updates = await _load_updates(session, entries)
     events = []
-    emitted_keys = set()
+    emitted_keys: set[tuple[EventType, UUID]] = set()
     for entry in entries:
         key = (entry.event_type, entry.entity_id)
-        update = updates.get(key)
-        if update and key not in emitted_keys:
+        if entry.is_removal:
+            removal = Removal(entity_type=entry.event_type, id=entry.entity_id)
+            events.append(Event(REMOVAL_EVENT_TYPE, removal, entry.former_viewer_ids))
+            emitted_keys.discard(key)
+        if key in updates and key not in emitted_keys:
             emitted_keys.add(key)
-            events.append(update)
-        if entry.is_removal and (removal := _build_removal(entry, update)):
-            events.append(removal)
+            events.append(updates[key])
     return events
-
-
-def _build_removal(entry: ChangeLogEntry, update: Event | None) -> Event | None:
-    current_viewer_ids = update.recipient_ids if update else ()
-    if current_viewer_ids is None:
-        return None
-    removal = Removal(entity_type=entry.event_type, id=entry.entity_id)
-    return Event(REMOVAL_EVENT_TYPE, removal, entry.former_viewer_ids, current_viewer_ids)
 
 
 async def _load_updates(

@@ -18,6 +18,7 @@ class CloseCode(IntEnum):
     INVALID_FRAME = 4400
     UNAUTHENTICATED = 4401
     USER_DISABLED = 4403
+    RATE_LIMITED = 4429
 
 
 class ActivityState(StrEnum):

@@ -12,12 +12,14 @@ from ansero.realtime.activity import ACTIVITY_CHANNEL, build_activity_event
 from ansero.realtime.change_log import CHANGES_CHANNEL
 from ansero.realtime.events import get_latest_entry
 from ansero.realtime.feed import CompanyFeed
+from ansero.realtime.frames import CloseCode
 from ansero.realtime.subscriber import Subscriber
 
 logger = structlog.get_logger()
 
 LISTENER_CHECK_INTERVAL_SECONDS = 10
 RECONNECT_DELAY_SECONDS = 1
+MAX_SOCKETS_PER_OWNER = 50
 
 
 class Hub:
@@ -39,6 +41,9 @@ class Hub:
             company_id, CompanyFeed(self._context, company_id, latest_entry.sequence_number)
         )
         feed.subscribers.add(subscriber)
+        socket_count = sum(other.owner_id == subscriber.owner_id for other in feed.subscribers)
+        if socket_count > MAX_SOCKETS_PER_OWNER:
+            subscriber.request_close(CloseCode.RATE_LIMITED)
         try:
             yield
         finally:

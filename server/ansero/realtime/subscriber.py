@@ -11,8 +11,10 @@ MAX_PENDING_FRAME_COUNT = 2000
 class Subscriber(ABC):
     """One socket's outgoing frames. Queueing never waits, so a slow client delays nobody."""
 
-    def __init__(self, company_id: UUID) -> None:
+    def __init__(self, company_id: UUID, owner_id: UUID | str) -> None:
         self.company_id = company_id
+        # The user or the web chat visitor.
+        self.owner_id = owner_id
         self.close_code: asyncio.Future[CloseCode] = asyncio.get_running_loop().create_future()
         self._frames: asyncio.Queue[str] = asyncio.Queue(MAX_PENDING_FRAME_COUNT)
 
@@ -25,6 +27,8 @@ class Subscriber(ABC):
         """Called for every frame from the client. Raises ValidationError for an invalid one."""
 
     def queue_frame(self, frame: str) -> None:
+        if self.close_code.done():
+            return
         try:
             self._frames.put_nowait(frame)
         except asyncio.QueueFull:

@@ -31,7 +31,7 @@ async def authenticate_socket(context: AppContext, token: str) -> User | CloseCo
 
 class UserSubscriber(Subscriber):
     def __init__(self, context: AppContext, user: User, token: str) -> None:
-        super().__init__(user.company_id)
+        super().__init__(user.company_id, user.id)
         self._context = context
         self._user_id = user.id
         self._access_version = user.access_version

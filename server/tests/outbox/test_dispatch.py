@@ -78,14 +78,19 @@ async def test_unknown_outcome_fails_as_unconfirmed_without_resending(
     assert get_sent_texts(network) == ["Hello"]
 
 
+async def post_first_attempt_status(whatsapp, network, status):
+    callback_data = network.get_json_bodies("/messages")[0]["biz_opaque_callback_data"]
+    await whatsapp.post_status("wamid.1", status, biz_opaque_callback_data=callback_data)
+
+
 async def test_late_receipt_overrides_unconfirmed_delivery(
     agent_client, conversation, network, run_sweep, whatsapp
 ):
     network.fail_next_request(httpx.ReadTimeout("timeout"))
-    response = await send_message(agent_client, conversation)
+    await send_message(agent_client, conversation)
     await run_sweep(minutes=2)
 
-    await whatsapp.post_status("wamid.1", "sent", biz_opaque_callback_data=response.json()["id"])
+    await post_first_attempt_status(whatsapp, network, "sent")
 
     [message] = await list_messages(agent_client, conversation)
     assert (message["status"], message["failure_code"]) == ("sent", None)
@@ -99,6 +104,21 @@ async def test_retry_sends_failed_message_again(agent_client, conversation, netw
 
     [message] = await list_messages(agent_client, conversation)
     assert message["status"] == "sent"
+
+
+async def test_receipt_of_earlier_attempt_does_not_confirm_retry(
+    agent_client, conversation, network, whatsapp
+):
+    network.answer_next_request(200, {"messages": [{"id": "wamid.1"}]})
+    response = await send_message(agent_client, conversation)
+    await post_first_attempt_status(whatsapp, network, "failed")
+    network.fail_next_request(httpx.ConnectError("refused"))
+    await agent_client.post(f"/messages/{response.json()['id']}/retry")
+
+    await post_first_attempt_status(whatsapp, network, "sent")
+
+    [message] = await list_messages(agent_client, conversation)
+    assert message["status"] == "queued"
 
 
 async def test_retry_rechecks_the_window(agent_client, conversation, network, clock):

@@ -3,7 +3,15 @@
 from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import AfterValidator, AliasChoices, AliasPath, ConfigDict, Field, StringConstraints
+from pydantic import (
+    AfterValidator,
+    AliasChoices,
+    AliasPath,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    StringConstraints,
+)
 
 from ansero.channels.meta.graph import GraphError
 from ansero.channels.parsing import (
@@ -13,7 +21,12 @@ from ansero.channels.parsing import (
     OrDefault,
     Payload,
 )
+from ansero.core.schemas import SequenceNumber
 
+# The message's id and sequence number, joined by a colon.
+CallbackData = Annotated[
+    tuple[UUID, SequenceNumber], BeforeValidator(lambda value: str(value).split(":"))
+]
 Phone = Annotated[
     str,
     StringConstraints(pattern=r"^\+?[0-9]{5,20}$"),
@@ -137,4 +150,4 @@ class Status(Payload):
     status: str
     timestamp: OrDefault[ChannelTimestamp] = UNKNOWN_TIMESTAMP
     errors: OrDefault[list[GraphError]] = []
-    biz_opaque_callback_data: OrDefault[UUID | None] = None
+    biz_opaque_callback_data: OrDefault[CallbackData | None] = None

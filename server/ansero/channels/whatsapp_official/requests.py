@@ -14,7 +14,7 @@ def build_message_body(
     recipient: Recipient, message: OutboundMessage, media_id: str | None
 ) -> JsonObject:
     body = _build_envelope(recipient, message.type, _build_content(message, media_id))
-    body["biz_opaque_callback_data"] = str(message.id)
+    body["biz_opaque_callback_data"] = f"{message.id}:{message.sequence_number}"
     if message.reply_to:
         body["context"] = {"message_id": message.reply_to.external_id}
     return body

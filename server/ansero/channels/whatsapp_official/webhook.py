@@ -129,9 +129,11 @@ def _is_customer(contact: Contact, message: Message) -> bool:
 def _parse_status(status: Status) -> StatusChanged | None:
     if status.status not in STATUSES:
         return None
+    message_id, sequence_number = status.biz_opaque_callback_data or (None, None)
     return StatusChanged(
         target_external_id=status.id,
-        message_id=status.biz_opaque_callback_data,
+        message_id=message_id,
+        sequence_number=sequence_number,
         status=STATUSES[status.status],
         failure=classify_error(status.errors[0]) if status.errors else None,
         timestamp=status.timestamp,

@@ -37,6 +37,8 @@ async def create_connection(
     state = await _connect_account(context, connection)
     connection.status, connection.handle, connection.error = state.status, state.handle, state.error
     async with open_transaction(context) as session:
+        if request.default_queue_id:
+            await lock_record(session, Queue, company_id, request.default_queue_id)
         session.add(connection)
         record_change(session, EventType.CONNECTION_STATUS, connection)
         await flush_unique(session, duplicate_error)

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.core.enums import ConversationEventType, ConversationStatus, Role
-from ansero.core.queries import get_record, get_records
+from ansero.core.queries import get_record, get_records, prevent_deletion
 from ansero.features.auth.roles import has_role
 from ansero.features.conversations import state
 from ansero.features.conversations.errors import CustomerRepliedError
@@ -49,6 +49,7 @@ async def assign_conversation(
 async def transfer_conversation(
     session: AsyncSession, user: User, conversation_id: UUID, *, queue_id: UUID, now: datetime
 ) -> Conversation:
+    await prevent_deletion(session, Queue, user.company_id, [queue_id])
     conversation = await lock_conversation(session, user, conversation_id)
     require_reassign_permission(conversation, user)
     queue = await get_record(session, Queue, user.company_id, queue_id)
@@ -81,6 +82,7 @@ async def resolve_conversation(
 async def update_tags(
     session: AsyncSession, user: User, conversation_id: UUID, request: TagsUpdate, now: datetime
 ) -> Conversation:
+    await prevent_deletion(session, Tag, user.company_id, request.added_ids)
     conversation = await lock_conversation(session, user, conversation_id)
     current_ids = set(conversation.tag_ids)
     changed_ids = (request.added_ids - current_ids) | (request.removed_ids & current_ids)

@@ -8,8 +8,9 @@ from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.core.enums import ConversationEventType, ConversationStatus, EventType
+from ansero.core.queries import prevent_deletion
 from ansero.features.conversations.timeline import add_event
-from ansero.features.conversations.visibility import get_viewer_ids
+from ansero.features.conversations.visibility import find_users_losing_access
 from ansero.models.companies import Queue
 from ansero.models.connections import Connection
 from ansero.models.contacts import Contact, ContactIdentity
@@ -25,6 +26,7 @@ async def create_conversation(
     identity: ContactIdentity,
     now: datetime,
 ) -> Conversation:
+    queue_id = await _lock_default_queue(session, connection)
     conversation = Conversation(
         id=uuid4(),
         company_id=connection.company_id,
@@ -32,7 +34,7 @@ async def create_conversation(
         identity=identity,
         connection=connection,
         channel=connection.channel,
-        queue_id=connection.default_queue_id,
+        queue_id=queue_id,
         status=ConversationStatus.WAITING,
         waiting_since=now,
         last_message_at=now,
@@ -130,6 +132,14 @@ async def update_cycle(session: AsyncSession, cycle_id: UUID, **values: Any) -> 
     await session.execute(statement.values(values))
 
 
+async def _lock_default_queue(session: AsyncSession, connection: Connection) -> UUID | None:
+    queue_id = connection.default_queue_id
+    if queue_id and not await prevent_deletion(session, Queue, connection.company_id, [queue_id]):
+        # A concurrent deletion has given the connection another default queue.
+        await session.refresh(connection, ["default_queue_id"])
+    return connection.default_queue_id
+
+
 def _start_cycle(session: AsyncSession, conversation: Conversation, now: datetime) -> None:
     conversation.cycle_id = uuid4()
     conversation.first_inbound_at = None
@@ -155,8 +165,8 @@ async def _set_owner(
     now: datetime,
 ) -> None:
     """Change the two columns on which visibility depends, and tell those who lose access."""
-    former_viewer_ids = await get_viewer_ids(session, conversation.id)
-    record_removal(session, EventType.CONVERSATION_UPDATED, conversation, former_viewer_ids)
+    if user_ids := await find_users_losing_access(session, conversation.id, queue_id, assignee_id):
+        record_removal(session, EventType.CONVERSATION_UPDATED, conversation, user_ids)
     conversation.queue_id = queue_id
     conversation.assignee_id = assignee_id
     conversation.status = ConversationStatus.OPEN if assignee_id else ConversationStatus.WAITING

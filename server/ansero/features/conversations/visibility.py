@@ -1,8 +1,20 @@
 """The one rule for who may see a conversation and everything in it."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, and_, any_, func, or_, select, type_coerce
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    any_,
+    func,
+    literal,
+    or_,
+    select,
+    type_coerce,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -15,11 +27,19 @@ def build_visibility_condition(user: User | type[User]) -> ColumnElement[bool]:
     """Pass a user to filter conversations, or the User class to filter users."""
     return and_(
         Conversation.company_id == user.company_id,
-        or_(
-            type_coerce(user.role, User.role.type) != Role.AGENT,
-            Conversation.assignee_id == user.id,
-            Conversation.queue_id == any_(type_coerce(user.queue_ids, User.queue_ids.type)),
-        ),
+        _build_access_condition(user, Conversation.queue_id, Conversation.assignee_id),
+    )
+
+
+def _build_access_condition(
+    user: User | type[User],
+    queue_id: SQLColumnExpression[UUID | None],
+    assignee_id: SQLColumnExpression[UUID | None],
+) -> ColumnElement[bool]:
+    return or_(
+        type_coerce(user.role, User.role.type) != Role.AGENT,
+        assignee_id == user.id,
+        queue_id == any_(type_coerce(user.queue_ids, User.queue_ids.type)),
     )
 
 
@@ -38,3 +58,18 @@ async def get_viewer_ids(session: AsyncSession, conversation_id: UUID) -> list[U
         select(VIEWER_IDS).select_from(Conversation).where(Conversation.id == conversation_id)
     )
     return await session.scalar(statement) or []
+
+
+async def find_users_losing_access(
+    session: AsyncSession, conversation_id: UUID, queue_id: UUID | None, assignee_id: UUID | None
+) -> Sequence[UUID]:
+    """Return the ids of the viewers who would not see it with this queue_id and assignee_id."""
+    keeps_access = _build_access_condition(
+        User, literal(queue_id, Uuid), literal(assignee_id, Uuid)
+    )
+    statement = (
+        select(User.id)
+        .join(Conversation, build_visibility_condition(User))
+        .where(Conversation.id == conversation_id, keeps_access.is_not(True))
+    )
+    return (await session.scalars(statement)).all()

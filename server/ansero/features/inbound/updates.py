@@ -41,9 +41,10 @@ async def apply_update(
 ) -> None:
     is_target = Message.external_id == event.target_external_id
     if isinstance(event, StatusChanged) and event.message_id:
-        # After a retry, receipts for the earlier attempt carry our id but another external id.
-        is_in_flight = Message.external_id.is_(None) & (Message.attempt_count > 0)
-        is_target |= (Message.id == event.message_id) & is_in_flight
+        # After Retry, a receipt for the earlier attempt has another sequence_number.
+        is_same_attempt = Message.sequence_number == event.sequence_number
+        is_unconfirmed = Message.external_id.is_(None)
+        is_target |= (Message.id == event.message_id) & is_same_attempt & is_unconfirmed
     message = await lock_message_unscoped(
         session, (Message.connection_id == connection_id) & is_target
     )

@@ -28,7 +28,9 @@ async def build_outbound_message(
     interactive = message.interactive
     if interactive and not _is_supported(interactive, capabilities):
         body = format_numbered_options(message.body or "", interactive)
-        return OutboundMessage(message.id, MessageType.TEXT, body, reply_to)
+        return OutboundMessage(
+            message.id, MessageType.TEXT, body, reply_to, sequence_number=message.sequence_number
+        )
     media = None
     if message.media:
         media = await prepare_outbound_media(context, capabilities, message.media)
@@ -40,6 +42,7 @@ async def build_outbound_message(
         media=media,
         interactive=interactive,
         template=message.template,
+        sequence_number=message.sequence_number,
     )
 
 

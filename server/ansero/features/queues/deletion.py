@@ -32,8 +32,9 @@ async def delete_queue(
         await move_members(session, queue, destination_ids=set())
     else:
         destination = await get_record(session, Queue, company_id, destination_id)
-        await move_members(session, queue, destination_ids={destination.id})
+        # Conversations are locked before users, as in an assignment.
         conversation_ids = await move_queue_conversations(session, queue, destination)
+        await move_members(session, queue, destination_ids={destination.id})
         await publish_conversation_changes(session, company_id, conversation_ids)
         await _move_connections(session, queue, destination)
     queue.archived_at = now

@@ -8,6 +8,7 @@ from ansero.core.enums import EventType
 from ansero.core.errors import DuplicateNameError
 from ansero.core.queries import lock_record, select_records
 from ansero.core.transactions import flush_unique
+from ansero.features.companies.queries import lock_company
 from ansero.features.tags.schemas import TagUpdate, TagWrite
 from ansero.features.users.access import publish_conversation_changes
 from ansero.models.companies import Tag
@@ -30,6 +31,7 @@ async def update_tag(
 
 
 async def delete_tag(session: AsyncSession, company_id: UUID, tag_id: UUID) -> None:
+    await lock_company(session, company_id)
     tag = await lock_record(session, Tag, company_id, tag_id)
     conversation_ids = await session.scalars(
         update(Conversation)

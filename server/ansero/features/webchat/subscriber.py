@@ -26,7 +26,7 @@ class VisitorSubscriber(Subscriber):
     def __init__(
         self, context: AppContext, visitor: Visitor, conversation: Conversation | None
     ) -> None:
-        super().__init__(visitor.connection.company_id)
+        super().__init__(visitor.connection.company_id, visitor.id)
         self._context = context
         self._visitor = visitor
         self._conversation_id = conversation.id if conversation else None

@@ -1,0 +1,48 @@
+from collections.abc import AsyncIterator, Mapping
+from contextlib import AsyncExitStack, asynccontextmanager
+from dataclasses import dataclass
+from pathlib import Path
+
+from dev.faults.server_process import API_ARGUMENTS, WORKER_ARGUMENTS, ServerProcess
+
+
+@dataclass(frozen=True)
+class Cluster:
+    database_url: str
+    apis: list[ServerProcess]
+    workers: list[ServerProcess]
+
+    @property
+    def processes(self) -> list[ServerProcess]:
+        return self.apis + self.workers
+
+    def list_api_addresses(self) -> list[str]:
+        return [address for api in self.apis if (address := api.find_address())]
+
+    def read_log_lines(self) -> list[str]:
+        logs = [process.log_path.read_text(encoding="utf-8") for process in self.processes]
+        return [line for log in logs for line in log.splitlines()]
+
+    def require_no_crash(self) -> None:
+        for process in self.processes:
+            if process.has_crashed():
+                last_lines = process.log_path.read_text(encoding="utf-8").splitlines()[-3:]
+                raise ChildProcessError("\n".join([f"{process.log_path.stem} exited", *last_lines]))
+
+
+@asynccontextmanager
+async def open_cluster(
+    environment: Mapping[str, str], log_directory: Path, *, api_count: int, worker_count: int
+) -> AsyncIterator[Cluster]:
+    async with AsyncExitStack() as stack:
+
+        def start_process(arguments: list[str], name: str) -> ServerProcess:
+            process = ServerProcess(arguments, environment, log_directory / f"{name}.log")
+            stack.push_async_callback(process.kill_process)
+            return process
+
+        yield Cluster(
+            environment["DATABASE_URL"],
+            [start_process(API_ARGUMENTS, f"api-{index}") for index in range(api_count)],
+            [start_process(WORKER_ARGUMENTS, f"worker-{index}") for index in range(worker_count)],
+        )
