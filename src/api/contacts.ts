@@ -21,11 +21,10 @@ export function getContactListQuery(client: ApiClient, searchText = '') {
 }
 
 export function getContactCountQuery(client: ApiClient) {
-  const params = { query: { limit: 1 } };
   return queryOptions({
     queryKey: queryKeys.contactCount,
     queryFn: async ({ signal }) =>
-      unwrapResponse(await client.GET('/contacts', { params, signal })).total_count,
+      unwrapResponse(await client.GET('/contacts/count', { signal })).total_count,
   });
 }
 

@@ -55,10 +55,8 @@ export function createCrmServer({ contacts = [], deals = [] }: CrmData = {}) {
   const server = createFakeServer();
   server.addRoutes([
     defineRoute('get', '/pipeline-stages', () => buildPage([newStage, wonStage])),
-    defineRoute('get', '/contacts', () => ({
-      ...buildPage(contacts),
-      total_count: contacts.length,
-    })),
+    defineRoute('get', '/contacts', () => buildPage(contacts)),
+    defineRoute('get', '/contacts/count', () => ({ total_count: contacts.length })),
     defineRoute('post', '/contacts', ({ body }) => buildContact(body)),
     defineRoute('patch', '/contacts/{contact_id}', ({ id }) => buildContact({ id, version: 2 })),
     defineRoute('get', '/deals', ({ query }) =>

@@ -13,6 +13,8 @@ class Contact(CompanyRecord, Versioned, WithPhoto):
     __table_args__ = (
         UniqueConstraint("company_id", "phone"),
         Index(None, "company_id", "sort_key", "id"),
+        # Its equal keys are deduplicated, so a count reads a fraction of the other indexes' pages.
+        Index(None, "company_id"),
         create_search_index("contacts"),
     )
 

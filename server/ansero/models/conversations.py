@@ -23,6 +23,8 @@ class Conversation(CompanyRecord, Versioned):
             "last_message_at",
             "id",
             postgresql_where="status <> 'resolved'",
+            # With these columns, the tab counts do not read the table.
+            postgresql_include=["status", "queue_id", "assignee_id", "unread"],
         ),
         Index(
             "ix_conversations_open",
@@ -38,6 +40,7 @@ class Conversation(CompanyRecord, Versioned):
             "id",
             postgresql_where="status = 'waiting'",
         ),
+        Index(None, "tag_ids", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
     )
 
     contact_id: Mapped[UUID] = mapped_column(

@@ -17,7 +17,6 @@ async def test_pages_are_sorted_ignoring_case_and_accents(agent_client, session,
     last_page = await get_json(agent_client, "/contacts", cursor=first_page["next_cursor"])
 
     assert list_names(first_page) + list_names(last_page) == ["Ágata", "bruno", "Zoe"]
-    assert first_page["total_count"] == last_page["total_count"] == 3
 
 
 @pytest.mark.parametrize(
@@ -29,7 +28,7 @@ async def test_search_matches_typed_input(agent_client, session, company, query)
 
     page = await get_json(agent_client, "/contacts", **query)
 
-    assert (list_names(page), page["total_count"]) == (["João"], 1)
+    assert list_names(page) == ["João"]
 
 
 async def test_list_excludes_other_companies(agent_client, session):
@@ -37,4 +36,12 @@ async def test_list_excludes_other_companies(agent_client, session):
 
     page = await get_json(agent_client, "/contacts")
 
-    assert (page["items"], page["total_count"]) == ([], 0)
+    assert page["items"] == []
+
+
+async def test_count_includes_only_own_company(agent_client, session, company):
+    await create_contact(session, company, "Zoe")
+    await create_contact(session, company, "Tom")
+    await create_contact(session, await create_company(session))
+
+    assert await get_json(agent_client, "/contacts/count") == {"total_count": 2}

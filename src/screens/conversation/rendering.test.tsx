@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   buildInbound,
@@ -11,7 +11,10 @@ import {
   typeText,
 } from '../../../test/conversationScreen';
 import { buildUser } from '../../../test/factories';
+import { defineRoute } from '../../../test/fakeServer/defineRoute';
 import type { DisplayedMessage } from '../../hooks/thread/useThreadContext';
+
+const DEFAULT_PAGE_SIZE = 40;
 
 const mockRenderedBodies = new Set<string>();
 
@@ -39,6 +42,37 @@ async function renderThread() {
   mockRenderedBodies.clear();
   return { server, phone, answer, ben };
 }
+
+async function measureOpeningCost(messageCount: number) {
+  const messages = Array.from({ length: messageCount }, (_, index) => {
+    return buildInbound(`Message ${index + 1}`, { sequence_number: index + 1 });
+  }).reverse();
+  const server = createConversationServer({}, { last_sequence_number: messageCount });
+  let fetchedCount = 0;
+  server.addRoutes([
+    defineRoute('get', '/conversations/{conversation_id}/messages', ({ query }) => {
+      const start = Number(query.get('cursor'));
+      const end = start + Number(query.get('limit') ?? DEFAULT_PAGE_SIZE);
+      const items = messages.slice(start, end);
+      fetchedCount += items.length;
+      const next_cursor = end < messageCount ? String(end) : null;
+      return { items, events: [], next_cursor, previous_cursor: null };
+    }),
+  ]);
+  mockRenderedBodies.clear();
+  await renderConversation(server);
+  await findBubble(new RegExp(`Message ${messageCount},`));
+  await screen.unmountAsync();
+  return { fetchedCount, renderedCount: mockRenderedBodies.size };
+}
+
+test('opening 10,000 messages fetches and renders as many as opening 50', async () => {
+  const shortThreadCost = await measureOpeningCost(50);
+  const longThreadCost = await measureOpeningCost(10_000);
+
+  expect(shortThreadCost.renderedCount).toBeGreaterThan(0);
+  expect(longThreadCost).toEqual(shortThreadCost);
+});
 
 test('a keystroke renders no bubble', async () => {
   await renderThread();

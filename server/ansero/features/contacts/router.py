@@ -6,11 +6,12 @@ from fastapi import APIRouter, Query
 
 from ansero.api.dependencies import NowDep, SessionDep, UserDep
 from ansero.core.queries import get_record
+from ansero.core.schemas import Page
 from ansero.features.contacts import conversations, deletion, service
 from ansero.features.contacts.schemas import (
+    ContactCount,
     ContactCreate,
     ContactDeletionPreview,
-    ContactPage,
     ContactQuery,
     ContactRead,
     ContactUpdate,
@@ -26,8 +27,13 @@ router = APIRouter(prefix="/contacts", tags=["contacts"])
 @router.get("")
 async def list_contacts(
     query: Annotated[ContactQuery, Query()], session: SessionDep, user: UserDep
-) -> ContactPage:
+) -> Page[ContactRead]:
     return await service.list_contacts(session, user.company_id, query)
+
+
+@router.get("/count")
+async def count_contacts(session: SessionDep, user: UserDep) -> ContactCount:
+    return ContactCount(total_count=await service.count_contacts(session, user.company_id))
 
 
 @router.post("", response_model=ContactRead, status_code=HTTPStatus.CREATED)

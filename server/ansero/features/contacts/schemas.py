@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from pydantic import Field, StringConstraints
 
 from ansero.core.enums import Channel
-from ansero.core.schemas import Name, Page, PageQuery, RequestModel, ResponseModel
+from ansero.core.schemas import Name, PageQuery, RequestModel, ResponseModel
 
 Notes = Annotated[str, StringConstraints(strip_whitespace=True, max_length=5000)]
 TypedPhone = Annotated[
@@ -58,7 +58,7 @@ class ContactRead(ContactSummary):
     created_at: datetime
 
 
-class ContactPage(Page[ContactRead]):
+class ContactCount(ResponseModel):
     total_count: int
 
 

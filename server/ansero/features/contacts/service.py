@@ -9,11 +9,12 @@ from ansero.core.errors import ConflictError
 from ansero.core.pagination import CursorCodec
 from ansero.core.phones import get_phone_variants, parse_phone
 from ansero.core.queries import lock_record, select_records
+from ansero.core.schemas import Page
 from ansero.core.transactions import flush_unique
 from ansero.features.contacts.errors import DuplicatePhoneError
 from ansero.features.contacts.fields import set_contact_name, set_contact_phone
 from ansero.features.contacts.identities import find_contact_by_phone
-from ansero.features.contacts.schemas import ContactCreate, ContactPage, ContactQuery, ContactUpdate
+from ansero.features.contacts.schemas import ContactCreate, ContactQuery, ContactRead, ContactUpdate
 from ansero.features.contacts.search import build_contact_search_condition
 from ansero.features.media.access import get_attachable_media
 from ansero.features.media.erasure import release_media
@@ -27,14 +28,12 @@ CURSOR_CODEC = CursorCodec(tuple[str, UUID])
 
 async def list_contacts(
     session: AsyncSession, company_id: UUID, query: ContactQuery
-) -> ContactPage:
+) -> Page[ContactRead]:
     statement = select_records(Contact, company_id)
     if search_query := query.q.strip():
         statement = statement.where(build_contact_search_condition(search_query))
     if phone := await _parse_typed_phone(session, company_id, query.phone):
         statement = statement.where(Contact.phone.in_(get_phone_variants(phone)))
-    total_count = await session.scalar(statement.with_only_columns(func.count()))
-
     if query.cursor:
         cursor_key = CURSOR_CODEC.decode_cursor(query.cursor)
         statement = statement.where(tuple_(Contact.sort_key, Contact.id) > cursor_key)
@@ -44,7 +43,12 @@ async def list_contacts(
         query.limit,
         lambda contact: (contact.sort_key, contact.id),
     )
-    return ContactPage(items=contacts, next_cursor=next_cursor, total_count=total_count)
+    return Page[ContactRead](items=contacts, next_cursor=next_cursor)
+
+
+async def count_contacts(session: AsyncSession, company_id: UUID) -> int:
+    statement = select_records(Contact, company_id).with_only_columns(func.count())
+    return (await session.scalars(statement)).one()
 
 
 async def create_contact(

@@ -246,6 +246,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_contacts")),
         sa.UniqueConstraint("company_id", "phone", name=op.f("uq_contacts_company_id_phone")),
     )
+    op.create_index(op.f("ix_contacts_company_id"), "contacts", ["company_id"], unique=False)
     op.create_index(
         op.f("ix_contacts_company_id_sort_key_id"),
         "contacts",
@@ -579,11 +580,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_conversations_queue_id"), "conversations", ["queue_id"], unique=False)
     op.create_index(
+        op.f("ix_conversations_tag_ids"),
+        "conversations",
+        ["tag_ids"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
         "ix_conversations_unresolved",
         "conversations",
         ["company_id", "last_message_at", "id"],
         unique=False,
         postgresql_where="status <> 'resolved'",
+        postgresql_include=["status", "queue_id", "assignee_id", "unread"],
     )
     op.create_index(
         "ix_conversations_waiting",
