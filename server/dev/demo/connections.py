@@ -6,7 +6,10 @@ from ansero.core.encryption import encrypt_credentials
 from ansero.core.enums import Channel, ConnectionStatus
 from ansero.models.connections import Connection
 from dev.demo.records import Demo
+from dev.launcher.network import Ports
 from dev.simulator.registry import SIMULATORS
+
+WEBCHAT_EXTERNAL_ID = "lumendental"
 
 # Label, channel, external_id, handle and default queue.
 CONNECTIONS = [
@@ -14,7 +17,7 @@ CONNECTIONS = [
     ("@lumendental", Channel.INSTAGRAM, "17841405309211844", "@lumendental", "Sales"),
     ("Facebook page", Channel.MESSENGER, "204817339562071", "Lumen Dental", "Reception"),
     ("Billing phone", Channel.WHATSAPP_DIRECT, "demo-billing", "+1 415-555-0101", "Billing"),
-    ("Website chat", Channel.WEBCHAT, "lumendental", None, "Billing"),
+    ("Website chat", Channel.WEBCHAT, WEBCHAT_EXTERNAL_ID, None, "Billing"),
     ("Front desk phone", Channel.WHATSAPP_DIRECT, "stopped-desk", "+1 415-555-0102", "Reception"),
     ("Sales line", Channel.WHATSAPP_DIRECT, "unpaired-sales", None, "Sales"),
 ]
@@ -23,12 +26,13 @@ STATUSES = {
     "Front desk phone": ConnectionStatus.DISCONNECTED,
     "Sales line": ConnectionStatus.PENDING,
 }
-WEBSITE_ORIGIN = "https://www.lumendental.example"
 ERRORS = {"Facebook page": "the access token is invalid or has expired"}
 
 
 async def seed_connections(session: AsyncSession, demo: Demo) -> None:
     """The fakes are not running yet, so the rows are stored without the channels' check."""
+    website_port = Ports().simulator_port
+    website_origins = [f"http://{host}:{website_port}" for host in ("localhost", "127.0.0.1")]
     for index, (label, channel, external_id, handle, queue_name) in enumerate(CONNECTIONS):
         credentials = SIMULATORS[channel].build_credentials(external_id)
         demo.connections[label] = Connection(
@@ -40,7 +44,7 @@ async def seed_connections(session: AsyncSession, demo: Demo) -> None:
             handle=handle,
             status=STATUSES.get(label, ConnectionStatus.CONNECTED),
             error=ERRORS.get(label),
-            allowed_origins=[WEBSITE_ORIGIN] if channel == Channel.WEBCHAT else [],
+            allowed_origins=website_origins if channel == Channel.WEBCHAT else [],
             default_queue_id=demo.queues[queue_name].id,
             encrypted_credentials=encrypt_credentials(demo.context.settings, credentials),
             created_at=demo.company.created_at + timedelta(days=index),

@@ -104,6 +104,7 @@ def print_addresses(ports: Ports, lan_host: str) -> None:
         "Phone (Expo Go)": f"exp://{lan_host}:{ports.expo_port}",
         "Browser preview": f"http://localhost:{ports.expo_port}",
         "Customer simulator": f"http://localhost:{ports.simulator_port}",
+        "Web chat website": f"http://localhost:{ports.simulator_port}/website",
         "API": f"http://{lan_host}:{ports.api_port}",
         "Server log": str(LOG_PATH.relative_to(REPOSITORY_DIRECTORY)),
     }

@@ -19,6 +19,7 @@ from dev.fakes.state import FakeState
 from dev.simulator.channel import UnsupportedActionError
 from dev.simulator.router import router
 from dev.simulator.service import Simulator
+from dev.website import router as website
 
 STATIC_DIRECTORY = Path(__file__).with_name("static")
 FONT_DIRECTORY = REPOSITORY_DIRECTORY / "node_modules/@expo-google-fonts/inter"
@@ -45,6 +46,8 @@ def create_simulator_app(simulator: Simulator) -> FastAPI:
     app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
     app.mount("/assets", StaticFiles(directory=REPOSITORY_DIRECTORY / "assets"))
     app.mount("/fonts", StaticFiles(directory=FONT_DIRECTORY, check_dir=False))
+    app.include_router(website.router)
+    app.mount("/website/static", StaticFiles(directory=website.STATIC_DIRECTORY))
     app.add_exception_handler(UnsupportedActionError, _handle_unsupported_action)
     # No route needs a login, so a website must not reach them through its own DNS name.
     app.add_middleware(TrustedHostMiddleware, allowed_hosts=["127.0.0.1", "localhost"])

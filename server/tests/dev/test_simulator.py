@@ -3,6 +3,7 @@ from datetime import timedelta
 import httpx
 import pytest
 
+from ansero.core.enums import Channel
 from dev.simulator.app import create_simulator_app
 from dev.simulator.service import Simulator
 from tests.support.api import get_json, list_messages, send_message
@@ -80,3 +81,18 @@ async def test_simulator_refuses_another_host_name(simulator_client):
     response = await simulator_client.get("/", headers={"Host": "example.test"})
 
     assert response.status_code == 400
+
+
+async def test_web_chat_customer_sees_and_reads_a_reply(
+    context, create_account, open_conversation, agent_client, simulator_client
+):
+    account = await create_account(Channel.WEBCHAT)
+    conversation = await open_conversation(account)
+    await send_message(agent_client, conversation, "Until six")
+    path = f"/simulator/connections/{account.connection.id}/customers/{account.customer_id}"
+
+    messages = await get_json(simulator_client, f"{path}/messages")
+    await context.background.wait_until_idle()
+
+    assert messages[-1]["body"] == "Until six"
+    assert (await list_messages(agent_client, conversation))[-1]["status"] == "read"

@@ -2,12 +2,13 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Header, Query, Request, WebSocket
+from fastapi import APIRouter, Depends, Header, Query, Request, Response, WebSocket
 
 from ansero.api.dependencies import ClientAddressDep, ContextDep, TokenDep
 from ansero.api.sockets import serve_socket
+from ansero.channels.webchat.assets import LOADER_PATH, load_widget_files
 from ansero.channels.webchat.capabilities import MAX_FILE_SIZE_BYTES
-from ansero.core.errors import DomainError, RateLimitedError
+from ansero.core.errors import DomainError, NotFoundError, RateLimitedError
 from ansero.core.schemas import Page, PageQuery
 from ansero.features.messages.schemas import ReactionUpdate
 from ansero.features.webchat import history, schemas, service, visitors
@@ -17,6 +18,12 @@ from ansero.models.connections import Connection
 from ansero.realtime.frames import CloseCode
 
 CHAT_PATH = "/connections/{connection_id}"
+ASSET_HEADERS = {
+    # Modules need it, and a shared cache can store the response to a request without an Origin.
+    "Access-Control-Allow-Origin": "*",
+    "Vary": "Accept-Encoding",
+    "X-Content-Type-Options": "nosniff",
+}
 
 router = APIRouter(prefix="/webchat", tags=["webchat"])
 
@@ -117,9 +124,35 @@ async def serve_visitor_socket(
             connection = await get_connection(connection_id, context, origin)
             visitor = await get_visitor(context, connection, token, address)
         except RateLimitedError:
-            return CloseCode.RESYNC
+            return CloseCode.RATE_LIMITED
         except DomainError:
             return CloseCode.UNAUTHENTICATED
         return await create_visitor_subscriber(context, visitor)
 
     await serve_socket(websocket, create_subscriber)
+
+
+@router.get("/widget.js", include_in_schema=False)
+async def get_widget_loader(accept_encoding: Annotated[str, Header()] = "") -> Response:
+    return _build_asset_response(LOADER_PATH, accept_encoding, "public, max-age=300")
+
+
+@router.get("/assets/{version}/{path:path}", include_in_schema=False)
+async def get_widget_asset(
+    version: str, path: str, accept_encoding: Annotated[str, Header()] = ""
+) -> Response:
+    # A loader that was cached before an upgrade requests the previous version.
+    is_current = version == load_widget_files().version
+    cache_control = "public, max-age=31536000, immutable" if is_current else "no-store"
+    return _build_asset_response(path, accept_encoding, cache_control)
+
+
+def _build_asset_response(path: str, accept_encoding: str, cache_control: str) -> Response:
+    asset = load_widget_files().assets_by_path.get(path)
+    if asset is None:
+        raise NotFoundError(f"widget file {path} not found")
+    headers = ASSET_HEADERS | {"Cache-Control": cache_control}
+    if "gzip" not in accept_encoding:
+        return Response(asset.content, headers=headers, media_type=asset.mime_type)
+    headers["Content-Encoding"] = "gzip"
+    return Response(asset.gzip_content, headers=headers, media_type=asset.mime_type)
