@@ -53,3 +53,23 @@ test('the live panel follows the queues and opens the filtered Inbox', async ({
   await expect(getRow(page, 'Tom Becker')).toBeVisible();
   await expect(getRows(page)).toHaveCount(1);
 });
+
+test('Reports shows its last values after an offline restart', async ({
+  page,
+  app,
+  company,
+  customer,
+}) => {
+  await customer.sendMessage('Hello');
+  await app.signIn(company.supervisor);
+  await openReports(page);
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('rating_distribution'));
+
+  await app.goOffline();
+  await app.launch();
+  await openReports(page);
+
+  await expect(page.getByText(/^As of /)).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Opened per day\. .+: 1$/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Reception, 1 waiting/ })).toBeDisabled();
+});

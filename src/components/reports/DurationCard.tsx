@@ -31,7 +31,9 @@ export function DurationCard({ metric, report }: Props) {
         </Typography>
       </View>
       <View>
-        <Typography variant="heading">{duration}</Typography>
+        <Typography variant="heading" color={sampleCount > 0 ? 'text' : 'textHint'}>
+          {duration}
+        </Typography>
         <Typography variant="footnote" color="textHint">
           {sampleLabel}
         </Typography>

@@ -72,9 +72,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: controlSize.touchTarget,
+    paddingVertical: spacing.cardGap,
     paddingHorizontal: spacing.card,
   },
-  name: { width: '30%' },
+  name: { width: '34%' },
   count: { minWidth: spacing.xl },
   wait: { minWidth: 56 },
 });

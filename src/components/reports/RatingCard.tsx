@@ -33,7 +33,9 @@ export function RatingCard({ report }: Props) {
           <Typography variant="caption" weight="semibold" color="textSecondary">
             {TITLE}
           </Typography>
-          <Typography variant="display">{formatRating(average)}</Typography>
+          <Typography variant="display" color={ratingCount > 0 ? 'text' : 'textHint'}>
+            {formatRating(average)}
+          </Typography>
           <Stars rating={average} />
         </View>
         <Typography variant="footnote" color="textHint">

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ComparisonLabel } from './ComparisonLabel';
 import { VolumeChart } from './VolumeChart';
 import type { Report } from '../../api/reports';
+import { useIsNarrow } from '../../hooks/inbox/useIsNarrow';
 import { compareCounts } from '../../lib/reports/comparisons';
 import { formatInteger } from '../../lib/reports/figures';
 import { spacing } from '../../theme/tokens';
@@ -18,6 +19,7 @@ const totals = [
 type Props = { report: Report };
 
 export function VolumeCard({ report }: Props) {
+  const isNarrow = useIsNarrow();
   return (
     <Card style={styles.card}>
       <View style={styles.totals}>
@@ -26,7 +28,7 @@ export function VolumeCard({ report }: Props) {
             <Typography variant="caption" weight="semibold" color="textSecondary">
               {title}
             </Typography>
-            <View style={styles.figure}>
+            <View style={!isNarrow && styles.figure}>
               <Typography variant="heading">{formatInteger(report[countKey])}</Typography>
               <ComparisonLabel
                 comparison={compareCounts(report[countKey], report.previous[countKey])}

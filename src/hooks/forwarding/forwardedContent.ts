@@ -30,6 +30,7 @@ export function buildForwardedContent(message: Message): ForwardedContent {
 }
 
 export function hasForwardableContent(message: Message): boolean {
+  if (message.interactive?.is_rating) return false;
   return message.media ? message.media.status === 'ready' : formatText(message) !== '';
 }
 
