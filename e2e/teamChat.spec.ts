@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { attachFiles, buildPdf, buildPhoto, getButton } from './support/media';
+import { getBanner, signInWithNotifications } from './support/notifications';
 import { getChannelRow, getTeamChatTab, openChannel, sendTeamMessage } from './support/teamChat';
 import {
   chooseMessageAction,
@@ -125,4 +126,35 @@ test('scrolling up loads messages beyond the first page', async ({ page, app, co
     await page.mouse.wheel(0, -3000);
     await expect(getBubble(page, 'The first message')).toBeInViewport({ timeout: 300 });
   }).toPass();
+});
+
+test('only a chat that is not on screen shows a banner', async ({ page, app, company }) => {
+  await signInWithNotifications(app, company.agent);
+  await openChannel(page, 'Reception');
+  await sendTeamMessage(company.admin, `queue:${company.queue.id}`, 'Room 2 is ready');
+  await expect(getBubble(page, 'Room 2 is ready')).toBeVisible();
+  expect(await getBanner(page).count()).toBe(0);
+
+  await sendTeamMessage(company.admin, 'general', 'Lunch is here');
+  await getBanner(page).filter({ hasText: 'Ana Reis in General' }).click();
+
+  await expect(getBubble(page, 'Lunch is here')).toBeVisible();
+});
+
+test('leaving a queue closes its open channel and keeps the draft', async ({
+  page,
+  app,
+  company,
+}) => {
+  await app.signIn(company.agent);
+  await openChannel(page, 'Reception');
+  await getComposerInput(page).fill('Half a thought');
+
+  await company.admin.api.PATCH('/users/{user_id}', {
+    params: { path: { user_id: company.agent.id } },
+    body: { queue_ids: [] },
+  });
+
+  await expect(page.getByText('No longer available')).toBeVisible();
+  await expect(getButton(page, 'Copy my draft')).toBeVisible();
 });

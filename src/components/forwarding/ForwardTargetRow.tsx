@@ -1,5 +1,6 @@
 import type { ForwardTarget } from '../../hooks/forwarding/forwardTarget';
 import { spacing } from '../../theme/tokens';
+import { IconTile } from '../../ui/IconTile';
 import { OptionRow } from '../../ui/OptionRow';
 import { PersonAvatar } from '../common/PersonAvatar';
 
@@ -11,7 +12,8 @@ type Props = {
 };
 
 export function ForwardTargetRow({ target, ...rowProps }: Props) {
-  const { person, channel, error } = target;
+  const { person, channel, icon, hue, error } = target;
+  const tile = icon && <IconTile icon={icon} hue={hue} size={40} />;
   return (
     <OptionRow
       {...rowProps}
@@ -21,9 +23,7 @@ export function ForwardTargetRow({ target, ...rowProps }: Props) {
         value: target.id,
         label: target.name,
         subtitle: error ?? target.subtitle,
-        icon: target.icon,
-        hue: target.hue,
-        leading: person && <PersonAvatar person={person} channel={channel} />,
+        leading: person ? <PersonAvatar person={person} channel={channel} /> : tile,
         isDisabled: error !== undefined,
       }}
     />

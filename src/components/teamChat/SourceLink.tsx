@@ -8,9 +8,9 @@ import type { Schemas } from '../../api/types';
 import { useColors } from '../../theme/ThemeProvider';
 import { controlSize, getHitSlop, iconSize, radius, spacing } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
-import { Touchable } from '../../ui/Touchable';
 import { Typography } from '../../ui/Typography';
 import { useBubbleColors } from '../bubble/bubbleTones';
+import { BubbleTouchable } from '../media/BubbleTouchable';
 
 type Source = Schemas['ForwardSource'];
 
@@ -22,7 +22,7 @@ export function SourceLink({ source, isBelowLabel }: Props) {
   const openSource = useOpenSource();
 
   return (
-    <Touchable
+    <BubbleTouchable
       hitSlop={getHitSlop(controlSize.pill)}
       onPress={() => openSource(source)}
       style={[styles.link, isBelowLabel && styles.belowLabel, { backgroundColor }]}
@@ -32,7 +32,7 @@ export function SourceLink({ source, isBelowLabel }: Props) {
         {formatSource(source)}
       </Typography>
       <Icon icon={ChevronRight} size={iconSize.sm} color={accent} />
-    </Touchable>
+    </BubbleTouchable>
   );
 }
 

@@ -64,7 +64,7 @@ export function ForwardScreen({ route }: Props) {
             stickySectionHeadersEnabled={false}
             onEndReached={() => loadNextPage(query)}
             ListHeaderComponent={<ForwardPreview message={message} />}
-            ListFooterComponent={<NextPageFooter query={query} />}
+            ListFooterComponent={isLoaded ? <NextPageFooter query={query} /> : renderFallback()}
             renderSectionHeader={({ section }) => (
               <SectionLabel title={section.title} style={styles.section} />
             )}
