@@ -8,7 +8,12 @@ import {
 } from './support/compose';
 import { expect, test } from './support/fixtures';
 import { attachFiles, buildPhoto, getButton } from './support/media';
-import { getBubble, getComposerInput, openConversation } from './support/thread';
+import {
+  chooseMessageAction,
+  getBubble,
+  getComposerInput,
+  openConversation,
+} from './support/thread';
 
 test.beforeEach(async ({ page, app, company, customer }) => {
   await customer.startConversation('Hello', company.agent);
@@ -41,4 +46,15 @@ test('tapping a scheduled bubble edits its time', async ({ page, company, custom
   await expect(getScheduleButton(page)).toBeHidden();
   const messages = await listScheduledMessages(company.agent);
   expect(messages.map((message) => new Date(message.scheduled_for))).toEqual([sendTime]);
+});
+
+test('a scheduled message is cancelled from its menu', async ({ page, company, customer }) => {
+  await scheduleMessage(company.agent, (await customer.getConversation()).id, 'See you soon');
+
+  await chooseMessageAction(getBubble(page, 'See you soon'), 'Edit time');
+  await getButton(page, 'Cancel message').click();
+  await getButton(page, 'Don’t send').click();
+
+  await expect.poll(() => listScheduledMessages(company.agent)).toEqual([]);
+  await expect(getBubble(page, 'See you soon')).toBeHidden();
 });

@@ -6,8 +6,8 @@ import { FIXED_BUBBLE_WIDTH } from './BubbleFrame';
 import { useColors } from '../../theme/ThemeProvider';
 import { getHitSlop, iconSize, radius, shadow, spacing } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
-import { Touchable } from '../../ui/Touchable';
 import { Typography } from '../../ui/Typography';
+import { BubbleTouchable } from '../media/BubbleTouchable';
 
 const BUTTON_HEIGHT = 38;
 
@@ -45,14 +45,14 @@ export function ButtonBubble({ buttons, children }: Props) {
           </>
         );
         return onPress ? (
-          <Touchable
+          <BubbleTouchable
             key={index}
             hitSlop={getHitSlop(BUTTON_HEIGHT)}
             onPress={onPress}
             style={style}
           >
             {content}
-          </Touchable>
+          </BubbleTouchable>
         ) : (
           <View key={index} style={style}>
             {content}

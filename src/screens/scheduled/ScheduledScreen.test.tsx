@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { ScheduledScreen } from './ScheduledScreen';
 import { buildScheduledMessage } from '../../../test/composeFactories';
