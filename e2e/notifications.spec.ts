@@ -11,6 +11,8 @@ import {
   signInWithNotifications,
   waitForRegistration,
 } from './support/notifications';
+import { callSimulator } from './support/servers';
+import { sendTeamMessage } from './support/teamChat';
 import { getBubble } from './support/thread';
 
 test('a banner opens its conversation above Inbox', async ({ page, app, company, customer }) => {
@@ -23,6 +25,24 @@ test('a banner opens its conversation above Inbox', async ({ page, app, company,
   await expect(getBubble(page, 'Are you open?')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('tab', { name: 'Queue 1' })).toBeVisible();
+});
+
+test('a team message’s banner opens its channel', async ({ page, app, company }) => {
+  await signInWithNotifications(app, company.agent);
+
+  await sendTeamMessage(company.colleague, 'general', 'Lunch?');
+  await getBanner(page).filter({ hasText: 'Cleo Diaz in General' }).click();
+
+  await expect(getBubble(page, 'Lunch?')).toBeVisible();
+});
+
+test('a broken connection’s banner opens the connection', async ({ page, app, company }) => {
+  await signInWithNotifications(app, company.admin);
+
+  await callSimulator('POST', `/simulator/connections/${company.connection.id}/error`);
+  await getBanner(page).filter({ hasText: 'Main line needs attention' }).click();
+
+  await expect(page.getByRole('button', { name: 'Reconnect' })).toBeVisible();
 });
 
 test('a cold start from a push opens the conversation, and the next start Inbox', async ({

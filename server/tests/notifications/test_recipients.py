@@ -1,9 +1,12 @@
 from datetime import timedelta
+from uuid import uuid4
 
 from ansero.core.enums import Availability, ConnectionStatus, Role
 from ansero.features.scheduled_messages.tasks import release_due_messages
+from dev.demo.team_chat import build_direct_key
 from tests.support import factories
 from tests.support.api import send_message
+from tests.support.ratings import reply_and_resolve
 
 INVALID_TOKEN_ERROR = {"error": {"code": 190}}
 
@@ -65,6 +68,24 @@ async def test_another_company_gets_no_push(session, whatsapp, register_phone):
     await whatsapp.post_text("Hello")
 
     assert phone.pushes == []
+
+
+async def test_rating_notifies_nobody(agent_client, whatsapp, conversation, get_team_pushes):
+    await reply_and_resolve(agent_client, conversation)
+
+    await whatsapp.post_text("5", phone=conversation.contact.phone)
+
+    assert get_team_pushes() == {}
+
+
+async def test_direct_team_message_notifies_only_the_other_member(
+    agent_client, agent, colleague, get_team_pushes
+):
+    path = f"/team-channels/{build_direct_key(agent, colleague)}/messages"
+
+    await agent_client.post(path, json={"client_id": str(uuid4()), "body": "Lunch?"})
+
+    assert get_team_pushes() == {"colleague": ["Lunch?"]}
 
 
 async def test_hand_over_notifies_the_new_assignee(
