@@ -35,11 +35,11 @@ test('composer tools', async ({ page, app, demo, capture }) => {
   await capture('quick-reply-sheet');
   await page.getByRole('dialog').getByRole('button', { name: '/hello' }).click();
   await getButton(page, 'Send later').click();
-  await capture('schedule-sheet', { small: true });
+  await capture('schedule-sheet');
   await getButton(page, 'Pick a date and time').click();
   await pickSendTime(page, demo.admin, new Date());
   await expect(getScheduleButton(page)).toBeDisabled();
-  await capture('schedule-too-soon');
+  await capture('schedule-too-soon', { small: true });
   await getButton(page, 'Close').click();
   await expect(getScheduleButton(page)).toBeHidden();
   await getComposerInput(page).clear();
