@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -29,6 +30,8 @@ async def attach_context(app: FastAPI, context: AppContext) -> AsyncIterator[Non
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     configure_logging()
     async with open_context(Settings()) as context, attach_context(app, context):
+        # A full collection would otherwise traverse every imported module and stall all requests.
+        gc.freeze()
         yield
 
 

@@ -6,6 +6,7 @@ The names in data/ are the English ones of the Unicode CLDR.
 import json
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cache
 from importlib.resources import files
 from zoneinfo import ZoneInfo
 
@@ -17,6 +18,9 @@ DATA_DIRECTORY = files("ansero.features.companies") / "data"
 COUNTRY_NAMES: dict[str, str] = json.loads((DATA_DIRECTORY / "countries.json").read_bytes())
 CURRENCY_NAMES: dict[str, str] = json.loads((DATA_DIRECTORY / "currencies.json").read_bytes())
 ZONE_TABLE = (files("tzdata.zoneinfo") / "zone.tab").read_text(encoding="utf-8")
+
+# ZoneInfo itself keeps only the last few zones, and would read every zone's file for each list.
+load_zone = cache(ZoneInfo)
 
 
 @dataclass(frozen=True)
@@ -51,7 +55,7 @@ def list_timezones(now: datetime) -> list[RegionOption]:
 
 def _build_timezone_option(timezone: str, country_name: str, now: datetime) -> RegionOption:
     city = timezone.rpartition("/")[2].replace("_", " ")
-    offset = now.astimezone(ZoneInfo(timezone)).strftime("%z")
+    offset = now.astimezone(load_zone(timezone)).strftime("%z")
     return RegionOption(timezone, city, f"{country_name} · GMT{offset[:3]}:{offset[3:]}")
 
 

@@ -37,7 +37,9 @@ async def list_contacts(
     if query.cursor:
         cursor_key = CURSOR_CODEC.decode_cursor(query.cursor)
         statement = statement.where(tuple_(Contact.sort_key, Contact.id) > cursor_key)
-    statement = statement.order_by(Contact.sort_key, Contact.id).limit(query.limit + 1)
+    # The expression keeps a search off the sort_key index, where its matches can all come last.
+    sort_key = Contact.sort_key + "" if search_query else Contact.sort_key
+    statement = statement.order_by(sort_key, Contact.id).limit(query.limit + 1)
     contacts, next_cursor = CURSOR_CODEC.split_page(
         (await session.scalars(statement)).all(),
         query.limit,

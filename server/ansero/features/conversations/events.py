@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.core.enums import EventType
@@ -11,12 +11,16 @@ from ansero.features.conversations.visibility import VIEWER_IDS
 from ansero.models.conversations import Conversation, ConversationEvent
 from ansero.realtime.event_source import Entity, EventSource
 
+SELECT_ROWS_WITH_VIEWERS = SELECT_ROWS.add_columns(VIEWER_IDS).where(
+    Conversation.id.in_(bindparam("ids"))
+)
+
 
 async def load_conversations(
     session: AsyncSession, conversation_ids: Collection[UUID]
 ) -> list[Entity]:
-    statement = SELECT_ROWS.add_columns(VIEWER_IDS).where(Conversation.id.in_(conversation_ids))
-    return [Entity(row.id, row, row.viewer_ids) for row in await session.execute(statement)]
+    rows = await session.execute(SELECT_ROWS_WITH_VIEWERS, {"ids": list(conversation_ids)})
+    return [Entity(row.id, row, row.viewer_ids) for row in rows]
 
 
 async def load_conversation_events(

@@ -1,13 +1,22 @@
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.core.errors import NotFoundError
 from ansero.core.queries import add_row_lock
-from ansero.features.conversations.visibility import build_visibility_condition
+from ansero.features.conversations.visibility import (
+    IS_VISIBLE_TO_VIEWER,
+    build_viewer_parameters,
+    build_visibility_condition,
+)
 from ansero.models.conversations import Conversation
 from ansero.models.users import User
+
+SELECT_BY_ID = select(Conversation).where(Conversation.id == bindparam("conversation_id"))
+SELECT_VISIBLE_BY_ID = SELECT_BY_ID.where(IS_VISIBLE_TO_VIEWER)
+LOCK_BY_ID = add_row_lock(SELECT_BY_ID, Conversation)
+LOCK_VISIBLE_BY_ID = add_row_lock(SELECT_VISIBLE_BY_ID, Conversation)
 
 
 def select_visible_conversations(user: User) -> Select[Conversation]:
@@ -17,26 +26,31 @@ def select_visible_conversations(user: User) -> Select[Conversation]:
 async def get_conversation(
     session: AsyncSession, user: User, conversation_id: UUID
 ) -> Conversation:
-    return await _fetch_conversation(session, select_visible_conversations(user), conversation_id)
+    parameters = build_viewer_parameters(user)
+    return await _fetch_conversation(session, SELECT_VISIBLE_BY_ID, conversation_id, **parameters)
 
 
 async def lock_conversation(
     session: AsyncSession, user: User, conversation_id: UUID
 ) -> Conversation:
-    statement = add_row_lock(select_visible_conversations(user), Conversation)
-    return await _fetch_conversation(session, statement, conversation_id)
+    parameters = build_viewer_parameters(user)
+    return await _fetch_conversation(session, LOCK_VISIBLE_BY_ID, conversation_id, **parameters)
 
 
 async def lock_conversation_unscoped(session: AsyncSession, conversation_id: UUID) -> Conversation:
     """For work that the server does on nobody's behalf."""
-    statement = add_row_lock(select(Conversation), Conversation)
-    return await _fetch_conversation(session, statement, conversation_id)
+    return await _fetch_conversation(session, LOCK_BY_ID, conversation_id)
 
 
 async def _fetch_conversation(
-    session: AsyncSession, statement: Select[Conversation], conversation_id: UUID
+    session: AsyncSession,
+    statement: Select[Conversation],
+    conversation_id: UUID,
+    **parameters: object,
 ) -> Conversation:
-    conversation = await session.scalar(statement.where(Conversation.id == conversation_id))
+    conversation = await session.scalar(
+        statement, {"conversation_id": conversation_id, **parameters}
+    )
     if conversation is None:
         raise NotFoundError(f"Conversation {conversation_id} not found")
     return conversation

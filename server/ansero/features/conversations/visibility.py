@@ -9,6 +9,7 @@ from sqlalchemy import (
     Uuid,
     and_,
     any_,
+    bindparam,
     func,
     literal,
     or_,
@@ -21,6 +22,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from ansero.core.enums import Role
 from ansero.models.conversations import Conversation
 from ansero.models.users import User
+
+VIEWER_FIELDS = ("id", "company_id", "role", "queue_ids")
 
 
 def build_visibility_condition(user: User | type[User]) -> ColumnElement[bool]:
@@ -43,6 +46,11 @@ def _build_access_condition(
     )
 
 
+# For statements that are built once. Its parameters come from build_viewer_parameters.
+IS_VISIBLE_TO_VIEWER = build_visibility_condition(
+    User(**{name: bindparam(f"viewer_{name}") for name in VIEWER_FIELDS})
+)
+
 # A column for any statement that selects from conversations.
 VIEWER_IDS: ColumnElement[list[UUID]] = func.array(
     select(User.id)
@@ -51,6 +59,10 @@ VIEWER_IDS: ColumnElement[list[UUID]] = func.array(
     .scalar_subquery(),
     type_=ARRAY(Uuid),
 ).label("viewer_ids")
+
+
+def build_viewer_parameters(user: User) -> dict[str, object]:
+    return {f"viewer_{name}": getattr(user, name) for name in VIEWER_FIELDS}
 
 
 async def get_viewer_ids(session: AsyncSession, conversation_id: UUID) -> list[UUID]:

@@ -4,7 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.channels.errors import ChannelFailure, FailureKind
@@ -31,6 +31,20 @@ EVENT_ADAPTER: TypeAdapter[ChannelEvent] = TypeAdapter(ChannelEvent)
 
 UNSPECIFIED_FAILURE = ChannelFailure(kind=FailureKind.MESSAGE, reason="the channel refused it")
 
+# A locked row is skipped: its holder is applying it and may be waiting for our conversation lock.
+RETAINED_IDS = (
+    select(InboundEvent.id)
+    .where(InboundEvent.connection_id == bindparam("connection_id"))
+    .where(InboundEvent.target_external_id == bindparam("external_id"))
+    .with_for_update(skip_locked=True)
+)
+CLAIM_RETAINED_EVENTS = (
+    delete(InboundEvent)
+    .where(InboundEvent.id.in_(RETAINED_IDS))
+    .returning(InboundEvent.id, InboundEvent.payload)
+    .execution_options(synchronize_session=False)
+)
+
 
 class TargetNotStoredError(Exception):
     """The event stays in inbound_events until its target message is stored."""
@@ -55,22 +69,9 @@ async def apply_update(
 
 
 async def apply_retained_updates(session: AsyncSession, message: Message, now: datetime) -> None:
-    """Apply the events that arrived before message had its external_id.
-
-    A locked row is skipped: its holder is applying it and may be waiting for our conversation lock.
-    """
-    retained_ids = (
-        select(InboundEvent.id)
-        .where(InboundEvent.connection_id == message.connection_id)
-        .where(InboundEvent.target_external_id == message.external_id)
-        .with_for_update(skip_locked=True)
-    )
-    rows = await session.execute(
-        delete(InboundEvent)
-        .where(InboundEvent.id.in_(retained_ids))
-        .returning(InboundEvent.id, InboundEvent.payload)
-        .execution_options(synchronize_session=False)
-    )
+    """Apply the events that arrived before message had its external_id."""
+    parameters = {"connection_id": message.connection_id, "external_id": message.external_id}
+    rows = await session.execute(CLAIM_RETAINED_EVENTS, parameters)
     for row in sorted(rows, key=lambda row: row.id):
         await _apply_to_message(session, message, EVENT_ADAPTER.validate_python(row.payload), now)
 

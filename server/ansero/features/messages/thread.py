@@ -3,14 +3,14 @@
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Integer, Uuid, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.core.enums import MessageStatus
 from ansero.core.errors import NotFoundError
 from ansero.core.pagination import CursorCodec
 from ansero.core.schemas import SequenceNumber
-from ansero.features.conversations.visibility import build_visibility_condition
+from ansero.features.conversations.visibility import IS_VISIBLE_TO_VIEWER, build_viewer_parameters
 from ansero.features.messages.queries import get_thread_message
 from ansero.features.messages.schemas import ThreadPage, ThreadQuery
 from ansero.models.conversations import Conversation, ConversationEvent
@@ -21,6 +21,33 @@ MAX_SEQUENCE_NUMBER = 2**31 - 1
 
 CURSOR_CODEC = CursorCodec(tuple[Literal["before", "from"], SequenceNumber])
 
+CONVERSATION_ID = bindparam("conversation_id", type_=Uuid)
+POSITION = bindparam("position", type_=Integer)
+BOUNDS = (bindparam("first", type_=Integer), bindparam("last", type_=Integer))
+
+NUMBERS = select(Message.sequence_number).where(Message.conversation_id == CONVERSATION_ID).limit(1)
+OLDER = NUMBERS.where(Message.sequence_number < POSITION).order_by(Message.sequence_number.desc())
+NEWER = NUMBERS.where(Message.sequence_number >= POSITION).order_by(Message.sequence_number)
+SELECT_RANGE = select(
+    OLDER.offset(bindparam("older_count")).scalar_subquery() + 1,
+    NEWER.offset(bindparam("newer_count")).scalar_subquery(),
+).where(Conversation.id == CONVERSATION_ID, IS_VISIBLE_TO_VIEWER)
+
+# Scheduled messages have no sequence number yet. They lead the newest page.
+IS_SCHEDULED = Message.sequence_number.is_(None) & (Message.status == MessageStatus.SCHEDULED)
+SELECT_MESSAGES = (
+    select(Message)
+    .where(Message.conversation_id == CONVERSATION_ID)
+    .where(Message.sequence_number.between(*BOUNDS) | (IS_SCHEDULED & bindparam("is_newest_page")))
+    .order_by(Message.sequence_number.desc(), Message.scheduled_for.desc())
+)
+SELECT_EVENTS = (
+    select(ConversationEvent)
+    .where(ConversationEvent.conversation_id == CONVERSATION_ID)
+    .where(ConversationEvent.sequence_number.between(*BOUNDS))
+    .order_by(ConversationEvent.sequence_number.desc())
+)
+
 
 async def get_thread_page(
     session: AsyncSession, user: User, conversation_id: UUID, query: ThreadQuery
@@ -29,23 +56,14 @@ async def get_thread_page(
     start, end = await _find_range(
         session, user, conversation_id, position, older_count, newer_count
     )
-    bounds = (start or 0, (end or MAX_SEQUENCE_NUMBER) - 1)
-
-    is_on_page = Message.sequence_number.between(*bounds)
-    # Scheduled messages have no sequence number yet. They lead the newest page.
-    is_scheduled = Message.sequence_number.is_(None) & (Message.status == MessageStatus.SCHEDULED)
-    messages = await session.scalars(
-        select(Message)
-        .where(Message.conversation_id == conversation_id)
-        .where(is_on_page if end else is_on_page | is_scheduled)
-        .order_by(Message.sequence_number.desc(), Message.scheduled_for.desc())
-    )
-    events = await session.scalars(
-        select(ConversationEvent)
-        .where(ConversationEvent.conversation_id == conversation_id)
-        .where(ConversationEvent.sequence_number.between(*bounds))
-        .order_by(ConversationEvent.sequence_number.desc())
-    )
+    parameters = {
+        "conversation_id": conversation_id,
+        "first": start or 0,
+        "last": (end or MAX_SEQUENCE_NUMBER) - 1,
+        "is_newest_page": not end,
+    }
+    messages = await session.scalars(SELECT_MESSAGES, parameters)
+    events = await session.scalars(SELECT_EVENTS, parameters)
     return ThreadPage(
         items=messages.all(),
         events=events.all(),
@@ -78,15 +96,13 @@ async def _find_range(
     newer_count: int,
 ) -> tuple[int | None, int | None]:
     """Return the half-open range [start, end). A bound is None where no message lies beyond it."""
-    sequence_number = Message.sequence_number
-    numbers = select(sequence_number).where(Message.conversation_id == conversation_id).limit(1)
-    older = numbers.where(sequence_number < position).order_by(sequence_number.desc())
-    newer = numbers.where(sequence_number >= position).order_by(sequence_number)
-    statement = select(
-        older.offset(older_count).scalar_subquery() + 1,
-        newer.offset(newer_count).scalar_subquery(),
-    ).where(Conversation.id == conversation_id, build_visibility_condition(user))
-    row = (await session.execute(statement)).one_or_none()
+    parameters = build_viewer_parameters(user) | {
+        "conversation_id": conversation_id,
+        "position": position,
+        "older_count": older_count,
+        "newer_count": newer_count,
+    }
+    row = (await session.execute(SELECT_RANGE, parameters)).one_or_none()
     if row is None:
         raise NotFoundError(f"Conversation {conversation_id} not found")
     start, end = row
