@@ -119,6 +119,7 @@ export function buildConversation(fields: Partial<Conversation> = {}): Conversat
     last_message_at: new Date().toISOString(),
     last_customer_message_at: new Date().toISOString(),
     last_sequence_number: 0,
+    last_inbound_sequence_number: 0,
     first_response_at: null,
     resolved_at: null,
     rating: null,

@@ -1,12 +1,18 @@
 import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { setMaxListeners } from 'node:events';
+// Its mock replaces requestAnimationFrame on load, so it is loaded before that is wrapped below.
+import 'react-native-worklets';
 
 // Every timer and subscription of a session listens to one AbortSignal, and Node warns above 10.
 setMaxListeners(100);
 configure({ asyncUtilTimeout: 15_000 });
 // Queries notify their observers from a timer, which is outside any act() of the test.
 notifyManager.setNotifyFunction((notify) => void act(notify));
+// FlashList sets state from an animation frame, which is outside act() too.
+const requestFrame = requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) =>
+  requestFrame((timeMs) => void act(() => void callback(timeMs)));
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual<object>('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -1,7 +1,8 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import { getRow, selectRowAction, selectTab } from '../support/inbox';
 import { expect, test } from '../support/scenes';
+import { urls } from '../support/servers';
 
 async function writeMessage(page: Page, contactName: string, text: string, { isSent = true } = {}) {
   await getRow(page, contactName).click();
@@ -42,4 +43,25 @@ test('offline inbox and unsent changes', async ({ page, app, company, customer, 
   await page.getByRole('button', { name: 'Review' }).click();
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await capture('offline-unsent', { small: true });
+});
+
+test('returning connection', async ({ page, app, company, customer, capture }) => {
+  await customer.startConversation('Is the invoice ready?', company.agent);
+  await app.signIn(company.agent);
+  await expect(getRow(page, customer.name)).toContainText('Reception');
+  await app.goOffline();
+  await writeMessage(page, customer.name, 'The invoice is on its way.');
+  const sendRoute = new Promise<Route>((resolve) => {
+    void page.route(`${urls.api}/conversations/*/messages`, (route) =>
+      route.request().method() === 'POST' ? resolve(route) : route.fallback(),
+    );
+  });
+
+  await app.goOnline();
+  await expect(page.getByText('Syncing…')).toBeVisible();
+  await capture('offline-syncing');
+
+  await (await sendRoute).continue();
+  await expect(page.getByText('Back online')).toBeVisible();
+  await capture('offline-back-online');
 });

@@ -173,3 +173,21 @@ test('loading, error, offline and lost access', async ({
   await expect(page.getByText('No longer available')).toBeVisible();
   await capture('thread-unavailable');
 });
+
+test('empty and resolved threads', async ({ page, app, company, customer, capture }) => {
+  await customer.startConversation('Thanks, that’s all!', company.agent);
+  const messagesUrl = `${urls.api}/conversations/*/messages*`;
+  const json = { items: [], events: [], next_cursor: null, previous_cursor: null };
+  await page.route(messagesUrl, (route) => route.fulfill({ json }));
+  await app.signIn(company.agent);
+  await openConversation(page, customer.name);
+  await expect(page.getByText('No messages yet')).toBeVisible();
+  await capture('thread-empty');
+
+  await page.unroute(messagesUrl);
+  await app.launch();
+  await openConversation(page, customer.name);
+  await page.getByRole('button', { name: 'Resolve', exact: true }).click();
+  await expect(page.getByText(/^Resolved by/)).toBeVisible();
+  await capture('thread-resolved');
+});

@@ -76,5 +76,10 @@ export async function requireSuccess(response: Response): Promise<Response> {
     const body = (await response.json()) as Schemas['ErrorRead'];
     if (typeof body.code === 'string') throw new ApiError(body);
   }
+  // A proxy's size limit refuses every repetition too, and retrying would block the partition.
+  if (status === 413) {
+    const detail = 'request body exceeds the size limit of a proxy';
+    throw new ApiError({ code: 'body_too_large', detail, field: null, parameters: {} });
+  }
   throw new ServerError(`unexpected response with status ${status}`);
 }

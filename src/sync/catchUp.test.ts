@@ -136,6 +136,18 @@ test('keeps an event that arrives while an older response is in flight', async (
   expect(getCachedMessages(runtime, conversation.id)).toEqual([message]);
 });
 
+test('keeps a row in its list when an older version of it arrives late', async () => {
+  const { server, runtime } = await startApp();
+  await jest.advanceTimersByTimeAsync(5000);
+  const olderVersion = { ...conversation, version: 0, status: 'resolved' } as const;
+
+  server.socket.emitFrame({ type: 'conversation.updated', data: olderVersion });
+  await jest.advanceTimersByTimeAsync(100);
+
+  const { queryKey } = getConversationListQuery(runtime.client, { tab: 'mine' });
+  expect(flattenPages(runtime.queryClient.getQueryData(queryKey))).toContainEqual(conversation);
+});
+
 test('makes one request for a burst of 200 events', async () => {
   const { server, runtime } = await startApp();
   new QueryObserver(runtime.queryClient, getInboxCountsQuery(runtime.client)).subscribe(() => {});
@@ -158,6 +170,18 @@ describe('an expired cursor', () => {
     await runtime.catchUp();
 
     expect(getCachedMessages(runtime, conversation.id)).toBeUndefined();
+  });
+
+  test('is followed by a new prefetch of the own threads', async () => {
+    const { server, runtime, publishMessage, getCachedBodies } = await startApp();
+    publishMessage('Hello');
+    await jest.advanceTimersByTimeAsync(5000);
+    server.failNextRequest(/GET \/sync/, buildErrorResponse(410, 'cursor_expired'));
+
+    await runtime.catchUp();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(getCachedBodies()).toEqual(['Hello']);
   });
 
   test('keeps the queue', async () => {

@@ -23,6 +23,7 @@ type Options = {
   storage: EntryStorage<Checkpoint>;
   signal: AbortSignal;
   onSuccess: () => void;
+  onCacheReload: () => void;
 };
 
 /** The only code that advances the sync cursor. Its outcome also tells whether the server is reachable. */
@@ -41,6 +42,7 @@ export async function loadCatchUp(options: Options) {
     queryClient.removeQueries({ type: 'inactive' });
     await queryClient.cancelQueries();
     void queryClient.invalidateQueries();
+    options.onCacheReload();
   }
 
   async function applyNextPage(): Promise<boolean> {

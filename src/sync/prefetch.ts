@@ -19,8 +19,10 @@ import { isOnline } from '../stores/syncStatus';
 // The requests of the screen in view go first.
 const PREFETCH_DELAY_MS = 1500;
 
+export type Prefetcher = { resetPrefetchedIds: () => void };
+
 /** Keeps what an agent needs offline on the phone, whether or not it has been opened. */
-export function startPrefetching(runtime: Runtime): void {
+export function startPrefetching(runtime: Runtime): Prefetcher {
   const { client, queryClient, syncStatus, signal } = runtime;
   // A thread is prefetched once, so that a full cache does not evict and fetch it in a loop.
   const prefetchedIds = new Set<string>();
@@ -45,7 +47,9 @@ export function startPrefetching(runtime: Runtime): void {
     const listQuery = getConversationListQuery(client, { tab: 'mine' });
     await queryClient.prefetchInfiniteQuery(listQuery);
     const pages = queryClient.getQueryData(listQuery.queryKey);
-    for (const { id } of pages ? flattenPages(pages) : []) {
+    const ownIds = new Set(pages ? flattenPages(pages).map(({ id }) => id) : []);
+    for (const id of prefetchedIds) if (!ownIds.has(id)) prefetchedIds.delete(id);
+    for (const id of ownIds) {
       const threadQuery = getThreadQuery(client, id);
       const isCached = () => queryClient.getQueryData(threadQuery.queryKey) !== undefined;
       if (signal.aborted || prefetchedIds.has(id)) continue;
@@ -58,4 +62,5 @@ export function startPrefetching(runtime: Runtime): void {
   syncStatus.subscribe((status) => {
     if (isOnline(status)) timer.start(PREFETCH_DELAY_MS);
   });
+  return { resetPrefetchedIds: () => prefetchedIds.clear() };
 }

@@ -69,6 +69,18 @@ test('sends to another conversation while one request is slow', async () => {
   expect(getBodies(server.data.messages)).toEqual(['Quick']);
 });
 
+test('fails a message that exceeds the size limit of a proxy instead of retrying it', async () => {
+  const { server, runtime, getItems } = await startApp();
+  server.failNextRequest(SEND_REQUEST, new Response('<h1>413</h1>', { status: 413 }));
+
+  await enqueueMessage(runtime, conversation.id, 'Hello');
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(getItems()).toMatchObject([
+    { state: 'failed', failureReason: 'This is too large to send.' },
+  ]);
+});
+
 describe('after a refused message', () => {
   async function startWithRefusedMessage() {
     const app = await startApp();

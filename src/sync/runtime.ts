@@ -17,7 +17,7 @@ import { loadOutboundQueue, type OutboundQueue } from '../stores/outboundQueue';
 import type { PreferencesStore } from '../stores/preferences';
 import type { SyncStatusStore } from '../stores/syncStatus';
 import type { Operation, QueueItem } from './operations/operations';
-import { startPrefetching } from './prefetch';
+import { type Prefetcher, startPrefetching } from './prefetch';
 import { createQueryClient } from './queryClient';
 import { createQueueSender, type QueueSender } from './queueSender';
 import { createSocketClient, type SocketClient } from './socketClient';
@@ -110,6 +110,7 @@ export async function startRuntime(options: Options): Promise<Runtime> {
     storage: syncStorage,
     signal,
     onSuccess: () => sender.drainQueue(),
+    onCacheReload: () => prefetcher.resetPrefetchedIds(),
   });
   const sender: QueueSender = createQueueSender({
     queue,
@@ -148,7 +149,7 @@ export async function startRuntime(options: Options): Promise<Runtime> {
       await mediaLibrary.eraseFiles();
     },
   };
-  startPrefetching(runtime);
+  const prefetcher: Prefetcher = startPrefetching(runtime);
   startLiveUpdates(runtime, dispatcher);
   return runtime;
 }

@@ -96,6 +96,14 @@ async def test_resolve_is_refused_after_unseen_customer_message(
     assert response.json()["code"] == "customer_replied"
 
 
+async def test_resolve_requiring_no_claim_is_refused_after_colleague_claim(
+    colleague_client, conversation
+):
+    response = await post_action(colleague_client, conversation, "resolve", require_unclaimed=True)
+
+    assert response.json()["code"] == "already_claimed"
+
+
 async def test_reopening_leaves_resolved_cycle_unchanged(
     agent_client, session, conversation, whatsapp, agent, clock
 ):

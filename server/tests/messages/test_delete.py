@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 
 from ansero.core.enums import MessageStatus
@@ -31,6 +33,19 @@ async def test_delete_restores_previous_preview(agent_client, conversation, fail
 
     response = await agent_client.get(f"/conversations/{conversation.id}")
     assert response.json()["last_message"]["body"] == "How much is it?"
+
+
+async def test_delete_restores_previous_message_time(agent_client, session, conversation, agent):
+    question = await create_message(session, conversation)
+    replied_at = question.created_at + timedelta(hours=1)
+    reply = await create_reply(
+        session, conversation, agent, created_at=replied_at, status=MessageStatus.FAILED
+    )
+
+    await agent_client.delete(f"/messages/{reply.id}")
+
+    await session.refresh(conversation)
+    assert conversation.last_message_at == question.created_at
 
 
 async def test_deleted_message_is_not_found_by_search(agent_client, failed_reply):

@@ -55,7 +55,7 @@ test('resolves up to the last seen message, without a rating request if chosen',
 
   await selectMenuAction('Resolve without rating request');
 
-  const expected = { last_seen_sequence_number: 7, request_rating: false };
+  const expected = { last_seen_sequence_number: 7, request_rating: false, require_unclaimed: true };
   await waitFor(() => expect(getRequestBody('/resolve')).toEqual(expected));
 });
 

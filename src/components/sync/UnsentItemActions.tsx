@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRuntime } from '../../hooks/session/useRuntime';
+import { useDeleteUnsentMessage } from '../../hooks/sync/useDeleteUnsentMessage';
 import { canDeleteItem } from '../../stores/outboundQueue';
 import { getDefinition, type QueueItem } from '../../sync/operations/operations';
 import { spacing } from '../../theme/tokens';
@@ -16,15 +17,10 @@ const buttonProps = { variant: 'neutral', size: 'pill' } as const;
 type Props = { item: QueueItem };
 
 export function UnsentItemActions({ item }: Props) {
-  const { queue, sender } = useRuntime();
+  const { sender } = useRuntime();
+  const deleteUnsentMessage = useDeleteUnsentMessage();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const typedText = getDefinition(item).getTypedText?.(item.payload);
-
-  // Sending can start while the dialog is open.
-  function deleteItem(): void {
-    const currentItem = queue.getItem(item.id);
-    if (currentItem && canDeleteItem(currentItem)) void queue.removeItem(item.id);
-  }
 
   return (
     <View style={styles.actions}>
@@ -51,7 +47,7 @@ export function UnsentItemActions({ item }: Props) {
         confirmLabel="Delete"
         isDestructive
         onClose={() => setIsDialogOpen(false)}
-        onConfirm={deleteItem}
+        onConfirm={() => deleteUnsentMessage(item.id)}
       />
     </View>
   );

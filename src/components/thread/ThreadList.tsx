@@ -8,7 +8,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DaySeparator } from './DaySeparator';
 import { HistoryStatus } from './HistoryStatus';
 import { JumpToLatestButton } from './JumpToLatestButton';
+import { RisingRow } from './RisingRow';
 import { UnreadDivider } from './UnreadDivider';
+import { useNextPage } from '../../hooks/inbox/useNextPage';
 import { type ScrollTarget, useThreadScroll } from '../../hooks/thread/useThreadScroll';
 import {
   buildThreadRows,
@@ -50,11 +52,15 @@ export function ThreadList<Item>(props: Props<Item>) {
     rows,
     target,
   );
+  const requestOlderPage = useNextPage(query, rows.length);
+  const [initialIds] = useState(() => new Set(entries.map(({ id }) => id)));
+  const newestId = entries.findLast(({ id }) => !initialIds.has(id))?.id;
 
   function renderRow({ item: row }: ListRenderItemInfo<ThreadRow<Item>>) {
     if (row.type === 'day') return <DaySeparator time={row.time} />;
     if (row.type === 'unread') return <UnreadDivider count={row.count} />;
-    return renderEntry(row.item, row.position);
+    const isNew = row.key === newestId;
+    return <RisingRow isNew={isNew}>{renderEntry(row.item, row.position)}</RisingRow>;
   }
 
   return (
@@ -74,10 +80,7 @@ export function ThreadList<Item>(props: Props<Item>) {
         keyboardShouldPersistTaps="handled"
         onScroll={handleScroll}
         onStartReachedThreshold={1}
-        onStartReached={() => {
-          if (hasOlderEntries)
-            void query.fetchNextPage({ cancelRefetch: query.isFetchingPreviousPage });
-        }}
+        onStartReached={requestOlderPage}
         onEndReached={() => {
           if (hasNewerEntries) void query.fetchPreviousPage({ cancelRefetch: false });
         }}

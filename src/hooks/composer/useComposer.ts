@@ -3,6 +3,7 @@ import type { TextInput } from 'react-native';
 
 import { useCursorIndex } from './useCursorIndex';
 import { useDraft } from './useDraft';
+import { useEditedMessage } from './useEditedMessage';
 import { useEditMessage } from './useEditMessage';
 import { useSendMessage } from './useSendMessage';
 import type { Conversation } from '../../api/conversations';
@@ -27,6 +28,7 @@ export function useComposer(conversation: Conversation) {
   const capabilities = useConnection(conversation)?.capabilities;
   const isWindowClosed = useReplyWindow(conversation).state === 'closed';
   const enqueueMessage = useSendMessage(conversation);
+  const editedMessage = useEditedMessage(conversation.id, edit?.message);
   const editMessage = useEditMessage(capabilities);
   const [cursorIndex, setCursorIndex] = useCursorIndex(text);
   const inputRef = useInputFocus(draft);
@@ -56,9 +58,9 @@ export function useComposer(conversation: Conversation) {
     );
 
   async function submitText(): Promise<void> {
-    if (!edit) return void (await submitDraftText((body) => sendMessage({ body })));
+    if (!editedMessage) return void (await submitDraftText((body) => sendMessage({ body })));
     const body = text.trim();
-    const isStored = await editMessage(edit.message, { body, mention_ids: getMentionIds(body) });
+    const isStored = await editMessage(editedMessage, { body, mention_ids: getMentionIds(body) });
     if (isStored) updateDraft({ edit: undefined });
   }
 
@@ -67,6 +69,7 @@ export function useComposer(conversation: Conversation) {
     conversation,
     capabilities,
     draft,
+    editedMessage,
     text,
     textLimit:
       capabilities && !isNote ? getTextLimit(capabilities, isCaption) : INTERNAL_TEXT_LIMIT,

@@ -14,6 +14,8 @@ export function useConversation(conversationId: string) {
   return useQuery({
     ...getConversationQuery(client, conversationId),
     initialData: () => findCachedConversation(queryClient, conversationId),
+    // The list that supplied initialData may itself have been due for a refresh.
+    refetchOnMount: ({ state }) => (state.dataUpdateCount === 0 ? 'always' : true),
     select: useCallback(
       (conversation: Conversation) => applyQueueToConversation(conversation, queueItems, userId),
       [queueItems, userId],

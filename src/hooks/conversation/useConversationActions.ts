@@ -1,16 +1,19 @@
 import type { Conversation } from '../../api/conversations';
+import { canDeleteItem } from '../../stores/outboundQueue';
 import { useIsSupervisor } from '../session/useCurrentUser';
-import { useUserId } from '../session/useRuntime';
+import { useRuntime, useUserId } from '../session/useRuntime';
 import { useEnqueueOperation } from '../sync/useOutboundQueue';
 
 /** Each action is queued, and resolves to whether it was stored on the phone. */
 export function useConversationActions(conversation: Conversation) {
+  const { queue } = useRuntime();
   const enqueueOperation = useEnqueueOperation();
   const userId = useUserId();
   const isSupervisor = useIsSupervisor();
   const conversationId = conversation.id;
   const isOpen = conversation.status === 'open';
   const isMine = isOpen && conversation.assignee_id === userId;
+  const belongsToColleague = isOpen && !isMine;
   const lastSeen = { last_seen_sequence_number: conversation.last_sequence_number };
 
   /** Null returns the conversation to its queue. */
@@ -20,8 +23,12 @@ export function useConversationActions(conversation: Conversation) {
     return enqueueOperation({ type: 'assignConversation', payload: { conversationId, body } });
   }
 
-  /** Also reopens a resolved conversation. */
-  function claimConversation(): Promise<boolean> {
+  /** Also reopens a resolved conversation, and cancels its resolve if that has not been sent. */
+  async function claimConversation(): Promise<boolean> {
+    for (const item of queue.store.getState().items) {
+      const isResolve = item.type === 'resolveConversation' && item.partition === conversationId;
+      if (isResolve && canDeleteItem(item)) await queue.removeItem(item.id);
+    }
     return assignConversation(userId);
   }
 
@@ -36,7 +43,11 @@ export function useConversationActions(conversation: Conversation) {
   }
 
   function resolveConversation({ requestRating = true } = {}): Promise<boolean> {
-    const body = { ...lastSeen, request_rating: requestRating };
+    const body = {
+      ...lastSeen,
+      request_rating: requestRating,
+      require_unclaimed: !belongsToColleague,
+    };
     return enqueueOperation({ type: 'resolveConversation', payload: { conversationId, body } });
   }
 
@@ -52,7 +63,7 @@ export function useConversationActions(conversation: Conversation) {
 
   return {
     isMine,
-    canReassign: isSupervisor || isMine || !isOpen,
+    canReassign: isSupervisor || !belongsToColleague,
     assignConversation,
     claimConversation,
     transferConversation,

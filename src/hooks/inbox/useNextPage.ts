@@ -1,25 +1,21 @@
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 const MIN_ROW_COUNT = 10;
 
 /**
- * Returns a list's onEndReached handler. The list calls it only once, so the request is kept while a
- * refetch is in flight. A page also loads when live updates leave too few rows to scroll.
+ * Returns the handler for reaching a list's end. The list calls it only once, so the request is kept
+ * while a refetch is in flight. A page also loads when live updates leave too few rows to scroll.
  */
-export function useNextPage(
-  query: UseInfiniteQueryResult<InfiniteData<unknown>>,
-  rowCount: number,
-): () => void {
+export function useNextPage(query: UseInfiniteQueryResult, rowCount: number): () => void {
   const { data, hasNextPage, fetchStatus, isError, fetchNextPage } = query;
-  const pageCount = data?.pages.length ?? 0;
-  const [requestedPageCount, setRequestedPageCount] = useState(0);
-  const needsPage = pageCount < requestedPageCount || rowCount < MIN_ROW_COUNT;
+  const [isRequested, setIsRequested] = useState(false);
+  const needsPage = isRequested || rowCount < MIN_ROW_COUNT;
   const shouldFetch = needsPage && hasNextPage && fetchStatus === 'idle' && !isError;
 
   useEffect(() => {
-    if (shouldFetch) void fetchNextPage();
-  }, [shouldFetch, pageCount, fetchNextPage]);
+    if (shouldFetch) void fetchNextPage().then(() => setIsRequested(false));
+  }, [shouldFetch, data, fetchNextPage]);
 
-  return () => setRequestedPageCount(pageCount + 1);
+  return () => setIsRequested(hasNextPage);
 }

@@ -11,7 +11,7 @@ export function useDeleteUnsentMessage(): (queueItemId: string) => void {
       // The connection may have returned while the user was confirming.
       const item = queue.getItem(queueItemId);
       if (item && canDeleteItem(item)) void queue.removeItem(item.id);
-      else showToast({ tone: 'warning', title: 'This message is already on its way' });
+      else showToast({ tone: 'warning', title: 'This is already on its way' });
     },
     [queue],
   );

@@ -54,6 +54,16 @@ describe('messages', () => {
     expect(await listBubbleActions(/Message deleted/)).toEqual([]);
   });
 
+  test('shows the end of a long message only after "Read more"', async () => {
+    const messages = [buildInbound(`${'Line\n'.repeat(20)}The end`)];
+    await renderConversation(createConversationServer({ messages }));
+    expect(screen.queryByText(/The end/)).toBeNull();
+
+    await pressButton('Read more');
+
+    expect(screen.getByText(/The end/)).toBeOnTheScreen();
+  });
+
   test('opens a pressed link', async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     await renderConversation(
@@ -177,4 +187,17 @@ test('hides the thread and offers the draft when access is lost', async () => {
 
   expect(await screen.findByRole('button', { name: 'Copy my draft' })).toBeOnTheScreen();
   expect(screen.queryByRole('article')).toBeNull();
+});
+
+test('shows the thread again when access returns', async () => {
+  const server = createConversationServer();
+  await renderConversation(server);
+  const conversation = { ...server.data.conversations[0]!, version: 3 };
+  const data = { entity_type: 'conversation.updated', id: CONVERSATION_ID } as const;
+  await act(async () => server.publishEvent({ type: 'entity.removed', data }));
+  await screen.findByText('No longer available');
+
+  await act(async () => server.publishEvent({ type: 'conversation.updated', data: conversation }));
+
+  expect(await findBubble(/Hello/)).toBeOnTheScreen();
 });

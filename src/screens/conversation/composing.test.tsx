@@ -12,7 +12,7 @@ import {
   sendText,
   typeText,
 } from '../../../test/conversationScreen';
-import { buildUser, USER_ID } from '../../../test/factories';
+import { buildConversation, buildUser, USER_ID } from '../../../test/factories';
 import type { FakeServer } from '../../../test/fakeServer/createFakeServer';
 
 const closedWindow = { last_customer_message_at: subHours(new Date(), 25).toISOString() };
@@ -144,6 +144,17 @@ describe('notes', () => {
 
     expect(await screen.findByLabelText(inputLabel)).toHaveDisplayValue('She never pays on time');
   });
+
+  test('asks before leaving note mode during a recording', async () => {
+    await renderConversation(createConversationServer());
+    await pressButton('Note');
+    await pressButton('Record voice message');
+    await screen.findByRole('button', { name: 'Discard recording' });
+
+    await pressButton('Leave note mode');
+
+    expect(await screen.findByText('Turn this note into a reply?')).toBeOnTheScreen();
+  });
 });
 
 describe('mentions', () => {
@@ -190,4 +201,15 @@ test('restores the text, reply target and note mode after a restart', async () =
 
   expect(screen.getByLabelText('Internal note')).toHaveDisplayValue('Unfinished');
   expect(screen.getByRole('button', { name: 'Cancel reply' })).toBeOnTheScreen();
+});
+
+test('shows an empty composer while another conversation has a note draft', async () => {
+  const server = createConversationServer();
+  const { phone, runtime } = await renderConversation(server);
+  await screen.unmountAsync();
+  runtime.drafts.updateDraft(buildConversation().id, { text: 'Unfinished', isNote: true });
+
+  await renderConversation(server, { phone });
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
 });

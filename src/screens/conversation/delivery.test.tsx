@@ -50,6 +50,16 @@ describe('a queued message', () => {
     expect(listRequestBodies(server, SEND_REQUEST)).toMatchObject([{ body: 'At 14:30' }]);
   });
 
+  test('gains the local edit warning when it is sent during its edit', async () => {
+    const { goOnline } = await renderOffline();
+    await sendText('At 14:00');
+    await runBubbleAction(/At 14:00/, 'Edit');
+
+    await goOnline();
+
+    expect(await screen.findByText(/won’t see this change/)).toBeOnTheScreen();
+  });
+
   test('is not sent after it has been deleted', async () => {
     const { server, goOnline } = await renderOffline();
     await sendText('Wrong');
@@ -77,6 +87,17 @@ describe('a queued message', () => {
       { is_claim: true },
     ]);
   });
+});
+
+test('a queued resolve is cancelled by Reopen', async () => {
+  const { server, goOnline } = await renderOffline();
+  await pressButton('Resolve');
+  await pressButton('Reopen');
+
+  await goOnline();
+
+  await waitFor(() => expect(listRequestBodies(server, /\/assign$/)).toHaveLength(1));
+  expect(listRequestBodies(server, /\/resolve$/)).toEqual([]);
 });
 
 test('an unanswered message offers Retry but not Delete', async () => {

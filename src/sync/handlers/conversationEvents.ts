@@ -18,7 +18,7 @@ export function applyConversationEvent(cache: CacheWriter, event: ChangeEvent): 
 
   const removedId = getRemovedId(event, 'conversation.updated');
   if (removedId) {
-    updateCounts(cache, removedId);
+    updateCounts(cache, cache.findConversation(removedId));
     cache.removeQueries([...queryKeys.conversation, removedId]);
     cache.removeQueries([...queryKeys.thread, removedId]);
     updateLists(cache, (pages) => removeFromPages(pages, removedId));
@@ -26,12 +26,18 @@ export function applyConversationEvent(cache: CacheWriter, event: ChangeEvent): 
 }
 
 function storeConversation(cache: CacheWriter, conversation: Conversation): void {
+  // A socket frame can arrive after a catch-up has delivered a newer version.
+  const previous = cache.findConversation(conversation.id);
+  if (previous && isOlderVersion(conversation, previous)) return;
+  // Its screen may still be open after an earlier loss of access.
+  if (!previous) cache.refreshQueries([...queryKeys.conversation, conversation.id]);
+
   const replaceIfOlder = (current: Conversation) =>
     current.id === conversation.id && isOlderVersion(current, conversation)
       ? { ...conversation, search_match: current.search_match }
       : current;
 
-  updateCounts(cache, conversation.id, conversation);
+  updateCounts(cache, previous, conversation);
   cache.updateQueries([...queryKeys.conversation, conversation.id], replaceIfOlder);
   updateLists(cache, (pages, query) => {
     if (!matchesInboxQuery(conversation, query, cache.userId)) {
@@ -43,8 +49,7 @@ function storeConversation(cache: CacheWriter, conversation: Conversation): void
 }
 
 /** Runs before the change is stored. The counts move with the rows, and the server then confirms them. */
-function updateCounts(cache: CacheWriter, conversationId: string, current?: Conversation): void {
-  const previous = cache.findConversation(conversationId);
+function updateCounts(cache: CacheWriter, previous?: Conversation, current?: Conversation): void {
   if (previous && (!current || isOlderVersion(previous, current))) {
     cache.updateQueries<InboxCounts>(queryKeys.inboxCounts, (counts) =>
       adjustInboxCounts(counts, { previous, current }, cache.userId),

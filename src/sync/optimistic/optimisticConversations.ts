@@ -26,6 +26,7 @@ function applyItem(conversation: Conversation, item: QueueItem, userId: string):
     case 'transferConversation':
       return { ...setAssignee(conversation, null, item.createdAt), ...item.payload.body };
     case 'resolveConversation':
+      if (hasUnseenMessages(conversation, item.payload.body)) return conversation;
       return {
         ...conversation,
         status: 'resolved',
@@ -39,12 +40,21 @@ function applyItem(conversation: Conversation, item: QueueItem, userId: string):
       return { ...conversation, tag_ids: tagIds.filter((id) => !removed_ids.includes(id)) };
     }
     case 'markRead':
+      if (hasUnseenMessages(conversation, item.payload.body)) return conversation;
       return { ...conversation, unread: 0 };
     case 'markUnread':
       return { ...conversation, unread: Math.max(conversation.unread, 1) };
     default:
       return conversation;
   }
+}
+
+/** Whether the customer has written since the item was queued. */
+function hasUnseenMessages(
+  conversation: Conversation,
+  body: { last_seen_sequence_number?: number | null },
+): boolean {
+  return conversation.last_inbound_sequence_number > (body.last_seen_sequence_number ?? Infinity);
 }
 
 function applyMessage(

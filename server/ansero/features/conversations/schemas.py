@@ -50,6 +50,9 @@ class ResolveRequest(RequestModel):
         default=None, description="Refuse if the customer has written after this position."
     )
     request_rating: bool = True
+    require_unclaimed: bool = Field(
+        default=False, description="Refuse if a colleague has the conversation."
+    )
 
 
 class TagsUpdate(RequestModel):
@@ -87,6 +90,7 @@ class ConversationRead(ResponseModel):
     last_message_at: datetime
     last_customer_message_at: datetime | None
     last_sequence_number: int
+    last_inbound_sequence_number: int
     first_response_at: datetime | None
     resolved_at: datetime | None
     rating: int | None

@@ -66,6 +66,8 @@ async def resolve_conversation(
     conversation = await lock_conversation(session, user, conversation_id)
     if conversation.status == ConversationStatus.RESOLVED:
         return conversation
+    if request.require_unclaimed:
+        await require_unclaimed(session, conversation, user)
     last_seen = request.last_seen_sequence_number
     if last_seen is not None and last_seen < conversation.last_inbound_sequence_number:
         raise CustomerRepliedError(

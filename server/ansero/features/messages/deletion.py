@@ -35,4 +35,5 @@ async def _refresh_last_message(session: AsyncSession, conversation: Conversatio
         .limit(1)
     )
     conversation.last_message = last_message.preview if last_message else None
+    conversation.last_message_at = (last_message or conversation).created_at
     record_change(session, EventType.CONVERSATION_UPDATED, conversation)

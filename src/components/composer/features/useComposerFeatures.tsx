@@ -18,9 +18,10 @@ export function useComposerFeatures(composer: Composer): ComposerFeature[] {
   const mentionFeature = useMentionFeature(composer);
   const editFeature = useEditFeature(composer);
   const mediaFeature = useConversationMediaFeature(composer);
+  const isRecording = Boolean(mediaFeature.inputRow);
   const features = [
     mentionFeature,
-    useNoteFeature(composer),
+    useNoteFeature(composer, isRecording || mediaFeature.onSend !== undefined),
     // The reply strip stays directly below the note heading.
     useReplyFeature(composer),
     mediaFeature,
@@ -30,7 +31,7 @@ export function useComposerFeatures(composer: Composer): ComposerFeature[] {
     useScheduleFeature(composer),
   ];
   // An edit waits for a recording in progress, which unmounting would discard.
-  if (draft.edit && !mediaFeature.inputRow) return [editFeature, mentionFeature];
+  if (draft.edit && !isRecording) return [editFeature, mentionFeature];
 
   const strip = isBlocked && capabilities && (
     <WindowClosedStrip

@@ -11,9 +11,8 @@ import type { ComposerFeature } from '../composerFeature';
 import { QuoteStrip } from '../QuoteStrip';
 
 export function useEditFeature(composer: Composer): ComposerFeature {
-  const { conversation, capabilities, draft, isNote, updateDraft } = composer;
+  const { conversation, capabilities, editedMessage: message, isNote, updateDraft } = composer;
   const now = useNow();
-  const message = draft.edit?.message;
 
   return {
     strip: message && (

@@ -8,13 +8,13 @@ import { Dialog } from '../../../ui/Dialog';
 import type { ComposerFeature } from '../composerFeature';
 import { NoteButton, NoteHeading } from '../NoteControls';
 
-/** Note mode ends only when the user ends it, and its content becomes a reply only if they confirm. */
-export function useNoteFeature({
-  conversation,
-  draft,
-  updateDraft,
-  focusInput,
-}: Composer): ComposerFeature {
+/**
+ * Note mode ends only when the user ends it, and its content becomes a reply only if they confirm.
+ * `hasPendingMedia` covers a recording or a file that is not in the draft yet.
+ */
+export function useNoteFeature(composer: Composer, hasPendingMedia: boolean): ComposerFeature {
+  const { conversation, draft, updateDraft, focusInput } = composer;
+  const hasContent = hasDraftContent(draft) || hasPendingMedia;
   const [isConfirming, setIsConfirming] = useState(false);
 
   function enterNoteMode(): void {
@@ -31,14 +31,14 @@ export function useNoteFeature({
   return {
     accessory: !draft.isNote && <NoteButton hasLabel={!draft.text} onPress={enterNoteMode} />,
     strip: draft.isNote && (
-      <NoteHeading onClose={hasDraftContent(draft) ? () => setIsConfirming(true) : leaveNoteMode} />
+      <NoteHeading onClose={hasContent ? () => setIsConfirming(true) : leaveNoteMode} />
     ),
     overlay: (
       <Dialog
         isOpen={isConfirming}
         icon={LockOpen}
         title="Turn this note into a reply?"
-        message={`${conversation.contact.name} will see what you wrote if you send it.`}
+        message={`${conversation.contact.name} will get it if you send it.`}
         cancelLabel="Keep note"
         confirmLabel="Make reply"
         onConfirm={leaveNoteMode}
