@@ -12,4 +12,5 @@ async def send_request(http_client: httpx.AsyncClient, request: httpx.Request) -
     except NOT_SENT_ERRORS as error:
         raise ChannelError(FailureKind.RETRYABLE, "the channel could not be reached") from error
     except httpx.HTTPError as error:
-        raise ChannelError(FailureKind.UNKNOWN_OUTCOME, "the channel did not answer") from error
+        kind = FailureKind.RETRYABLE if request.method == "GET" else FailureKind.UNKNOWN_OUTCOME
+        raise ChannelError(kind, "the channel did not answer") from error

@@ -8,30 +8,32 @@ import httpx
 from fastapi import Header, Request
 from fastapi.responses import JSONResponse
 
-from ansero.channels.meta.signature import compute_signature
+from ansero.channels.meta.signature import compute_app_secret_proof, compute_signature
 
 # Any token with this prefix is valid, so that a test can replace one token with another.
 ACCESS_TOKEN = "access-token"
 APP_SECRET = "app-secret"
-INVALID_TOKEN_CODE = 190
+
+INVALID_TOKEN = {"code": 190, "message": "Invalid OAuth access token"}
+INVALID_PROOF = {"code": 100, "message": "Invalid appsecret_proof provided in the API argument"}
 
 
 class InvalidTokenError(Exception):
-    pass
+    """The argument is the response's error object."""
 
 
-async def require_access_token(authorization: Annotated[str, Header()] = "") -> None:
+async def require_access_token(
+    authorization: Annotated[str, Header()] = "", appsecret_proof: str | None = None
+) -> None:
     if not authorization.startswith(f"Bearer {ACCESS_TOKEN}"):
-        raise InvalidTokenError
+        raise InvalidTokenError(INVALID_TOKEN)
+    expected_proof = compute_app_secret_proof(authorization.removeprefix("Bearer "), APP_SECRET)
+    if appsecret_proof not in (None, expected_proof):
+        raise InvalidTokenError(INVALID_PROOF)
 
 
 async def handle_invalid_token(request: Request, exception: Exception) -> JSONResponse:
-    error = {
-        "message": "Invalid OAuth access token",
-        "type": "OAuthException",
-        "code": INVALID_TOKEN_CODE,
-    }
-    return JSONResponse({"error": error}, HTTPStatus.UNAUTHORIZED)
+    return JSONResponse({"error": exception.args[0]}, HTTPStatus.BAD_REQUEST)
 
 
 async def post_meta_webhook(

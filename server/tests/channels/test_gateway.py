@@ -1,5 +1,6 @@
 from uuid import uuid4
 
+import httpx
 import pytest
 
 from ansero.channels.errors import ChannelError
@@ -122,6 +123,17 @@ async def test_number_without_whatsapp_fails_with_the_reason(
 
     message = (await list_messages(agent_client, conversation))[-1]
     assert message["failure_reason"] == "this number is not on WhatsApp"
+
+
+async def test_timeout_of_the_number_lookup_keeps_the_message_queued(
+    agent_client, gateway, open_conversation, network
+):
+    conversation = await open_conversation(gateway)
+    network.fail_next_request(httpx.ReadTimeout("timed out"))
+
+    await send_message(agent_client, conversation)
+
+    assert (await list_messages(agent_client, conversation))[-1]["status"] == "queued"
 
 
 async def test_logout_event_sets_error_with_its_reason(supervisor_client, gateway):

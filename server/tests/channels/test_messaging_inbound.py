@@ -43,6 +43,15 @@ async def test_deletion_removes_every_attachment(agent_client, post_event, photo
     ] * 2
 
 
+async def test_reaction_by_the_business_is_not_the_customers(agent_client, messenger):
+    message_id = await messenger.send_as_customer()
+
+    await messenger.simulator.send_reaction(messenger.connection.external_id, message_id, "👍")
+
+    [message] = await list_only_thread_messages(agent_client)
+    assert message["reactions"] == []
+
+
 async def test_link_preview_does_not_repeat_the_link(agent_client, post_event):
     preview = {"type": "fallback", "payload": {"url": LINK, "title": "Whitening"}}
 

@@ -7,13 +7,14 @@ from ansero.channels.errors import ChannelError, FailureKind
 from ansero.channels.instagram.message_ids import ESCAPE_SEQUENCES, normalize_message_id
 from ansero.channels.meta.graph import GraphError
 from ansero.channels.meta.messaging.errors import classify_error
-from ansero.channels.meta.messaging.requests import build_message_body
-from ansero.channels.outbound import OutboundMedia, OutboundMessage, Recipient
+from ansero.channels.meta.messaging.requests import build_message_body, build_reaction_body
+from ansero.channels.outbound import MessageReference, OutboundMedia, OutboundMessage, Recipient
 from ansero.core.content import Interactive, InteractiveOption
 from ansero.core.enums import MessageType
 from ansero.features.connections.adapters import create_adapter
 
 RECIPIENT = Recipient("7000000001", None)
+FIRST_ATTACHMENT = MessageReference("m_1#0", is_outbound=False)
 
 
 def build_interactive_content(body, kind, option):
@@ -60,6 +61,18 @@ def test_buttons_with_a_body_too_long_for_a_template_become_quick_replies():
     content = build_interactive_content("a" * 641, "buttons", InteractiveOption(title="Yes"))
 
     assert [reply["title"] for reply in content["quick_replies"]] == ["Yes"]
+
+
+def test_reply_to_one_of_several_attachments_quotes_their_message():
+    message = OutboundMessage(uuid4(), MessageType.TEXT, "This one", reply_to=FIRST_ATTACHMENT)
+
+    assert build_message_body(RECIPIENT, message)["reply_to"] == {"mid": "m_1"}
+
+
+def test_reaction_to_one_of_several_attachments_targets_their_message():
+    body = build_reaction_body(RECIPIENT, FIRST_ATTACHMENT, "👍")
+
+    assert body["payload"]["message_id"] == "m_1"
 
 
 def test_instagram_send_id_is_converted_to_its_webhook_form():

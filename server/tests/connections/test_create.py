@@ -44,6 +44,15 @@ async def test_credentials_of_another_account_are_refused(admin_client, channel)
     assert response.json()["code"] == "channel_rejected"
 
 
+@pytest.mark.parametrize("channel", [Channel.WHATSAPP_OFFICIAL, Channel.MESSENGER])
+async def test_wrong_app_secret_gives_the_reason(admin_client, channel):
+    request = build_request(channel, app_secret="mistyped")
+
+    response = await admin_client.post("/connections", json=request)
+
+    assert response.json()["parameters"]["reason"].startswith("the app secret is wrong")
+
+
 async def test_unknown_phone_number_id_is_explained(admin_client, network):
     error = {"code": 100, "error_subcode": 33, "message": "Unsupported get request."}
     network.answer_next_request(400, {"error": error})

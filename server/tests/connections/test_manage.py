@@ -58,11 +58,11 @@ async def test_reconnect_clears_the_error(admin_client, messenger):
     assert (result["status"], result["error"]) == ("connected", None)
 
 
-async def test_reconnect_replaces_the_given_credential(admin_client, messenger):
-    await reconnect_account(admin_client, messenger.connection, app_secret="new-secret")
+async def test_reconnect_replaces_the_given_credential(admin_client, instagram):
+    await reconnect_account(admin_client, instagram.connection, app_secret="new-secret")
 
     with pytest.raises(httpx.HTTPStatusError, match="403"):
-        await messenger.send_as_customer()
+        await instagram.send_as_customer()
 
 
 async def test_refused_reconnect_keeps_the_stored_credentials(admin_client, messenger):

@@ -9,12 +9,16 @@ MAX_TRANSFER_SIZE_BYTES = 30_000
 
 async def test_loader_imports_a_module_that_browsers_cache(client):
     loader = await client.get("/webchat/widget.js")
-    [module_path] = re.findall(r"assets/\w+/main\.js", loader.text)
+    [assets_path] = re.findall(r"assets/\w+/", loader.text)
 
-    response = await client.get(f"/webchat/{module_path}")
+    response = await client.get(f"/webchat/{assets_path}main.js")
 
     assert response.headers["Content-Type"] == "text/javascript; charset=utf-8"
     assert "immutable" in response.headers["Cache-Control"]
+
+
+async def test_loader_lists_nested_modules(client):
+    assert "views/messageMenu.js" in (await client.get("/webchat/widget.js")).text
 
 
 async def test_previous_version_is_served_uncached(client):

@@ -26,8 +26,13 @@ class MessengerAdapter(MessagingAdapter):
     def __init__(
         self, account: ChannelAccount, http_client: httpx.AsyncClient, settings: Settings
     ) -> None:
-        access_token = account.credentials["access_token"]
-        graph = GraphClient(http_client, settings.meta_graph_url, access_token, classify_error)
+        graph = GraphClient(
+            http_client,
+            settings.meta_graph_url,
+            account.credentials["access_token"],
+            classify_error,
+            account.credentials["app_secret"],
+        )
         super().__init__(graph, profile_fields="name,profile_pic")
         self._page_id = account.external_id
 

@@ -8,12 +8,19 @@ import httpx
 from pydantic import AliasPath, BaseModel, Field, ValidationError
 
 from ansero.channels.errors import ChannelError, ChannelFailure, FailureKind
+from ansero.channels.meta.signature import compute_app_secret_proof
 from ansero.channels.transport import send_request
 
 ResponseT = TypeVar("ResponseT", bound=BaseModel)
 
 CODE_PREFIX = re.compile(r"^\(#\d+\) *")
 REFUSED_STATUS_CODES = {HTTPStatus.TOO_MANY_REQUESTS, HTTPStatus.SERVICE_UNAVAILABLE}
+PROOF_PARAMETER = "appsecret_proof"
+
+WRONG_APP_SECRET = ChannelFailure(
+    kind=FailureKind.CONNECTION,
+    reason="the app secret is wrong, or the access token is from another Meta app",
+)
 
 
 class GraphError(BaseModel):
@@ -42,6 +49,8 @@ class GraphClient:
     base_url: str
     access_token: str
     classify_error: Callable[[GraphError], ChannelFailure]
+    # When set, Meta refuses every call unless it is the secret of the app that issued access_token.
+    app_secret: str | None = None
 
     async def call_api(
         self, method: str, path: str, response_type: type[ResponseT], **request_options: Any
@@ -52,11 +61,17 @@ class GraphClient:
             headers={"Authorization": f"Bearer {self.access_token}"},
             **request_options,
         )
+        if self.app_secret:
+            proof = compute_app_secret_proof(self.access_token, self.app_secret)
+            request.url = request.url.copy_set_param(PROOF_PARAMETER, proof)
         response = await send_request(self.http_client, request)
         try:
             if response.is_success:
                 return response_type.model_validate_json(response.content)
-            failure = self.classify_error(ErrorResponse.model_validate_json(response.content).error)
+            error = ErrorResponse.model_validate_json(response.content).error
+            # This failure has no code of its own.
+            is_proof_invalid = f"Invalid {PROOF_PARAMETER}" in error.reason
+            failure = WRONG_APP_SECRET if is_proof_invalid else self.classify_error(error)
         except ValidationError:
             failure = _classify_unreadable_response(response)
         raise ChannelError(failure.kind, failure.reason)

@@ -9,6 +9,7 @@ from pathlib import Path
 WIDGET_DIRECTORY = Path(__file__).with_name("widget")
 LOADER_PATH = "widget.js"
 VERSION_PLACEHOLDER = b"{version}"
+MODULE_PATHS_PLACEHOLDER = b"{module_paths}"
 MIME_TYPES = {".css": "text/css", ".js": "text/javascript", ".svg": "image/svg+xml"}
 
 
@@ -33,7 +34,12 @@ def load_widget_files() -> WidgetFiles:
         if path.suffix in MIME_TYPES
     }
     version = sha256(b"".join(contents.values())).hexdigest()[:12]
-    contents[LOADER_PATH] = contents[LOADER_PATH].replace(VERSION_PLACEHOLDER, version.encode())
+    module_paths = [path for path in contents if path.endswith(".js") and path != LOADER_PATH]
+    contents[LOADER_PATH] = (
+        contents[LOADER_PATH]
+        .replace(VERSION_PLACEHOLDER, version.encode())
+        .replace(MODULE_PATHS_PLACEHOLDER, " ".join(module_paths).encode())
+    )
     assets_by_path = {
         path: Asset(MIME_TYPES[Path(path).suffix], content, gzip.compress(content))
         for path, content in contents.items()

@@ -14,8 +14,8 @@ from ansero.channels.events import ChannelEvent, Customer
 from ansero.channels.parsing import parse_items
 from ansero.channels.whatsapp_direct.gateway import GatewayClient
 from ansero.channels.whatsapp_direct.identifiers import parse_chat_phone
-from ansero.channels.whatsapp_direct.payloads import Message
-from ansero.channels.whatsapp_direct.webhook import parse_message
+from ansero.channels.whatsapp_direct.payloads import Acknowledgement, Message
+from ansero.channels.whatsapp_direct.webhook import parse_message, parse_receipt
 
 PAGE_SIZE = 100
 
@@ -61,4 +61,5 @@ class GatewayChats:
         for event in filter(None, map(parse_message, parse_items(Message, items))):
             await self.add_missing_phone(event.customer)
             events.append(event)
-        return events
+        receipts = map(parse_receipt, parse_items(Acknowledgement, items))
+        return [*events, *filter(None, receipts)]

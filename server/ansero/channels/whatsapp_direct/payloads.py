@@ -71,7 +71,7 @@ class Message(MessageEvent):
 
 class Acknowledgement(MessageEvent):
     id: MessageId
-    ack: int
+    ack: OrDefault[int] = 0
 
 
 class Reaction(MessageEvent):

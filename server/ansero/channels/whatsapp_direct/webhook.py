@@ -58,6 +58,14 @@ def parse_message(message: payloads.Message) -> MessageReceived | MessageEchoed 
     return MessageReceived(**dict(new_message))
 
 
+def parse_receipt(receipt: payloads.Acknowledgement) -> StatusChanged | None:
+    if not receipt.is_from_me or receipt.ack not in STATUSES:
+        return None
+    return StatusChanged(
+        target_external_id=receipt.id, status=STATUSES[receipt.ack], timestamp=receipt.timestamp
+    )
+
+
 def _parse_event(envelope: payloads.Envelope) -> ChannelEvent | None:
     match envelope.event:
         case "session.status":
@@ -67,7 +75,7 @@ def _parse_event(envelope: payloads.Envelope) -> ChannelEvent | None:
         case "message" | "message.any":
             return parse_message(payloads.Message.model_validate(envelope.payload))
         case "message.ack":
-            return _parse_receipt(payloads.Acknowledgement.model_validate(envelope.payload))
+            return parse_receipt(payloads.Acknowledgement.model_validate(envelope.payload))
         case "message.reaction":
             return _parse_reaction(payloads.Reaction.model_validate(envelope.payload))
         case "message.edited":
@@ -79,14 +87,6 @@ def _parse_event(envelope: payloads.Envelope) -> ChannelEvent | None:
             )
         case _:
             return None
-
-
-def _parse_receipt(receipt: payloads.Acknowledgement) -> StatusChanged | None:
-    if not receipt.is_from_me or receipt.ack not in STATUSES:
-        return None
-    return StatusChanged(
-        target_external_id=receipt.id, status=STATUSES[receipt.ack], timestamp=receipt.timestamp
-    )
 
 
 def _parse_edit(edit: payloads.Edit) -> MessageEdited | None:

@@ -52,6 +52,7 @@ class WhatsAppOfficialAdapter:
             settings.meta_graph_url,
             account.credentials["access_token"],
             classify_error,
+            account.credentials["app_secret"],
         )
 
     async def connect_account(self) -> AccountState:

@@ -3,6 +3,8 @@
 from datetime import timedelta
 from uuid import UUID
 
+import httpx
+
 from ansero.core.context import AppContext
 from ansero.core.enums import ConnectionStatus
 from ansero.core.transactions import open_transaction
@@ -15,6 +17,7 @@ GATEWAY_CHECK_INTERVAL = timedelta(minutes=1)
 MIN_DOWNTIME = 1.5 * GATEWAY_CHECK_INTERVAL
 # Covers clock skew and the webhooks that were in flight when the downtime began.
 BACKFILL_OVERLAP = timedelta(minutes=2)
+API_CHECK_TIMEOUT_SECONDS = 5
 
 
 async def backfill_after_downtime(context: AppContext, connection_id: UUID) -> None:
@@ -24,10 +27,19 @@ async def backfill_after_downtime(context: AppContext, connection_id: UUID) -> N
     if connection.status != ConnectionStatus.CONNECTED:
         return
     backfilled_until = connection.backfilled_until or connection.created_at
-    if started_at - backfilled_until > MIN_DOWNTIME:
+    if started_at - backfilled_until > MIN_DOWNTIME or not await _is_api_available(context):
         chats = create_gateway_adapter(context, connection).chats
         async for events in chats.fetch_message_pages(backfilled_until - BACKFILL_OVERLAP):
             await process_events(context, await commit_events(context, connection_id, events))
     async with open_transaction(context) as session:
         connection = await lock_connection_unscoped(session, connection_id)
         connection.backfilled_until = started_at
+
+
+async def _is_api_available(context: AppContext) -> bool:
+    """The worker can keep running while the API, which receives the webhooks, is down."""
+    url = f"{context.settings.public_url}/health"
+    try:
+        return (await context.http_client.get(url, timeout=API_CHECK_TIMEOUT_SECONDS)).is_success
+    except httpx.HTTPError:
+        return False

@@ -2,6 +2,7 @@
 
 from typing import Any
 
+from ansero.channels.events import PART_SEPARATOR
 from ansero.channels.outbound import MessageReference, OutboundMessage, Recipient
 from ansero.core.content import Interactive
 from ansero.core.enums import MessageType
@@ -27,19 +28,24 @@ def build_message_body(recipient: Recipient, message: OutboundMessage) -> JsonOb
         "message": _build_content(message),
     }
     if message.reply_to:
-        body["reply_to"] = {"mid": message.reply_to.external_id}
+        body["reply_to"] = {"mid": _get_message_id(message.reply_to)}
     return body
 
 
 def build_reaction_body(
     recipient: Recipient, target: MessageReference, emoji: str | None
 ) -> JsonObject:
-    payload = {"message_id": target.external_id} | ({"reaction": emoji} if emoji else {})
+    payload = {"message_id": _get_message_id(target)} | ({"reaction": emoji} if emoji else {})
     return build_action_body(recipient, "react" if emoji else "unreact") | {"payload": payload}
 
 
 def build_action_body(recipient: Recipient, sender_action: str) -> JsonObject:
     return {"recipient": {"id": recipient.external_id}, "sender_action": sender_action}
+
+
+def _get_message_id(reference: MessageReference) -> str:
+    """Meta knows the attachments of one message under one id, without the part's index."""
+    return reference.external_id.partition(PART_SEPARATOR)[0]
 
 
 def _build_content(message: OutboundMessage) -> JsonObject:

@@ -45,6 +45,9 @@ def parse_entries(entries: list[Any]) -> list[AccountEvents]:
 def _parse_entry(entry: Entry) -> list[ChannelEvent]:
     events: list[ChannelEvent] = []
     for item in parse_items(MessagingEvent, entry.messaging + entry.standby):
+        is_business_reaction = item.reaction and item.sender_id == entry.id
+        if is_business_reaction:
+            continue
         customer_id = item.recipient_id if item.message and item.message.is_echo else item.sender_id
         if update := _parse_update(item):
             events.append(update)

@@ -13,9 +13,6 @@ const STYLESHEET_NAMES = ['theme', 'panel', 'thread', 'bubble', 'composer'];
  * @param {string} connectionId
  */
 export async function mountWidget(chatUrl, connectionId) {
-  const storage = createStorage(`ansero:${connectionId}:`);
-  const api = createApi(chatUrl, storage);
-  const config = await api.getConfig();
   if (document.querySelector(HOST_TAG_NAME)) return;
 
   const host = document.body.appendChild(document.createElement(HOST_TAG_NAME));
@@ -24,8 +21,11 @@ export async function mountWidget(chatUrl, connectionId) {
   for (const type of ['keydown', 'keypress', 'keyup']) {
     shadowRoot.addEventListener(type, (event) => event.stopPropagation());
   }
-  await Promise.all(STYLESHEET_NAMES.map((name) => loadStylesheet(shadowRoot, name)));
 
+  const storage = createStorage(`ansero:${connectionId}:`);
+  const api = createApi(chatUrl, storage);
+  const stylesheets = STYLESHEET_NAMES.map((name) => loadStylesheet(shadowRoot, name));
+  const [config] = await Promise.all([api.getConfig(), ...stylesheets]);
   const chat = createChat(api, storage, config);
   shadowRoot.append(createWidgetView(chat));
   chat.startSync();
