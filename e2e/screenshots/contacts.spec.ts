@@ -1,4 +1,4 @@
-import { openContacts } from '../support/crm';
+import { createContact, openContacts } from '../support/crm';
 import { expect, test } from '../support/scenes';
 
 test('contact list and form', async ({ app, page, demo, capture }) => {
@@ -43,8 +43,36 @@ test('contact offline', async ({ app, page, demo, capture }) => {
   await capture('contact-offline', { small: true });
 });
 
-test('no contacts', async ({ app, page, company, capture }) => {
+test('contact list states', async ({ app, page, company, capture }) => {
   await openContacts(app, company.agent);
   await expect(page.getByText('No contacts yet')).toBeVisible();
   await capture('contacts-empty');
+
+  await page.route('**/contacts?*', () => undefined);
+  await openContacts(app, company.colleague);
+  await capture('contacts-loading');
+
+  await page.route('**/contacts?*', (route) => route.fulfill({ status: 500 }));
+  await openContacts(app, company.supervisor);
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await capture('contacts-error');
+});
+
+test('refused contact', async ({ app, page, company, capture }) => {
+  await openContacts(app, company.agent);
+  await page.getByRole('button', { name: 'Add a contact' }).click();
+  await app.goOffline();
+  await createContact(company.colleague, 'Marina Costa', '+14155550142');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Marina');
+  await page.getByRole('textbox', { name: 'Phone' }).fill('(415) 555-0142');
+  await page.getByRole('button', { name: 'Add contact' }).click();
+  await page.getByRole('button', { name: 'New deal' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Two implants');
+  await page.getByRole('textbox', { name: 'Value' }).fill('6200');
+  await page.getByRole('button', { name: 'Create deal' }).click();
+  await expect(page.getByRole('button', { name: 'Create deal' })).toBeHidden();
+  await page.getByRole('button', { name: '2 queued' }).click();
+  await app.goOnline();
+  await expect(page.getByRole('button', { name: 'Use Marina Costa' })).toBeVisible();
+  await capture('contact-refused', { small: true });
 });

@@ -42,6 +42,14 @@ export async function fetchContactByPhone(client: ApiClient, phone: string) {
   return unwrapResponse(await client.GET('/contacts', { params: { query: { phone } } })).items[0];
 }
 
+export function getPhoneOwnerQuery(client: ApiClient, phone: string) {
+  return queryOptions({
+    queryKey: [...queryKeys.phoneOwner, phone],
+    queryFn: async () => (await fetchContactByPhone(client, phone)) ?? null,
+    ...transientQueryOptions,
+  });
+}
+
 export async function setContactPhoto(
   client: ApiClient,
   { contactId, mediaId }: { contactId: string; mediaId: string | null },

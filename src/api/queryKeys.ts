@@ -15,6 +15,7 @@ export const queryKeys = {
   inboxCounts: ['inboxCounts'],
   livePanel: ['livePanel'],
   passwordLink: ['passwordLink'],
+  phoneOwner: ['phoneOwner'],
   professionals: ['professionals'],
   qrCode: ['qrCode'],
   queues: ['queues'],

@@ -9,7 +9,12 @@ import { createTimer } from '../lib/timer';
 import type { Unsubscribe } from '../services/Services';
 import type { OutboundQueue } from '../stores/outboundQueue';
 import { isOnline, type SyncStatusStore } from '../stores/syncStatus';
-import { getDefinition, type Operation, type QueueItem } from './operations/operations';
+import {
+  findBlockingItem,
+  getDefinition,
+  type Operation,
+  type QueueItem,
+} from './operations/operations';
 
 type Options = {
   queue: OutboundQueue<Operation>;
@@ -55,14 +60,12 @@ export function createQueueSender(options: Options) {
 
   function drainQueue(): void {
     if (signal.aborted || !isOnline(syncStatus.getState())) return;
-    const failedPartitions = new Set<string>();
-    for (const item of queue.store.getState().items) {
-      const { partition } = item;
-      if (item.state === 'failed') failedPartitions.add(partition);
+    const { items } = queue.store.getState();
+    for (const item of items) {
       const isBlocked =
-        busyPartitions.has(partition) ||
-        backoffPartitions.has(partition) ||
-        (failedPartitions.has(partition) && getDefinition(item).waitsForFailedItems);
+        busyPartitions.has(item.partition) ||
+        backoffPartitions.has(item.partition) ||
+        findBlockingItem(item, items) !== undefined;
       if (item.state === 'queued' && !isBlocked) void processItem(item);
     }
   }

@@ -49,18 +49,28 @@ export function buildDeal(fields: Partial<Deal> = {}): Schemas['DealDetail'] {
   };
 }
 
-type CrmData = { contacts?: Contact[]; deals?: Deal[] };
+type CrmData = { contacts?: Contact[]; deals?: Deal[]; pageSize?: number };
 
-export function createCrmServer({ contacts = [], deals = [] }: CrmData = {}) {
+export function createCrmServer({ contacts = [], deals = [], pageSize = 30 }: CrmData = {}) {
+  function getPage<Item>(items: Item[], query: URLSearchParams) {
+    const startIndex = Number(query.get('cursor'));
+    const endIndex = startIndex + pageSize;
+    const nextCursor = endIndex < items.length ? String(endIndex) : null;
+    return { items: items.slice(startIndex, endIndex), next_cursor: nextCursor };
+  }
+
   const server = createFakeServer();
   server.addRoutes([
     defineRoute('get', '/pipeline-stages', () => buildPage([newStage, wonStage])),
-    defineRoute('get', '/contacts', () => buildPage(contacts)),
+    defineRoute('get', '/contacts', ({ query }) => getPage(contacts, query)),
     defineRoute('get', '/contacts/count', () => ({ total_count: contacts.length })),
     defineRoute('post', '/contacts', ({ body }) => buildContact(body)),
     defineRoute('patch', '/contacts/{contact_id}', ({ id }) => buildContact({ id, version: 2 })),
     defineRoute('get', '/deals', ({ query }) =>
-      buildPage(deals.filter((deal) => deal.stage_id === query.get('stage_id'))),
+      getPage(
+        deals.filter((deal) => deal.stage_id === query.get('stage_id')),
+        query,
+      ),
     ),
     defineRoute('get', '/deals/totals', () =>
       buildPage(

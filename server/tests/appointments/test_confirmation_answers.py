@@ -56,6 +56,17 @@ async def test_reschedule_brings_the_conversation_to_the_queue(
     assert (await get_conversation(agent_client, conversation))["status"] == "waiting"
 
 
+async def test_reschedule_makes_an_open_conversation_unread_for_its_assignee(
+    agent_client, agent, appointment_path, whatsapp, conversation
+):
+    request = await request_confirmation(agent_client, appointment_path)
+
+    await tap_button(whatsapp, conversation, request, "Reschedule")
+
+    body = await get_conversation(agent_client, conversation)
+    assert (body["assignee_id"], body["unread"]) == (str(agent.id), 1)
+
+
 async def test_reschedule_flags_the_appointment(
     agent_client, appointment_path, whatsapp, conversation, sent_request
 ):
@@ -87,6 +98,17 @@ async def test_void_confirm_changes_nothing_and_reaches_an_agent(
     await tap_button(whatsapp, conversation, sent_request, "Confirm")
 
     assert (await get_json(agent_client, appointment_path))["status"] == expected_status
+    assert (await get_conversation(agent_client, conversation))["status"] == "waiting"
+
+
+async def test_confirm_after_the_start_changes_nothing_and_reaches_an_agent(
+    agent_client, appointment_path, whatsapp, conversation, sent_request, clock
+):
+    clock.advance_time(days=3)
+
+    await tap_button(whatsapp, conversation, sent_request, "Confirm")
+
+    assert (await get_json(agent_client, appointment_path))["status"] == "pending"
     assert (await get_conversation(agent_client, conversation))["status"] == "waiting"
 
 

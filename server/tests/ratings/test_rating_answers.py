@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support import factories
-from tests.support.api import get_conversation, get_json, get_thread, send_message
+from tests.support.api import get_conversation, get_json, get_thread, list_messages, send_message
 from tests.support.clock import START_TIME
 from tests.support.ratings import list_rating_requests, reply_and_resolve, tap_rating
 
@@ -90,6 +90,20 @@ async def test_digit_after_later_options_is_no_rating(agent_client, conversation
     await post_text("2")
 
     assert await list_ratings(agent_client, conversation) == []
+
+
+@pytest.mark.parametrize(
+    ("quoted_type", "expected"), [("interactive", ("resolved", 1)), ("text", ("waiting", None))]
+)
+async def test_quoting_digit_is_the_rating_only_if_it_quotes_the_request(
+    agent_client, conversation, post_text, quoted_type, expected
+):
+    messages = await list_messages(agent_client, conversation)
+    [quoted_message] = [message for message in messages if message["type"] == quoted_type]
+
+    await post_text("1", context={"id": quoted_message["external_id"]})
+
+    assert await get_status_and_rating(agent_client, conversation) == expected
 
 
 async def test_list_reply_has_no_timeout(

@@ -13,7 +13,7 @@ import { useTeamChannel } from '../../hooks/teamChat/useTeamChannels';
 import { capitalizeText } from '../../lib/capitalizeText';
 import { formatListTime } from '../../lib/formatListTime';
 import { findCachedConversation } from '../../sync/cachedRecords';
-import { getDefinition, type QueueItem } from '../../sync/operations/operations';
+import { findBlockingItem, getDefinition, type QueueItem } from '../../sync/operations/operations';
 import { getQueueItemState } from '../../sync/optimistic/deliveryState';
 import { spacing } from '../../theme/tokens';
 import { Card } from '../../ui/Card';
@@ -22,6 +22,7 @@ import { Notice } from '../../ui/Notice';
 import { StatusLabel } from '../../ui/StatusLabel';
 import { Typography } from '../../ui/Typography';
 import { PersonAvatar } from '../common/PersonAvatar';
+import { RefusedContactActions } from '../contacts/RefusedContactActions';
 import { ChannelAvatar } from '../teamChat/ChannelAvatar';
 
 type Props = { item: QueueItem };
@@ -38,11 +39,8 @@ export function UnsentItemCard({ item }: Props) {
   const conversation = findCachedConversation(useRuntime().queryClient, item.partition);
   const teamChannel = useTeamChannel(item.partition).channel;
   const targetName = conversation?.contact.name ?? teamChannel?.name;
-  const followsFailedItem = useQueueItems(item.partition).some(
-    ({ state, position }) => state === 'failed' && position < item.position,
-  );
+  const blockingItem = findBlockingItem(item, useQueueItems(item.partition));
   const definition = getDefinition(item);
-  const isBlocked = followsFailedItem && definition.waitsForFailedItems;
   const typedText = definition.getTypedText?.(item.payload);
   const media = definition.getMedia?.(item.payload);
   const action = capitalizeText(definition.actionLabel);
@@ -63,7 +61,9 @@ export function UnsentItemCard({ item }: Props) {
             <Typography variant="label" numberOfLines={1} style={styles.text}>
               {targetName ?? action}
             </Typography>
-            <StatusLabel {...statuses[isBlocked ? 'queued' : getQueueItemState(item, isOnline)]} />
+            <StatusLabel
+              {...statuses[blockingItem ? 'queued' : getQueueItemState(item, isOnline)]}
+            />
           </View>
           <Typography variant="caption" color="textHint">
             {targetName ? `${action} · ${time}` : time}
@@ -73,12 +73,19 @@ export function UnsentItemCard({ item }: Props) {
       {media && <Typography weight="medium">{getMediaLabel(media)}</Typography>}
       {typedText ? <Typography>{typedText}</Typography> : null}
       {item.failureReason ? <Notice hue="red" message={item.failureReason} /> : null}
-      {isBlocked && (
-        <Notice hue="orange" message="Waits until you retry or delete the failed message." />
-      )}
+      {blockingItem && <Notice hue="orange" message={getBlockedMessage(blockingItem)} />}
+      {item.type === 'createContact' && item.state === 'failed' && item.payload.phone ? (
+        <RefusedContactActions item={item} phone={item.payload.phone} />
+      ) : null}
       <UnsentItemActions item={item} />
     </Card>
   );
+}
+
+function getBlockedMessage(blockingItem: QueueItem): string {
+  return blockingItem.type === 'createContact'
+    ? 'Waits until the contact is added.'
+    : 'Waits until you retry or delete the failed message.';
 }
 
 const styles = StyleSheet.create({

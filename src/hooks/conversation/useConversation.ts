@@ -10,7 +10,7 @@ import { useQueueItems } from '../sync/useOutboundQueue';
 export function useConversation(conversationId: string) {
   const { client, queryClient } = useRuntime();
   const userId = useUserId();
-  const queueItems = useQueueItems(conversationId);
+  const queueItems = useQueueItems();
   return useQuery({
     ...getConversationQuery(client, conversationId),
     initialData: () => findCachedConversation(queryClient, conversationId),

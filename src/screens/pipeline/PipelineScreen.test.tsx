@@ -15,11 +15,10 @@ jest.useFakeTimers();
 
 const deal = buildDeal();
 
-async function renderBoard() {
-  const server = createCrmServer({ deals: [deal] });
-  const { phone } = await renderSignedIn(<PipelineScreen />, server);
+async function renderBoard(server = createCrmServer({ deals: [deal] })) {
+  const { phone, runtime } = await renderSignedIn(<PipelineScreen />, server);
   await screen.findByRole('button', { name: 'Move Clear aligners' });
-  return { server, phone };
+  return { server, phone, runtime };
 }
 
 async function moveDealToWon() {
@@ -70,4 +69,24 @@ test('shows the new name of a renamed contact', async () => {
   await act(async () => server.publishEvent({ type: 'contact.updated', data }));
 
   expect(await findCard('New', /Marina Lopes/)).toBeOnTheScreen();
+});
+
+test('shows the new name of a contact that is renamed offline', async () => {
+  const { phone, runtime } = await renderBoard();
+  await act(async () => phone.setAirplaneMode(true));
+
+  const payload = { contactId: deal.contact_id, body: { name: 'Marina Lopes' } };
+  await act(() => runtime.sender.enqueueOperation({ type: 'updateContact', payload }));
+
+  expect(await findCard('New', /Marina Lopes/)).toBeOnTheScreen();
+});
+
+test('loads the next page of a column', async () => {
+  await renderBoard(
+    createCrmServer({ deals: [deal, buildDeal({ title: 'Whitening' })], pageSize: 1 }),
+  );
+
+  await userEvent.press(screen.getByLabelText('Show more'));
+
+  expect(await findCard('New', /^Whitening/)).toBeOnTheScreen();
 });

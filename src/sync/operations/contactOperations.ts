@@ -16,6 +16,7 @@ export const contactOperations = {
     actionLabel: 'add the contact',
     getPartition: ({ id }) => id,
     getTypedText: joinTypedFields,
+    isPrerequisite: true,
     send: async (client, body) => {
       const response = await client.POST('/contacts', { body });
       return [{ type: 'contact.updated', data: unwrapResponse(response) }];

@@ -22,6 +22,8 @@ export type OperationDefinition<Payload> = {
   prepareRetry?(payload: Payload): Payload;
   /** Holds the item back until the failed items before it in its partition are retried or deleted. */
   waitsForFailedItems?: boolean;
+  /** While this item is failed, it holds back every later item in its partition. */
+  isPrerequisite?: boolean;
   /** The user did not ask for this write, so it is neither counted nor reported. */
   isSilent?: boolean;
 };

@@ -32,3 +32,14 @@ export type QueueItem<Type extends OperationType = OperationType> = QueueMetadat
 export function getDefinition(operation: Operation): OperationDefinition<unknown> {
   return definitions[operation.type];
 }
+
+/** The failed item that must be retried or deleted before `item` is sent. */
+export function findBlockingItem(item: QueueItem, items: QueueItem[]): QueueItem | undefined {
+  return items.find(
+    (other) =>
+      other.state === 'failed' &&
+      other.partition === item.partition &&
+      other.position < item.position &&
+      (getDefinition(item).waitsForFailedItems || getDefinition(other).isPrerequisite),
+  );
+}

@@ -1,3 +1,4 @@
+import { applyQueueToEmbeddedContact } from './optimisticContacts';
 import type { Appointment } from '../../api/appointments';
 import type { QueueItem } from '../operations/operations';
 
@@ -40,10 +41,13 @@ export function applyQueueToAppointments(
         break;
     }
   }
-  return [...appointmentsById.values()];
+  return [...appointmentsById.values()].map((appointment) =>
+    applyQueueToEmbeddedContact(appointment, items),
+  );
 }
 
 function addImpliedChanges(changes: Partial<Appointment>): Partial<Appointment> {
+  if (changes.status === 'confirmed') return { ...changes, is_reschedule_requested: false };
   if (!changes.start) return changes;
   return {
     status: 'rescheduled',

@@ -13,12 +13,24 @@ export function applyQueueToContacts(
       contactsById.set(item.partition, buildQueuedContact(item, companyId));
     }
     if (item.type === 'updateContact' && current) {
-      const { body } = item.payload;
-      const formattedPhone = body.phone === undefined ? current.formatted_phone : body.phone;
-      contactsById.set(item.partition, { ...current, ...body, formatted_phone: formattedPhone });
+      contactsById.set(item.partition, applyUpdate(current, item));
     }
   }
   return [...contactsById.values()];
+}
+
+/** Returns the same record when no queued item changes its contact. */
+export function applyQueueToEmbeddedContact<Item extends { contact: ContactSummary }>(
+  record: Item,
+  items: QueueItem[],
+): Item {
+  let { contact } = record;
+  for (const item of items) {
+    if (item.type === 'updateContact' && item.partition === contact.id && item.state !== 'failed') {
+      contact = applyUpdate(contact, item);
+    }
+  }
+  return contact === record.contact ? record : { ...record, contact };
 }
 
 /** The phone stays as typed until the server has parsed it. */
@@ -28,6 +40,14 @@ export function buildUnsentContactSummary({
   phone,
 }: QueueItem<'createContact'>['payload']): ContactSummary {
   return { id, version: 0, name, phone, formatted_phone: phone, photo_url: null };
+}
+
+function applyUpdate<Item extends ContactSummary>(
+  contact: Item,
+  { payload: { body } }: QueueItem<'updateContact'>,
+): Item {
+  const formattedPhone = body.phone === undefined ? contact.formatted_phone : body.phone;
+  return { ...contact, ...body, formatted_phone: formattedPhone };
 }
 
 function buildQueuedContact(item: QueueItem<'createContact'>, companyId: string): Contact {

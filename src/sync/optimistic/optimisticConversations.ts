@@ -1,3 +1,4 @@
+import { applyQueueToEmbeddedContact } from './optimisticContacts';
 import { buildQueuedMessage } from './optimisticMessages';
 import type { Conversation } from '../../api/conversations';
 import { buildMessagePreview } from '../../api/messages';
@@ -11,7 +12,10 @@ export function applyQueueToConversation(
 ): Conversation {
   return items
     .filter((item) => item.partition === conversation.id)
-    .reduce((result, item) => applyItem(result, item, userId), conversation);
+    .reduce(
+      (result, item) => applyItem(result, item, userId),
+      applyQueueToEmbeddedContact(conversation, items),
+    );
 }
 
 function applyItem(conversation: Conversation, item: QueueItem, userId: string): Conversation {

@@ -1,3 +1,4 @@
+import { applyQueueToEmbeddedContact } from './optimisticContacts';
 import {
   type Deal,
   type DealEvent,
@@ -18,7 +19,9 @@ export function applyQueueToDeals(deals: Deal[], items: QueueItem[]): Deal[] {
     const { deal } = item.payload;
     dealsById.set(deal.id, applyItem(dealsById.get(deal.id) ?? deal, item));
   }
-  return [...dealsById.values()].filter((deal) => deal !== undefined);
+  return [...dealsById.values()]
+    .filter((deal) => deal !== undefined)
+    .map((deal) => applyQueueToEmbeddedContact(deal, items));
 }
 
 export function applyQueueToHistory(

@@ -17,12 +17,13 @@ CONFIRM_OPTION_INDEX = OPTION_TITLES.index("Confirm")
 
 
 async def handle_confirmation_choice(
-    session: AsyncSession, conversation: Conversation, choice: Choice, _now: datetime
+    session: AsyncSession, conversation: Conversation, choice: Choice, answered_at: datetime
 ) -> bool:
-    """Only a valid Confirm is handled here: Reschedule and a void button need an agent."""
+    """Only a valid Confirm before the start is handled here. Other answers need an agent."""
     statement = select(Appointment).where(
         Appointment.contact_id == conversation.contact_id,
         Appointment.valid_request_ids.contains([choice.prompt.id]),
+        Appointment.start > answered_at,
     )
     appointment = await session.scalar(add_row_lock(statement, Appointment))
     if appointment is None:

@@ -26,21 +26,27 @@ class Choice:
 
 
 async def find_choice(
-    session: AsyncSession, conversation: Conversation, content: InboundContent
+    session: AsyncSession,
+    conversation: Conversation,
+    content: InboundContent,
+    quoted_message: Message | None,
 ) -> Choice | None:
     if match := OPTION_ID.fullmatch(content.option_id or ""):
         prompt = await find_message(session, conversation, Message.id == UUID(match[1]))
         is_prompt = prompt is not None and prompt.direction == Direction.OUT
         return Choice(prompt, int(match[2])) if prompt and is_prompt else None
     if content.type == MessageType.TEXT and (match := OPTION_NUMBER.fullmatch(content.body or "")):
-        return await _find_numbered_choice(session, conversation, int(match[1]) - 1)
+        return await _find_numbered_choice(session, conversation, int(match[1]) - 1, quoted_message)
     return None
 
 
 async def _find_numbered_choice(
-    session: AsyncSession, conversation: Conversation, option_index: int
+    session: AsyncSession,
+    conversation: Conversation,
+    option_index: int,
+    quoted_message: Message | None,
 ) -> Choice | None:
-    """A lone number answers a prompt only when it is the very next message."""
+    """A lone number answers a prompt only if it is the next message and quotes no other."""
     latest_message = await session.scalar(
         select(Message)
         .where(Message.conversation_id == conversation.id, Message.sequence_number.is_not(None))
@@ -49,6 +55,8 @@ async def _find_numbered_choice(
         .limit(1)
     )
     if latest_message is None or latest_message.interactive is None:
+        return None
+    if quoted_message and quoted_message.id != latest_message.id:
         return None
     is_option = option_index < len(latest_message.interactive.options)
     return Choice(latest_message, option_index, is_typed=True) if is_option else None

@@ -44,21 +44,19 @@ async def store_inbound_message(
     previous_message_at = conversation.last_customer_message_at
     conversation.last_customer_message_at = max(previous_message_at or sent_at, sent_at)
 
-    choice = await find_choice(session, conversation, event.content)
+    quoted_message = await find_quoted_message(session, conversation, event)
+    choice = await find_choice(session, conversation, event.content, quoted_message)
     needs_agent = choice is None or not await _handle_choice(session, conversation, choice, sent_at)
     if needs_agent and conversation.status == ConversationStatus.RESOLVED:
         await reopen_for_customer(session, conversation, sent_at)
 
-    quoted_message = (
-        choice.prompt if choice else await find_quoted_message(session, conversation, event)
-    )
     media_id = event.content.stored_media_id
     message = store.build_message(
         conversation,
         direction=Direction.IN,
         status=MessageStatus.RECEIVED,
         external_id=event.external_id,
-        quoted_message=quoted_message,
+        quoted_message=choice.prompt if choice else quoted_message,
         media=await session.get_one(Media, media_id) if media_id else None,
         body=None,
     )
