@@ -50,7 +50,8 @@ test('received media', async ({ page, app, customer, capture }) => {
   await customer.sendMessage(null, { type: 'contact_card', contact_card });
   await customer.sendMessage(null, { type: 'unsupported' });
   const referral = {
-    source_url: 'https://ads.example/1',
+    kind: 'ad' as const,
+    url: 'https://ads.example/1',
     headline: 'Whitening in one visit',
     body: 'Book in January and save 20%.',
   };

@@ -29,7 +29,7 @@ type Draft = {
   file_id?: string;
   location?: Partial<Schemas['Location']>;
   contact_card?: Schemas['ContactCard'];
-  referral?: { source_url: string; headline: string; body: string };
+  referral?: Partial<Schemas['Referral']>;
   sent_at?: Date;
 };
 

@@ -3,13 +3,14 @@
 from abc import ABC, abstractmethod
 from dataclasses import dataclass
 from datetime import datetime
+from typing import ClassVar
 
 import httpx
 from pydantic import BaseModel, Field
 
 from ansero.channels.adapter import ChannelAccount
 from ansero.core.clock import get_utc_now
-from ansero.core.content import ContactCard, Location
+from ansero.core.content import ContactCard, Location, Referral
 from ansero.core.enums import MessageType
 from ansero.core.settings import Settings
 from dev.fakes.state import FakeState
@@ -32,8 +33,7 @@ class Draft(BaseModel):
     file_id: str | None = None
     location: Location | None = None
     contact_card: ContactCard | None = None
-    # The ad that the customer tapped, in WhatsApp's format.
-    referral: dict[str, str] | None = None
+    referral: Referral | None = None
     sent_at: datetime = Field(default_factory=get_utc_now)
 
 
@@ -45,6 +45,8 @@ class ChannelSimulator(ABC):
     api_client: httpx.AsyncClient
     state: FakeState
     settings: Settings
+
+    referral_kinds: ClassVar[tuple[str, ...]] = ()
 
     @staticmethod
     def build_credentials(external_id: str) -> dict[str, str]:

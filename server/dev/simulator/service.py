@@ -11,7 +11,7 @@ from ansero.core.transactions import open_transaction
 from ansero.models.connections import Connection
 from dev.fakes.state import ChatKey, ChatMessage, FakeState
 from dev.simulator import queries
-from dev.simulator.channel import ChannelSimulator, Draft
+from dev.simulator.channel import ChannelSimulator, Draft, UnsupportedActionError
 from dev.simulator.registry import SIMULATORS
 
 
@@ -47,6 +47,8 @@ class Simulator:
     async def send_message(
         self, channel: ChannelSimulator, customer_id: str, draft: Draft
     ) -> ChatMessage:
+        if draft.referral and draft.referral.kind not in channel.referral_kinds:
+            raise UnsupportedActionError("Customers can’t send that on this channel.")
         message = ChatMessage(
             id=await channel.send_message(customer_id, draft),
             sender="customer",

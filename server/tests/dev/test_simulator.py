@@ -6,8 +6,8 @@ import pytest
 from ansero.core.enums import Channel
 from dev.simulator.app import create_simulator_app
 from dev.simulator.service import Simulator
-from tests.support.api import get_json, list_messages, send_message
-from tests.support.factories import create_message
+from tests.support.api import get_json, list_messages, list_only_thread_messages, send_message
+from tests.support.factories import create_connection, create_message
 
 
 @pytest.fixture
@@ -96,3 +96,25 @@ async def test_web_chat_customer_sees_and_reads_a_reply(
 
     assert messages[-1]["body"] == "Until six"
     assert (await list_messages(agent_client, conversation))[-1]["status"] == "read"
+
+
+@pytest.mark.parametrize(
+    ("channel", "kind"),
+    [
+        (Channel.WHATSAPP_OFFICIAL, "ad"),
+        (Channel.MESSENGER, "ad"),
+        (Channel.INSTAGRAM, "story_reply"),
+    ],
+)
+async def test_referral_reaches_the_thread(
+    session, settings, company, admin_client, simulator_client, context, channel, kind
+):
+    connection = await create_connection(session, settings, company, channel=channel)
+    path = f"/simulator/connections/{connection.id}/customers/+14155550101/messages"
+    draft = {"customer_name": "Marina", "body": "Hi", "referral": {"kind": kind, "headline": "Ad"}}
+
+    await simulator_client.post(path, json=draft)
+    await context.background.wait_until_idle()
+
+    [message] = await list_only_thread_messages(admin_client)
+    assert message["details"]["referral"]["kind"] == kind

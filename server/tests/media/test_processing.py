@@ -53,10 +53,17 @@ async def test_16_bit_grayscale_keeps_its_midtones(agent_client):
     assert image.getpixel((0, 0)) == (128, 128, 128)
 
 
-async def test_image_over_pixel_limit_is_refused(agent_client):
-    response = await post_media(agent_client, build_image((8000, 8000), "PNG", mode="1"))
+@pytest.mark.parametrize(("image_format", "size"), [("PNG", (5001, 5000)), ("JPEG", (8000, 6501))])
+async def test_image_over_pixel_limit_is_refused(agent_client, image_format, size):
+    response = await post_media(agent_client, build_image(size, image_format, mode="L"))
 
     assert response.json()["code"] == "media_too_large"
+
+
+async def test_50_megapixel_jpeg_is_accepted(agent_client):
+    response = await post_media(agent_client, build_image((8160, 6120), mode="L"))
+
+    assert response.status_code == 201
 
 
 async def test_sticker_is_padded_to_transparent_square(agent_client):

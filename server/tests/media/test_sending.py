@@ -8,6 +8,7 @@ import pytest
 
 from ansero.channels.capabilities import KILOBYTE, MEGABYTE
 from ansero.core.enums import Channel
+from ansero.features.media import outbound
 from ansero.features.outbox.tasks import sweep_outbox
 from dev.samples.recordings import build_audio, build_video
 from tests.support.api import list_messages, send_message
@@ -152,3 +153,20 @@ async def test_unanswered_upload_is_retried(agent_client, conversation, network,
     [message] = await list_messages(agent_client, conversation)
     assert message["status"] == "sent"
     assert len(network.get_json_bodies("/messages")) == 1
+
+
+async def test_message_is_retried_after_conversion_timeout(
+    agent_client, conversation, context, clock, monkeypatch
+):
+    media = await upload_media(agent_client, build_video(1))
+    with monkeypatch.context() as patch:
+        patch.setattr(outbound, "CONVERSION_TIMEOUT_SECONDS", 0)
+        await send_media(agent_client, conversation, media)
+    [postponed_message] = await list_messages(agent_client, conversation)
+
+    clock.advance_time(seconds=2)
+    await sweep_outbox(context)
+    await context.background.wait_until_idle()
+
+    [message] = await list_messages(agent_client, conversation)
+    assert (postponed_message["status"], message["status"]) == ("queued", "sent")

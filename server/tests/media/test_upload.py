@@ -131,6 +131,7 @@ async def test_markup_is_served_as_text_attachment(agent_client, content, file_n
         ("../reports/june.txt", "june.txt"),
         ("C:\\Users\\Ana\\june.txt", "june.txt"),
         ("june\u202e\r\n.txt", "june.txt"),
+        ("..", None),
         ("a" * 300 + ".txt", "a" * 120 + ".txt"),
     ],
 )

@@ -1,8 +1,9 @@
 import pytest
 
+from dev.samples.recordings import build_video
 from tests.support import factories
 from tests.support.api import list_messages, send_message
-from tests.support.media import build_image, upload_media
+from tests.support.media import build_image, build_pdf, upload_media
 from tests.support.templates import build_listed_template, send_template, sync_templates
 
 INVOICE_VALUES = {"header_invoice_number": "2041", "body_first_name": "Aisha", "button_1": "n 41"}
@@ -75,15 +76,27 @@ async def test_positional_values_are_sent_in_numeric_order(
     assert [item["text"] for item in component["parameters"]] == list(values.values())
 
 
-async def test_header_image_is_uploaded(agent_client, send_named_template, network, fake_state):
-    media = await upload_media(agent_client, build_image())
+@pytest.mark.parametrize(
+    ("media_type", "build_content", "expected_fields"),
+    [
+        ("image", build_image, {}),
+        ("video", lambda: build_video(1), {}),
+        ("document", build_pdf, {"filename": "upload"}),
+    ],
+)
+async def test_header_file_is_uploaded(
+    agent_client, conversation, network, fake_state, media_type, build_content, expected_fields
+):
+    header = {"type": "HEADER", "format": media_type.upper()}
+    fake_state.templates = [build_listed_template("result", header)]
+    template = (await sync_templates(agent_client, conversation.connection))["result"]
+    media = await upload_media(agent_client, build_content())
 
-    await send_named_template("scan_result", media_id=media["id"])
+    await send_template(agent_client, conversation, template, media_id=media["id"])
 
     [file_id] = fake_state.files
-    assert get_sent_components(network) == [
-        {"type": "header", "parameters": [{"type": "image", "image": {"id": file_id}}]}
-    ]
+    expected_parameter = {"type": media_type, media_type: {"id": file_id, **expected_fields}}
+    assert get_sent_components(network) == [{"type": "header", "parameters": [expected_parameter]}]
 
 
 @pytest.mark.parametrize(
@@ -138,3 +151,23 @@ async def test_button_tap_quotes_the_template(
 
     prompt, answer = await list_messages(agent_client, conversation)
     assert (answer["body"], answer["reply_to_id"]) == ("Reschedule", prompt["id"])
+
+
+async def test_reply_quotes_the_template(
+    agent_client, conversation, send_named_template, fake_state
+):
+    message = (await send_named_template("check_up_due", {"body_1": "Aisha"})).json()
+
+    await send_message(agent_client, conversation, reply_to_id=message["id"])
+
+    delivered_template, delivered_reply = fake_state.messages.values()
+    assert delivered_reply.reply_to_id == delivered_template.id
+
+
+async def test_reaction_reaches_the_template(agent_client, send_named_template, fake_state):
+    message = (await send_named_template("check_up_due", {"body_1": "Aisha"})).json()
+
+    await agent_client.put(f"/messages/{message['id']}/reaction", json={"emoji": "👍"})
+
+    [delivered_template] = fake_state.messages.values()
+    assert delivered_template.reactions == {"company": "👍"}

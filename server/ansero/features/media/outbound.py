@@ -1,6 +1,7 @@
 """Prepares stored media for a channel."""
 
 import asyncio
+from contextlib import suppress
 
 from ansero.channels.capabilities import Capabilities, MediaRule
 from ansero.channels.errors import ChannelError, FailureKind
@@ -54,6 +55,12 @@ async def prepare_outbound_media(
         raise ChannelError(FailureKind.MESSAGE, "this channel cannot take this file") from error
     signed_url = build_signed_url(settings, media.id, context.clock(), variant=variant)
     return OutboundMedia(content, file.mime_type, file.file_name, signed_url)
+
+
+async def convert_in_advance(context: AppContext, capabilities: Capabilities, media: Media) -> None:
+    """Transcoding at the due time would delay a scheduled message. Dispatch reports any error."""
+    with suppress(MediaError):
+        await _create_variant(context.settings, media, _get_rule(capabilities, media))
 
 
 async def _create_variant(settings: Settings, media: Media, rule: MediaRule) -> str:

@@ -77,7 +77,9 @@ def clean_file_name(file_name: str | None) -> str | None:
     path = PureWindowsPath(
         "".join(item for item in characters if not unicodedata.category(item).startswith("C"))
     )
-    return (path.stem[:MAX_FILE_STEM_LENGTH] + path.suffix[:MAX_EXTENSION_LENGTH]).strip() or None
+    name = path.stem[:MAX_FILE_STEM_LENGTH] + path.suffix[:MAX_EXTENSION_LENGTH]
+    # The phone saves the file under this name, and ".." would name a directory there.
+    return name.strip().rstrip(". ") or None
 
 
 async def _yield_chunk(content: bytes) -> AsyncIterator[bytes]:

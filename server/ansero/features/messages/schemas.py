@@ -28,7 +28,6 @@ class MessageContent(RequestModel):
 
     type: MessageType = MessageType.TEXT
     body: Body | None = None
-    media_id: UUID | None = None
     interactive: Interactive | None = None
     template: TemplateSelection | None = Field(
         default=None, description="Its text replaces body. media_id is its header's file."
@@ -40,8 +39,6 @@ class MessageContent(RequestModel):
             raise ValueError(f"body must not be empty for type {self.type}")
         if (self.template is not None) != (self.type == MessageType.TEMPLATE):
             raise ValueError("template must be set if and only if type is template")
-        if not self.template and (self.media_id is not None) != (self.type in MEDIA_TYPES):
-            raise ValueError("media_id must be set if and only if type is a media type")
         if (self.interactive is not None) != (self.type == MessageType.INTERACTIVE):
             raise ValueError("interactive must be set if and only if type is interactive")
         return self
@@ -49,6 +46,7 @@ class MessageContent(RequestModel):
 
 class MessageCreate(MessageContent):
     client_id: UUID
+    media_id: UUID | None = None
     direction: Literal[Direction.OUT, Direction.NOTE] = Direction.OUT
     reply_to_id: UUID | None = None
     forwarded_message_id: UUID | None = Field(
@@ -59,6 +57,12 @@ class MessageCreate(MessageContent):
     is_claim: bool = Field(
         default=False, description="Refuse the reply if a colleague has the conversation."
     )
+
+    @model_validator(mode="after")
+    def validate_media_id(self) -> Self:
+        if not self.template and (self.media_id is not None) != (self.type in MEDIA_TYPES):
+            raise ValueError("media_id must be set if and only if type is a media type")
+        return self
 
     @model_validator(mode="after")
     def refuse_rating_request(self) -> Self:

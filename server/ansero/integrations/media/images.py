@@ -1,7 +1,6 @@
 import shutil
 import struct
-from collections.abc import Iterator
-from contextlib import contextmanager
+from dataclasses import dataclass
 from pathlib import Path
 
 from PIL import Image, ImageOps
@@ -26,35 +25,47 @@ DECODER_ERRORS = (
     struct.error,
 )
 
+# Admits the 48 and 50 megapixel sensors of phones.
+MAX_JPEG_PIXEL_COUNT = 52_000_000
 MAX_PHOTO_SIDE = 2560
 THUMBNAIL_SIDE = 640
 STICKER_SIZE = (512, 512)
+STICKER_METADATA = MediaMetadata("image/webp", *STICKER_SIZE)
 DEFAULT_QUALITY = 85
 QUALITY_STEPS = (DEFAULT_QUALITY, 65, 45, 25, 5)
 
 
+@dataclass(frozen=True)
+class DecodedImage:
+    # The first frame: upright, in RGB or RGBA, and within MAX_PHOTO_SIDE.
+    image: Image.Image
+    source_format: str | None
+    # Describes the source file, if it is animated.
+    animation: MediaMetadata | None
+
+
 def normalize_photo(source: Path, destination: Path, thumbnail_path: Path) -> MediaMetadata:
     """Store an upright image without EXIF data, which can hold the phone's location."""
-    with _open_image(source) as original:
-        metadata = _copy_animation(original, source, destination)
-        image = _convert_pixels(original)
-        is_lossless = original.format == "PNG" or image.mode == "RGBA"
-    save_thumbnail(image, thumbnail_path)
-    return metadata or _save_image(image, destination, "image/png" if is_lossless else "image/jpeg")
+    decoded = _decode_image(source)
+    save_thumbnail(decoded.image, thumbnail_path)
+    if decoded.animation:
+        shutil.copyfile(source, destination)
+        return decoded.animation
+    is_lossless = decoded.source_format == "PNG" or decoded.image.mode == "RGBA"
+    return _save_image(decoded.image, destination, "image/png" if is_lossless else "image/jpeg")
 
 
 def normalize_sticker(source: Path, destination: Path) -> MediaMetadata:
-    with _open_image(source) as original:
-        is_sticker = original.format == "WEBP" and original.size == STICKER_SIZE
-        if is_sticker and (metadata := _copy_animation(original, source, destination)):
-            return metadata
-        image = _convert_pixels(original).convert("RGBA")
-    return _save_image(ImageOps.pad(image, STICKER_SIZE), destination, "image/webp")
+    decoded = _decode_image(source)
+    if decoded.animation == STICKER_METADATA:
+        shutil.copyfile(source, destination)
+        return STICKER_METADATA
+    image = ImageOps.pad(decoded.image.convert("RGBA"), STICKER_SIZE)
+    return _save_image(image, destination, STICKER_METADATA.mime_type)
 
 
 def convert_image(source: Path, destination: Path, mime_type: str, max_size_bytes: int) -> None:
-    with _open_image(source) as original:
-        image = _convert_pixels(original)
+    image = _decode_image(source).image
     for quality in QUALITY_STEPS:
         _save_image(image, destination, mime_type, quality)
         if destination.stat().st_size <= max_size_bytes:
@@ -67,23 +78,20 @@ def save_thumbnail(image: Image.Image, path: Path) -> None:
     _save_image(image.resize(_fit_size(image, side)), path, "image/jpeg")
 
 
-@contextmanager
-def _open_image(path: Path) -> Iterator[Image.Image]:
+def _decode_image(path: Path) -> DecodedImage:
     with path.open("rb") as file:
         try:
-            image = Image.open(file, formats=INPUT_FORMATS)
-            require_pixel_limit(*image.size)
-            # A JPEG decodes directly to a smaller size, which bounds memory use.
-            image.draft(None, _fit_size(image, MAX_PHOTO_SIDE * 3 // 4))
-            # Counting frames parses the whole file, so damage surfaces inside this block.
-            image.info["frame_count"] = getattr(image, "n_frames", 1)
-            image.load()
-            ImageOps.exif_transpose(image, in_place=True)
+            original = Image.open(file, formats=INPUT_FORMATS)
+            require_pixel_limit(*original.size, MAX_JPEG_PIXEL_COUNT)
+            # Only a JPEG can decode directly to a smaller size.
+            original.draft(None, _fit_size(original, MAX_PHOTO_SIDE * 3 // 4))
+            require_pixel_limit(*original.size)
+            animation = _describe_animation(original)
+            return DecodedImage(_convert_pixels(original), original.format, animation)
         except Image.DecompressionBombError as error:
             raise MediaTooLargeError(str(error)) from error
         except DECODER_ERRORS as error:
             raise InvalidMediaError("file is not a complete image in a known format") from error
-        yield image
 
 
 def _fit_size(image: Image.Image, side: int) -> tuple[int, int]:
@@ -92,21 +100,24 @@ def _fit_size(image: Image.Image, side: int) -> tuple[int, int]:
 
 
 def _convert_pixels(image: Image.Image) -> Image.Image:
+    """Every conversion and rotation copies the pixels, so as few as possible precede scaling."""
+    image.load()
     if image.mode == "I;16":
         # convert() clips 16-bit samples instead of scaling them.
         image = image.point(lambda sample: sample / 256)
     if image.mode not in ("RGB", "RGBA"):
         image.info.pop("icc_profile", None)
-    image = image.convert("RGBA" if image.has_transparency_data else "RGB")
+    mode = "RGBA" if image.has_transparency_data else "RGB"
+    if image.mode != mode:
+        image = image.convert(mode)
     image.thumbnail((MAX_PHOTO_SIDE, MAX_PHOTO_SIDE))
-    return image
+    return ImageOps.exif_transpose(image)
 
 
-def _copy_animation(image: Image.Image, source: Path, destination: Path) -> MediaMetadata | None:
+def _describe_animation(image: Image.Image) -> MediaMetadata | None:
     mime_type = ANIMATED_MIME_TYPES.get(image.format or "")
-    if mime_type is None or image.info["frame_count"] == 1:
+    if mime_type is None or getattr(image, "n_frames", 1) == 1:
         return None
-    shutil.copyfile(source, destination)
     return MediaMetadata(mime_type, *image.size)
 
 

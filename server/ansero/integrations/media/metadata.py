@@ -2,8 +2,8 @@ from dataclasses import dataclass
 
 from ansero.integrations.media.errors import MediaTooLargeError
 
-# Admits the 48 and 50 megapixel sensors of phones.
-MAX_PIXEL_COUNT = 52_000_000
+# Admits the 24 megapixel HEIC photos of iPhones. A decoded pixel takes 4 bytes.
+MAX_PIXEL_COUNT = 25_000_000
 
 
 @dataclass(frozen=True)
@@ -15,6 +15,6 @@ class MediaMetadata:
     waveform: list[int] | None = None
 
 
-def require_pixel_limit(width: int, height: int) -> None:
-    if width * height > MAX_PIXEL_COUNT:
-        raise MediaTooLargeError(f"pixel count must be <= {MAX_PIXEL_COUNT}, got {width}x{height}")
+def require_pixel_limit(width: int, height: int, max_pixel_count: int = MAX_PIXEL_COUNT) -> None:
+    if width * height > max_pixel_count:
+        raise MediaTooLargeError(f"pixel count must be <= {max_pixel_count}, got {width}x{height}")

@@ -35,6 +35,8 @@ DEFAULT_EXECUTOR = ThreadPoolExecutor(2, thread_name_prefix="media")
 
 async def detect_media_type(path: Path) -> MessageType:
     def detect_type() -> MessageType:
+        if documents.is_text_file(path):
+            return MessageType.DOCUMENT
         if filetype.guess_extension(path) in PHOTO_EXTENSIONS:
             return MessageType.IMAGE
         if not (filetype.is_video(path) or filetype.is_audio(path)):

@@ -9,6 +9,7 @@ from dev.simulator.channel import ChannelSimulator, Draft, UnsupportedActionErro
 
 class MessengerSimulator(ChannelSimulator):
     webhook_object: ClassVar[str] = "page"
+    referral_kinds: ClassVar[tuple[str, ...]] = ("ad",)
 
     @staticmethod
     def build_credentials(external_id: str) -> dict[str, str]:
@@ -59,6 +60,10 @@ class MessengerSimulator(ChannelSimulator):
     def _build_content(self, draft: Draft) -> dict[str, Any]:
         if draft.location or draft.contact_card:
             raise UnsupportedActionError("Customers can’t share that on this channel.")
+        if draft.referral and draft.referral.kind == "story_reply":
+            return {"reply_to": {"story": {"url": draft.referral.url}}}
+        if draft.referral:
+            return {"referral": {"ads_context_data": {"ad_title": draft.referral.headline}}}
         if draft.file_id:
             file = self.state.files[draft.file_id]
             payload = {"url": f"{self.state.base_url}{file.path}/{file.name or file.id}"}
@@ -69,6 +74,7 @@ class MessengerSimulator(ChannelSimulator):
 
 class InstagramSimulator(MessengerSimulator):
     webhook_object = "instagram"
+    referral_kinds = ("ad", "story_reply")
 
     async def send_receipts(self, customer_id: str, message_id: str) -> None:
         await self.post_event(customer_id, read={"mid": message_id})

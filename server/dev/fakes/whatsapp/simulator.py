@@ -8,6 +8,8 @@ from dev.simulator.channel import ChannelSimulator, Draft
 
 
 class WhatsAppSimulator(ChannelSimulator):
+    referral_kinds = ("ad",)
+
     @staticmethod
     def build_credentials(external_id: str) -> dict[str, str]:
         return {
@@ -21,8 +23,8 @@ class WhatsAppSimulator(ChannelSimulator):
         message = build_message(customer_id, message_type, content, draft.sent_at)
         if draft.reply_to_id:
             message["context"] = {"id": draft.reply_to_id}
-        if draft.referral:
-            message["referral"] = draft.referral
+        if ad := draft.referral:
+            message["referral"] = {"source_url": ad.url, "headline": ad.headline, "body": ad.body}
         contact = build_contact(customer_id, draft.customer_name)
         await self._post_value(contacts=[contact], messages=[message])
         return str(message["id"])

@@ -10,9 +10,24 @@ const acceptedFiles = {
   document: '',
 };
 
-const sampleAttachments = {
-  location: { latitude: 37.7955, longitude: -122.3937, name: 'Ferry Building' },
-  contact_card: { name: 'Joanna Wright', phones: ['+1 415-555-0114'] },
+const sampleDrafts = {
+  location: {
+    type: 'location',
+    location: { latitude: 37.7955, longitude: -122.3937, name: 'Ferry Building' },
+  },
+  contact_card: {
+    type: 'contact_card',
+    contact_card: { name: 'Joanna Wright', phones: ['+1 415-555-0114'] },
+  },
+  ad: {
+    body: 'Is this offer still on?',
+    referral: { kind: 'ad', url: 'https://ads.example/1', headline: 'Whitening in one visit' },
+  },
+  story_reply: {
+    body: 'What a result!',
+    referral: { kind: 'story_reply', url: 'https://stories.example/1' },
+  },
+  unsupported: { type: 'unsupported' },
 };
 
 const textInput = getElement('text');
@@ -97,8 +112,8 @@ getElement('composer').onsubmit = async (event) => {
 getElement('attachment').onchange = async (event) => {
   const type = event.target.value;
   event.target.value = '';
-  if (type in sampleAttachments) {
-    await sendDraft({ type, [type]: sampleAttachments[type] });
+  if (type in sampleDrafts) {
+    await sendDraft(sampleDrafts[type]);
     return;
   }
   fileInput.value = '';

@@ -54,6 +54,9 @@
             <option value="sticker">Sticker</option>
             <option value="location">Location</option>
             <option value="contact_card">Contact card</option>
+            <option value="ad">Ad reply</option>
+            <option value="story_reply">Story reply</option>
+            <option value="unsupported">Unsupported</option>
           </select>
           <input id="file" type="file" hidden />
           <input id="text" aria-label="Message" placeholder="Message" required autocomplete="off" />

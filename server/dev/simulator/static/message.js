@@ -10,6 +10,7 @@ const typeLabels = {
   document: 'Document',
   location: '📍 Location',
   contact_card: '👤 Contact card',
+  unsupported: 'Unsupported message',
   deleted: 'This message was deleted',
 };
 
