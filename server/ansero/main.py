@@ -6,7 +6,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from ansero.api.error_handlers import REPLAY_HEADER, add_error_handlers
-from ansero.api.middleware import JsonErrorMiddleware, RequestLogMiddleware
+from ansero.api.middleware import JsonErrorMiddleware, NoStoreMiddleware, RequestLogMiddleware
 from ansero.api.routers import ROUTERS
 from ansero.core.context import AppContext, open_context
 from ansero.core.logs import configure_logging
@@ -50,6 +50,7 @@ def create_app() -> FastAPI:
         app.include_router(router, max_body_size=MAX_BODY_SIZE_BYTES)
     add_error_handlers(app)
     app.add_middleware(JsonErrorMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     # Requests carry bearer tokens and no cookies, so another origin gains nothing by calling.
     app.add_middleware(
         CORSMiddleware,

@@ -57,12 +57,22 @@ async function fetchWithTimeout(fetch: Fetch, request: Request): Promise<Respons
       signal: controller.signal,
     });
     const { status, headers } = response;
-    return new Response((await response.text()) || null, { status, headers });
+    return new Response((await readBody(response, controller.signal)) || null, { status, headers });
   } catch (cause) {
     throw new NetworkError(`${request.method} request received no response`, { cause });
   } finally {
     clearTimeout(timeout);
   }
+}
+
+/** On Android, text() of expo/fetch never settles if the body is aborted or its connection drops. */
+function readBody(response: Response, signal: AbortSignal): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const rejectAsAborted = () => reject(new Error('signal was aborted before the body ended'));
+    if (signal.aborted) rejectAsAborted();
+    signal.addEventListener('abort', rejectAsAborted);
+    response.text().then(resolve, reject);
+  });
 }
 
 export async function requireSuccess(response: Response): Promise<Response> {

@@ -45,3 +45,16 @@ test("has no label for the phone's own zone", () => {
 
   expect(getTimeZoneLabel(phoneTimeZone, '2027-01-15T12:00:00Z')).toBeNull();
 });
+
+describe('a time zone that the phone does not know', () => {
+  const local = { date: '2027-01-15', time: '14:30' };
+  const instant = new Date(2027, 0, 15, 14, 30);
+
+  test('shows an instant in the zone of the phone', () => {
+    expect(convertToLocal(instant, 'Europe/Unknown')).toEqual(local);
+  });
+
+  test('reads a wall-clock time in the zone of the phone', () => {
+    expect(convertToInstant(local, 'Europe/Unknown')).toEqual(instant);
+  });
+});

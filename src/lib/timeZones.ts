@@ -9,13 +9,14 @@ type Instant = Date | number | string;
 /** Returns what a clock in `timeZone` shows at `instant`. */
 export function convertToLocal(instant: Instant, timeZone: string): LocalDateTime {
   const date = new Date(instant);
-  const isoText = addMinutes(date, tzOffset(timeZone, date)).toISOString();
+  const isoText = addMinutes(date, getOffsetMinutes(timeZone, date)).toISOString();
   return { date: isoText.slice(0, 10), time: isoText.slice(11, 16) };
 }
 
 /** A time that a daylight-saving change skips moves forward by the length of the gap. */
 export function convertToInstant({ date, time }: LocalDateTime, timeZone: string): Date {
   const fields = new Date(`${date}T${time}:00Z`);
+  if (Number.isNaN(tzOffset(timeZone, fields))) return new Date(`${date}T${time}:00`);
   const zonedDate = new TZDateMini(
     fields.getUTCFullYear(),
     fields.getUTCMonth(),
@@ -35,6 +36,12 @@ export function isSkippedTime(local: LocalDateTime, timeZone: string): boolean {
 /** Returns a label such as "New York time", or null if the phone's clock agrees at `instant`. */
 export function getTimeZoneLabel(timeZone: string, instant: Instant): string | null {
   const date = new Date(instant);
-  if (tzOffset(timeZone, date) === -date.getTimezoneOffset()) return null;
+  if (getOffsetMinutes(timeZone, date) === -date.getTimezoneOffset()) return null;
   return `${timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ')} time`;
+}
+
+/** A phone with an old time zone database lacks names such as Europe/Kyiv, and uses its own zone. */
+function getOffsetMinutes(timeZone: string, date: Date): number {
+  const offsetMinutes = tzOffset(timeZone, date);
+  return Number.isNaN(offsetMinutes) ? -date.getTimezoneOffset() : offsetMinutes;
 }

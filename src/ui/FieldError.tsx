@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Typography } from './Typography';
+import { useAnnouncement } from './useAnnouncement';
 import { iconSize, spacing } from '../theme/tokens';
 
 type Props = { message?: string };
 
 export function FieldError({ message }: Props) {
+  useAnnouncement(message);
   if (!message) return null;
 
   return (

@@ -2,6 +2,7 @@ import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { fieldStyles } from './fieldStyles';
+import { MAX_FONT_SCALE } from './Typography';
 import { useColors, useColorSchemeName } from '../theme/ThemeProvider';
 
 export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
@@ -15,6 +16,7 @@ export function Input({ style, ...inputProps }: InputProps) {
       placeholderTextColor={colors.textHint}
       cursorColor={colors.accent}
       keyboardAppearance={scheme}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...inputProps}
       style={[fieldStyles.input, { color: colors.text }, style]}
     />

@@ -18,6 +18,8 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { BackgroundContext } from './BackgroundContext';
+import { OverlayToast } from './OverlayToast';
+import { useCloseOnBlur } from './useCloseOnBlur';
 import { useOverlayQueue } from './useOverlayQueue';
 import { useColors } from '../theme/ThemeProvider';
 import { durationMs } from '../theme/tokens';
@@ -50,6 +52,7 @@ export function Overlay({ isOpen, onClose, onClosed, hasContentFade = true, chil
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const notifyClosed = useEffectEvent(() => onClosed?.());
+  useCloseOnBlur(isOpen, onClose);
 
   if (isOpen && isFirstInQueue && !hasNativeModal) setPhase('presented');
 
@@ -98,6 +101,7 @@ export function Overlay({ isOpen, onClose, onClosed, hasContentFade = true, chil
             <BackgroundContext value="card">{children}</BackgroundContext>
           </DepthContext>
         </Animated.View>
+        {Platform.OS === 'android' && <OverlayToast />}
         {/* Absorbs a second tap during the exit animation. */}
         {!isOpen && <View style={StyleSheet.absoluteFill} />}
       </GestureHandlerRootView>

@@ -1,4 +1,6 @@
-import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { createNavigationContainerRef, createStaticNavigation } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { Sheet } from './Sheet';
@@ -31,6 +33,18 @@ test('calls onClose for the hardware back button', () => {
   render(buildSheet({ onClose }));
 
   fireEvent(screen.getByText('Status'), 'requestClose');
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('calls onClose when another screen opens above its own', () => {
+  const onClose = jest.fn();
+  const screens = { Inbox: () => buildSheet({ onClose }), Conversation: () => null };
+  const Navigation = createStaticNavigation(createNativeStackNavigator({ screens }));
+  const navigationRef = createNavigationContainerRef();
+  render(<Navigation ref={navigationRef} />);
+
+  act(() => navigationRef.navigate('Conversation'));
 
   expect(onClose).toHaveBeenCalledTimes(1);
 });

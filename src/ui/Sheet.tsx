@@ -64,7 +64,10 @@ export function Sheet({ isOpen, onClosed, isFlush, isFullHeight, children, ...sl
             footerComponent={hasFooter ? SheetFooter : undefined}
             onClose={handleSheetClose}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView
+              keyboardDismissMode="on-drag"
+              keyboardShouldPersistTaps="handled"
+            >
               <View style={[!isFlush && styles.paddedContent, { paddingBottom }]}>{children}</View>
             </BottomSheetScrollView>
           </BottomSheet>

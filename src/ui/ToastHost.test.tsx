@@ -1,5 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 
+import { OverlayToast } from './OverlayToast';
 import { showToast } from './toast';
 import { ToastHost } from './ToastHost';
 
@@ -18,4 +19,20 @@ test.each([
 
   act(() => jest.advanceTimersByTime(1));
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+});
+
+test('shows the copy for overlays for as long as the toast', () => {
+  const countCards = () => screen.queryAllByText('Saved', { includeHiddenElements: true }).length;
+  render(
+    <>
+      <ToastHost />
+      <OverlayToast />
+    </>,
+  );
+
+  act(() => showToast({ tone: 'success', title: 'Saved' }));
+  expect(countCards()).toBe(2);
+
+  act(() => jest.advanceTimersByTime(2600));
+  expect(countCards()).toBe(1);
 });

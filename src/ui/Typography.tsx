@@ -4,7 +4,7 @@ import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/ThemeProvider';
 import { fontFamily, type FontWeight, textStyles, type TextVariant } from '../theme/typography';
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 type Props = TextProps & {
   variant?: TextVariant;
@@ -33,6 +33,7 @@ export function Typography({
         { color: colors[color], textAlign: align },
         weight && { fontFamily: fontFamily[weight] },
         isTabular && styles.tabular,
+        textProps.adjustsFontSizeToFit && styles.fitted,
         style,
       ]}
     />
@@ -41,4 +42,6 @@ export function Typography({
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
+  // A fixed line height does not shrink, so iOS can reduce the font to 4 points to make it fit.
+  fitted: { lineHeight: undefined },
 });

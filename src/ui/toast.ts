@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
 
 const DURATION_MS = 2600;
 const ERROR_DURATION_MS = 5000;
@@ -11,12 +12,16 @@ export type ToastContent = {
   onPress?: () => void;
 };
 
+export const useToastStore = create<{ content?: ToastContent }>(() => ({}));
+
 export function showToast(content: ToastContent): void {
   const { tone, title, detail } = content;
   Toast.show({
     type: 'card',
     props: content,
     visibilityTime: tone === 'error' ? ERROR_DURATION_MS : DURATION_MS,
+    onShow: () => useToastStore.setState({ content }),
+    onHide: () => useToastStore.setState({ content: undefined }),
   });
   AccessibilityInfo.announceForAccessibility(detail ? `${title}. ${detail}` : title);
 }

@@ -42,6 +42,21 @@ class RequestLogMiddleware:
             await self.app(scope, receive, send_and_log)
 
 
+class NoStoreMiddleware:
+    """iOS writes a response without Cache-Control to a disk cache that outlives a sign-out."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_cache_control(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message).setdefault("Cache-Control", "no-store")
+            await send(message)
+
+        await self.app(scope, receive, send_with_cache_control)
+
+
 class JsonErrorMiddleware:
     """Gives the API's error shape to the two failures that exception handlers do not reach.
 

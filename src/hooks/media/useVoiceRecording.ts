@@ -59,7 +59,11 @@ export function useVoiceRecording(onError: () => void) {
   useEffect(() => {
     let isMounted = true;
     mediaLibrary.playback.setSuspended(true);
-    setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true })
+    setAudioModeAsync({
+      allowsRecording: true,
+      playsInSilentMode: true,
+      interruptionMode: 'doNotMix',
+    })
       .then(() => recorder.prepareToRecordAsync())
       .then(() => isMounted && handlePrepared())
       .catch(() => isMounted && handleError());

@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { useToastStore } from './toast';
+import { ToastCard } from './ToastCard';
+import { spacing } from '../theme/tokens';
+
+/** A copy of the current toast. An Android modal is a separate window that covers ToastHost. */
+export function OverlayToast() {
+  const insets = useSafeAreaInsets();
+  const content = useToastStore((state) => state.content);
+  if (!content) return null;
+
+  return (
+    <View aria-hidden style={[styles.container, { top: insets.top + spacing.sm }]}>
+      <ToastCard {...content} isVisible onDismiss={() => Toast.hide()} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', left: 0, right: 0, alignItems: 'center' },
+});
