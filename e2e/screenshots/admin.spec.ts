@@ -67,6 +67,16 @@ test('company settings', async ({ app, page, demo, capture }) => {
   await capture('admin-time-zones');
 });
 
+test('loading', async ({ app, page, demo, capture }) => {
+  await page.route('**/{professionals,company/region-options}', () => undefined);
+  await app.signIn(demo.admin);
+  await openFromMore(page, 'Team admin');
+  await page.getByRole('tab', { name: 'Professionals' }).click();
+  await capture('admin-loading');
+  await page.getByRole('button', { name: 'Company settings' }).click();
+  await capture('admin-company-loading');
+});
+
 test('empty, long text, no match and offline', async ({ app, page, emptyCompany, capture }) => {
   await app.signIn(emptyCompany.admin);
   const queue = await emptyCompany.createQueue('Orthodontics, implants and follow-up care');

@@ -1,37 +1,19 @@
 import { act, renderAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { RootNavigator } from './RootNavigator';
-import { buildConversation, USER_ID } from '../../test/factories';
-import { createFakePhone } from '../../test/fakePhone';
-import { createFakeServer } from '../../test/fakeServer/createFakeServer';
-import { defineRoute } from '../../test/fakeServer/defineRoute';
+import { USER_ID } from '../../test/factories';
+import {
+  BANNER_LABEL,
+  conversation,
+  createDevices,
+  emitNotification,
+  notification,
+  pushMessage,
+} from '../../test/notifications';
 import { buildPushMessage } from '../api/notifications';
-import type { Schemas } from '../api/types';
 import { AppProviders } from '../providers/AppProviders';
 
-const BANNER_LABEL = 'Notification, Marina Costa: Are you open?';
 const CONVERSATION_LABEL = 'Conversation actions';
-
-const conversation = buildConversation({ assignee_id: USER_ID, status: 'open', unread: 1 });
-const notification: Schemas['NotificationRead'] = {
-  id: 'notification-1',
-  kind: 'message',
-  title: 'Marina Costa',
-  body: 'Are you open?',
-  person_name: 'Marina Costa',
-  photo_url: null,
-  channel: 'whatsapp_official',
-  conversation_id: conversation.id,
-  message_id: null,
-  connection_id: null,
-  channel_key: null,
-};
-const pushMessage = buildPushMessage(notification, USER_ID);
-
-function createDevices() {
-  const server = createFakeServer({ conversations: [conversation] });
-  return { server, phone: createFakePhone(server) };
-}
 
 async function launchApp({ server, phone } = createDevices()) {
   const context = await phone.launchSignedIn();
@@ -41,77 +23,33 @@ async function launchApp({ server, phone } = createDevices()) {
     </AppProviders>,
   );
   await waitFor(() => expect(context.runtime.queryClient.isFetching()).toBe(0));
-  const emitNotification = () =>
-    act(async () => server.socket.emitFrame({ type: 'notification.new', data: notification }));
-  return { server, phone, emitNotification, ...context };
+  return { server, phone, ...context };
 }
 
-describe('in the foreground', () => {
-  test('a banner opens its conversation', async () => {
-    const { emitNotification } = await launchApp();
-    await emitNotification();
+test('a banner over an edited form opens its conversation once the edit is discarded', async () => {
+  const { server } = await launchApp();
+  await userEvent.press(screen.getByText('More'));
+  await userEvent.press(screen.getByText('Settings'));
+  await userEvent.press(screen.getByText('Change password'));
+  await userEvent.paste(screen.getByLabelText('New password'), 'battery staple');
+  await emitNotification(server);
 
-    await userEvent.press(screen.getByLabelText(BANNER_LABEL));
+  await userEvent.press(screen.getByLabelText(BANNER_LABEL));
+  expect(screen.queryByLabelText(CONVERSATION_LABEL)).not.toBeOnTheScreen();
+  await userEvent.press(await screen.findByText('Discard'));
 
-    expect(await screen.findByLabelText(CONVERSATION_LABEL)).toBeOnTheScreen();
-    expect(screen.queryByLabelText(BANNER_LABEL)).not.toBeOnTheScreen();
-  });
-
-  test('a push and its socket event show one banner', async () => {
-    const { phone, emitNotification } = await launchApp();
-    await act(async () => phone.push.receivePush(pushMessage));
-    await userEvent.press(screen.getByLabelText('Dismiss notification'));
-
-    await emitNotification();
-
-    expect(screen.queryByLabelText(BANNER_LABEL)).not.toBeOnTheScreen();
-  });
-
-  test('the conversation on screen gets no banner', async () => {
-    const { emitNotification } = await launchApp();
-    await userEvent.press(await screen.findByText(conversation.contact.name));
-
-    await emitNotification();
-
-    expect(screen.queryByLabelText(BANNER_LABEL)).not.toBeOnTheScreen();
-  });
-
-  test('no banner appears with notifications switched off', async () => {
-    const { preferences, emitNotification } = await launchApp();
-    await act(async () => preferences.setState({ areNotificationsEnabled: false }));
-
-    await emitNotification();
-
-    expect(screen.queryByLabelText(BANNER_LABEL)).not.toBeOnTheScreen();
-  });
-
-  test('a push for the previous user of the phone is ignored', async () => {
-    const { phone } = await launchApp();
-
-    await act(async () => phone.push.receivePush(buildPushMessage(notification, 'previous-user')));
-
-    expect(screen.queryByLabelText(BANNER_LABEL)).not.toBeOnTheScreen();
-  });
+  expect(await screen.findByLabelText(CONVERSATION_LABEL)).toBeOnTheScreen();
+  expect(screen.queryByLabelText(BANNER_LABEL)).not.toBeOnTheScreen();
 });
 
-test.each([
-  { has_push_gateway: false, expected: [pushMessage] },
-  { has_push_gateway: true, expected: [] },
-])(
-  'a socket event in the background is presented only without a relay: $has_push_gateway',
-  async ({ has_push_gateway, expected }) => {
-    const devices = createDevices();
-    devices.server.addRoutes([
-      defineRoute('put', '/me/device-token', () => ({ has_push_gateway })),
-    ]);
-    const { phone, emitNotification } = await launchApp(devices);
-    await act(async () => phone.setForeground(false));
+test('the conversation on screen gets no banner', async () => {
+  const { server } = await launchApp();
+  await userEvent.press(await screen.findByText(conversation.contact.name));
 
-    await emitNotification();
+  await emitNotification(server);
 
-    expect(phone.push.state.delivered).toEqual(expected);
-  },
-);
+  expect(screen.queryByLabelText(BANNER_LABEL)).not.toBeOnTheScreen();
+});
 
 test('a tap that launches the app opens its conversation only at that launch', async () => {
   const devices = createDevices();
@@ -144,27 +82,4 @@ test('signing out removes the badge and all delivered notifications', async () =
   await act(auth.signOut);
 
   expect(phone.push.state).toMatchObject({ badgeCount: 0, delivered: [] });
-});
-
-test('the permission prompt appears at the first launch only', async () => {
-  const devices = createDevices();
-  await launchApp(devices);
-  await screen.unmountAsync();
-
-  await launchApp(devices);
-
-  expect(devices.phone.push.state.promptCount).toBe(1);
-});
-
-test('switching notifications off removes the registered token', async () => {
-  const { server, preferences } = await launchApp();
-
-  await act(async () => preferences.setState({ areNotificationsEnabled: false }));
-
-  await waitFor(() =>
-    expect(server.requests.filter(({ line }) => line.endsWith('/device-token'))).toMatchObject([
-      { line: 'PUT /me/device-token', body: { token: 'device-token', platform: 'android' } },
-      { line: 'DELETE /me/device-token' },
-    ]),
-  );
 });

@@ -123,10 +123,4 @@ async def _build_request(session: AsyncSession, demo: Demo, line: Line) -> TeamM
         .where(Message.media_id.is_not(None))
         .limit(1)
     )
-    source = sources.one()
-    return TeamMessageCreate(
-        client_id=uuid4(),
-        body=source.body,
-        media_id=source.media_id,
-        forwarded_message_id=source.id,
-    )
+    return TeamMessageCreate(client_id=uuid4(), forwarded_message_id=sources.one().id)

@@ -30,6 +30,12 @@ async def test_form_replaces_password(client, user, url):
     assert (await sign_in(client, user.email, PASSWORD)).status_code == 401
 
 
+async def test_result_page_names_the_server(client, url, settings):
+    response = await submit_form(client, url)
+
+    assert settings.public_url.removeprefix("https://") in response.text
+
+
 async def test_opening_link_does_not_use_it(client, user, url):
     await client.get(url)
 

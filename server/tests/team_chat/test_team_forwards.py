@@ -2,6 +2,8 @@ from uuid import UUID
 
 import pytest
 
+from ansero.core.content import MessageDetails
+from ansero.features.team_chat.forwards import MAP_URL
 from ansero.models.media import Media
 from tests.support.api import get_sync_cursor, list_changes, list_only_thread_messages
 from tests.support.factories import create_message, create_note
@@ -9,10 +11,9 @@ from tests.support.media import download_file, list_stored_files, upload_media
 from tests.support.team_chat import list_team_messages, post_team_message
 
 
-async def forward_message(client, message):
-    media_id = message.media_id and str(message.media_id)
+async def forward_message(client, message, body=None, **fields):
     return await post_team_message(
-        client, body=message.body, media_id=media_id, forwarded_message_id=str(message.id)
+        client, body=body, forwarded_message_id=str(message.id), **fields
     )
 
 
@@ -34,6 +35,31 @@ async def test_copy_names_its_source(agent_client, session, conversation, agent)
         "contact_name": "Marina Costa",
         "direction": "note",
     }
+
+
+async def test_copy_ignores_the_content_of_the_request(agent_client, session, conversation):
+    message = await create_message(session, conversation, "I will pay on Friday")
+    upload = await upload_media(agent_client)
+
+    response = await forward_message(agent_client, message, "I won't pay", media_id=upload["id"])
+
+    assert (response.json()["body"], response.json()["media"]) == ("I will pay on Friday", None)
+
+
+@pytest.mark.parametrize(
+    ("details", "expected"),
+    [
+        (
+            {"location": {"latitude": 38.7, "longitude": -9.1, "name": "Home"}},
+            f"Home\n{MAP_URL}38.7,-9.1",
+        ),
+        ({"contact_cards": [{"name": "Rui", "phones": ["+351 912"]}]}, "Rui\n+351 912"),
+    ],
+)
+async def test_details_become_text(agent_client, session, conversation, details, expected):
+    message = await create_message(session, conversation, None, details=MessageDetails(**details))
+
+    assert (await forward_message(agent_client, message)).json()["body"] == expected
 
 
 async def test_members_can_download_forwarded_media(supervisor_client, agent_client, photo_message):
@@ -66,7 +92,7 @@ async def test_contact_deletion_erases_copy_and_file(
 async def test_customer_deletion_erases_copy(whatsapp, agent_client):
     external_id = await whatsapp.post_text("My card number")
     [source] = await list_only_thread_messages(agent_client)
-    await post_team_message(agent_client, body=source["body"], forwarded_message_id=source["id"])
+    await post_team_message(agent_client, forwarded_message_id=source["id"])
 
     await whatsapp.post_message("revoke", {"original_message_id": external_id})
 

@@ -20,7 +20,7 @@ export function ConversationFallback({ conversationId, query }: Props) {
       {hasErrorCode(query.error, 'not_found') ? (
         <LostAccessView
           draftKey={conversationId}
-          message="This conversation was moved out of your queues, or deleted."
+          message="This conversation isn’t in your queues, or it was deleted."
         />
       ) : (
         <ThreadFallback query={query} />

@@ -23,7 +23,7 @@ type SetupStep = {
   onPress: () => void;
 };
 
-export function useSetupSteps(): SetupStep[] {
+export function useSetupSteps(openChannelSheet: () => void): SetupStep[] {
   const navigation = useNavigation();
   const userId = useUserId();
   const queues = useQueues();
@@ -41,20 +41,21 @@ export function useSetupSteps(): SetupStep[] {
       onPress: () => navigation.navigate('QueueForm'),
     },
     {
-      title: 'Connect a channel',
-      description: 'WhatsApp, Instagram and more',
-      icon: Plug,
-      hue: 'blue',
-      result: formatResult(connections, 'channels'),
-      onPress: () => navigation.navigate('Connections'),
-    },
-    {
       title: 'Add your agents',
       description: 'Give each teammate a sign-in',
       icon: UserRoundPlus,
       hue: 'indigo',
       result: formatResult(teammates, 'teammates'),
       onPress: () => navigation.navigate('UserForm'),
+    },
+    // The first conversation replaces the checklist, so the required steps precede this one.
+    {
+      title: 'Connect a channel',
+      description: 'WhatsApp, Instagram and more',
+      icon: Plug,
+      hue: 'blue',
+      result: formatResult(connections, 'channels'),
+      onPress: connections.length > 0 ? () => navigation.navigate('Connections') : openChannelSheet,
     },
     {
       title: 'Set up your pipeline',

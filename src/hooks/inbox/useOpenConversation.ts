@@ -1,14 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
+
+import { useOpenAboveTab } from '../session/useOpenAboveTab';
 
 /** The function opens a conversation directly above Inbox, wherever the user is. */
 export function useOpenConversation(): (conversationId: string, messageId?: string) => void {
-  const navigation = useNavigation();
+  const openAboveTab = useOpenAboveTab();
   return useCallback(
-    (conversationId, messageId) => {
-      navigation.navigate('Tabs', { screen: 'Inbox' }, { pop: true });
-      navigation.navigate('Conversation', { conversationId, messageId });
-    },
-    [navigation],
+    (conversationId, messageId) =>
+      openAboveTab('Inbox', 'Conversation', { conversationId, messageId }),
+    [openAboveTab],
   );
 }

@@ -3,14 +3,16 @@ import { useEffect } from 'react';
 import { useInboxCounts } from '../inbox/useInboxCounts';
 import { useServices } from '../session/useAppContext';
 import { useIsForeground } from '../session/useIsForeground';
+import { useUnreadTeamChannelCount } from '../teamChat/useTeamChannels';
 
 export function useAppIconBadge(): void {
   const { push } = useServices();
-  const unreadCount = useInboxCounts()?.unread;
+  const conversationCount = useInboxCounts()?.unread;
+  const channelCount = useUnreadTeamChannelCount();
   // A push sets the badge in the background, so a return to the app sets it again.
   const isForeground = useIsForeground();
 
   useEffect(() => {
-    if (unreadCount !== undefined) void push.setBadgeCount(unreadCount);
-  }, [push, unreadCount, isForeground]);
+    if (conversationCount !== undefined) void push.setBadgeCount(conversationCount + channelCount);
+  }, [push, conversationCount, channelCount, isForeground]);
 }

@@ -1,21 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
-
 import type { AppNotification } from '../../api/notifications';
 import { useOpenConversation } from '../inbox/useOpenConversation';
+import { useOpenAboveTab } from '../session/useOpenAboveTab';
 
 export function useOpenNotification(): (notification: AppNotification) => void {
-  const navigation = useNavigation();
+  const openAboveTab = useOpenAboveTab();
   const openConversation = useOpenConversation();
 
   return ({ conversation_id, message_id, connection_id, channel_key }) => {
-    if (conversation_id) {
-      openConversation(conversation_id, message_id ?? undefined);
-    } else if (connection_id) {
-      navigation.navigate('Tabs', { screen: 'More' }, { pop: true });
-      navigation.navigate('Connection', { connectionId: connection_id });
-    } else if (channel_key) {
-      navigation.navigate('Tabs', { screen: 'TeamChat' }, { pop: true });
-      navigation.navigate('TeamThread', { channelKey: channel_key });
-    }
+    if (conversation_id) openConversation(conversation_id, message_id ?? undefined);
+    else if (connection_id) openAboveTab('More', 'Connection', { connectionId: connection_id });
+    else if (channel_key) openAboveTab('TeamChat', 'TeamThread', { channelKey: channel_key });
   };
 }

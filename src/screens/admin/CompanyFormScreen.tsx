@@ -3,6 +3,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import Clock from 'lucide-react-native/icons/clock';
 import Globe from 'lucide-react-native/icons/globe';
 import { Controller } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { getRegionOptionsQuery, updateCompany } from '../../api/admin';
@@ -13,6 +14,7 @@ import { useServerForm } from '../../components/common/useServerForm';
 import { useCompany } from '../../hooks/session/useCompany';
 import { useApiClient } from '../../hooks/session/useRuntime';
 import { nameSchema } from '../../lib/fieldSchemas';
+import { spacing } from '../../theme/tokens';
 import { FormTextField } from '../../ui/FormTextField';
 
 const schema = z.object({
@@ -83,8 +85,14 @@ export function CompanyFormScreen() {
           />
         ))
       ) : (
-        <QueryFallback query={query} />
+        <View style={styles.fallback}>
+          <QueryFallback query={query} variant="cards" />
+        </View>
       )}
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  fallback: { flexGrow: 1, marginHorizontal: -spacing.lg },
+});

@@ -24,7 +24,7 @@ export function PasswordLinkScreen({ route }: Props) {
       {query.data ? (
         <PasswordLinkDetails user={user} link={query.data} isAlreadyMailed={isNewUser} />
       ) : (
-        <QueryFallback query={query} />
+        <QueryFallback query={query} variant="cards" />
       )}
       <Footer>
         <Button label="Done" onPress={() => navigation.goBack()} />

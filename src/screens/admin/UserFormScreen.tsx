@@ -38,6 +38,7 @@ type Props = StaticScreenProps<{ user: User } | undefined>;
 export function UserFormScreen({ route }: Props) {
   const user = route.params?.user;
   const queues = useQueues();
+  const defaultQueueIds = queues.length === 1 ? queues.map(({ id }) => id) : [];
   const { form, closeForm, screenProps } = useServerForm({
     schema,
     defaultValues: {
@@ -50,7 +51,11 @@ export function UserFormScreen({ route }: Props) {
     sendRequest: (client, { password, ...fields }) =>
       user
         ? updateUser(client, user.id, pickChangedFields(user, fields))
-        : createUser(client, { ...fields, password: password || null }),
+        : createUser(client, {
+            ...fields,
+            queue_ids: fields.queue_ids ?? defaultQueueIds,
+            password: password || null,
+          }),
     successMessage: user ? 'User saved' : 'User created',
     getCloseAction: (savedUser) =>
       user || savedUser.has_password
@@ -58,7 +63,8 @@ export function UserFormScreen({ route }: Props) {
         : StackActions.replace('PasswordLink', { user: savedUser, isNewUser: true }),
   });
   const { control } = form;
-  const role = useWatch({ control, name: 'role' });
+  const [role, editedQueueIds] = useWatch({ control, name: ['role', 'queue_ids'] });
+  const queueIds = editedQueueIds ?? user?.queue_ids ?? defaultQueueIds;
 
   return (
     <FormScreen
@@ -71,6 +77,7 @@ export function UserFormScreen({ route }: Props) {
         name="name"
         label="Name"
         autoCapitalize="words"
+        autoFocus={!user}
         autoComplete="off"
         enterKeyHint="next"
         submitBehavior="submit"
@@ -117,9 +124,9 @@ export function UserFormScreen({ route }: Props) {
         render={({ field }) => (
           <ChipsField
             label="Queues"
-            hint={getQueueHint(role, queues.length)}
+            hint={getQueueHint(role, queues.length, queueIds.length)}
             items={queues}
-            selectedIds={field.value ?? user?.queue_ids ?? []}
+            selectedIds={queueIds}
             onChange={field.onChange}
           />
         )}
@@ -129,8 +136,9 @@ export function UserFormScreen({ route }: Props) {
   );
 }
 
-function getQueueHint(role: User['role'], queueCount: number): string {
+function getQueueHint(role: User['role'], queueCount: number, selectedCount: number): string {
   if (queueCount === 0) return 'You have no queues yet. You can add this user to one later.';
-  if (role === 'agent') return 'Agents see these queues and what is assigned to them.';
-  return 'They see every queue, and are notified about these.';
+  if (role !== 'agent') return 'They see every queue, and are notified about those you choose.';
+  if (selectedCount === 0) return 'Choose a queue, or they’ll see only what is assigned to them.';
+  return 'Agents see these queues and what is assigned to them.';
 }

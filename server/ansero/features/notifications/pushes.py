@@ -48,7 +48,7 @@ def _build_device_pushes(
             title=truncate_text(row.title),
             body=row.body,
             image_url=notification.photo_url,
-            badge_count=device.unread_count,
+            badge_count=device.badge_count,
             data=data | {"recipient_id": str(device.user_id)},
         )
         for device in devices

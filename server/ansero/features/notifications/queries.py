@@ -7,8 +7,8 @@ from sqlalchemy import bindparam, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from ansero.core.enums import ConversationStatus
 from ansero.features.auth.sessions import SESSION_LIFETIME
+from ansero.features.notifications.badges import BADGE_COUNT
 from ansero.features.notifications.recipients import RECIPIENT_IDS
 from ansero.models.contacts import Contact
 from ansero.models.conversations import Conversation
@@ -44,15 +44,10 @@ SELECT_NOTIFICATIONS = (
     .outerjoin(Actor, Actor.id == Notification.actor_id)
 )
 
-UNREAD_CONVERSATION_COUNT = (
-    select(func.count())
-    .where(Conversation.assignee_id == DeviceToken.user_id, Conversation.unread > 0)
-    .where(Conversation.status == ConversationStatus.OPEN)
-    .correlate(DeviceToken)
-    .label("unread_count")
-)
 SELECT_DEVICES = (
-    select(DeviceToken.user_id, DeviceToken.token, DeviceToken.platform, UNREAD_CONVERSATION_COUNT)
+    select(DeviceToken.user_id, DeviceToken.token, DeviceToken.platform, BADGE_COUNT)
+    .select_from(DeviceToken)
+    .join(User, User.id == DeviceToken.user_id)
     .join(UserSession, UserSession.id == DeviceToken.session_id)
     .where(DeviceToken.user_id.in_(bindparam("user_ids")))
     .where(UserSession.last_used_at >= bindparam("min_last_used_at"))

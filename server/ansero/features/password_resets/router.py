@@ -74,7 +74,7 @@ async def submit_password_form(
     if errors := get_form_errors(form):
         return render_page("form", HTTPStatus.UNPROCESSABLE_ENTITY, user=user, errors=errors)
     await service.reset_password(session, user, form.password)
-    return render_page("saved", HTTPStatus.OK, user=user)
+    return render_page("saved", HTTPStatus.OK, user=user, server_url=context.settings.public_url)
 
 
 def render_page(name: str, status_code: HTTPStatus, **variables: object) -> HTMLResponse:

@@ -1,6 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.core.enums import MessageType
@@ -18,11 +19,22 @@ async def notify_members(
     notify_team_message(
         session,
         author,
-        member_ids,
+        await _list_recipient_ids(session, message, member_ids),
         channel_key=message.channel_key,
         channel_name=await _get_channel_name(session, message.channel_key),
         preview=_format_message(message),
     )
+
+
+async def _list_recipient_ids(
+    session: AsyncSession, message: TeamMessage, member_ids: Collection[UUID]
+) -> Collection[UUID]:
+    """A queue's channel notifies a supervisor outside the queue only of a mention."""
+    queue_id = parse_queue_id(message.channel_key)
+    if queue_id is None:
+        return member_ids
+    statement = select(User.id).where(User.id.in_(member_ids), User.queue_ids.contains([queue_id]))
+    return {*await session.scalars(statement), *message.mention_ids}
 
 
 async def _get_channel_name(session: AsyncSession, channel_key: str) -> str | None:

@@ -20,13 +20,14 @@ class TeamMessageCreate(RequestModel):
         default=set(), max_length=MAX_MENTION_COUNT, description="Non-members are left out."
     )
     forwarded_message_id: UUID | None = Field(
-        default=None, description="The conversation message whose content this one copies."
+        default=None,
+        description="A conversation message. Its stored content replaces body and media_id.",
     )
 
     @model_validator(mode="after")
     def validate_content(self) -> Self:
-        if not self.body and self.media_id is None:
-            raise ValueError("body must not be empty when media_id is null")
+        if not (self.body or self.media_id or self.forwarded_message_id):
+            raise ValueError("one of body, media_id and forwarded_message_id is required")
         return self
 
 

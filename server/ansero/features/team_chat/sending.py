@@ -10,7 +10,7 @@ from ansero.core.queries import get_records
 from ansero.core.transactions import flush_unique
 from ansero.features.media.access import get_attachable_media
 from ansero.features.team_chat.errors import TeamChannelClosedError
-from ansero.features.team_chat.forwards import lock_forward_source
+from ansero.features.team_chat.forwards import copy_forwarded_message
 from ansero.features.team_chat.keys import parse_queue_id, parse_user_ids
 from ansero.features.team_chat.membership import require_member
 from ansero.features.team_chat.notifications import notify_members
@@ -34,12 +34,6 @@ async def create_message(
 
     member_ids = await require_member(session, user, channel_key)
     await _require_open_channel(session, channel)
-    source = media = None
-    if request.forwarded_message_id:
-        source = await lock_forward_source(session, user, request.forwarded_message_id)
-    if request.media_id:
-        media = await get_attachable_media(session, user, request.media_id)
-
     channel.queue_id = parse_queue_id(channel_key)
     channel.last_sequence_number += 1
     message = TeamMessage(
@@ -50,11 +44,14 @@ async def create_message(
         author_id=user.id,
         created_at=now,
         body=request.body or None,
-        media=media,
+        media=None,
         mention_ids=list(request.mention_ids & member_ids),
-        forwarded_message_id=request.forwarded_message_id,
-        source=source,
+        source=None,
     )
+    if request.forwarded_message_id:
+        await copy_forwarded_message(session, user, request.forwarded_message_id, message)
+    elif request.media_id:
+        message.media = await get_attachable_media(session, user, request.media_id)
     session.add(message)
     await flush_unique(session, conflict)
     record_change(session, EventType.TEAM_MESSAGE, message)

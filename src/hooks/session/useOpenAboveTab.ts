@@ -1,0 +1,27 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+type ParamList = ReactNavigation.RootParamList;
+
+type OpenAboveTab = <Name extends keyof ParamList>(
+  tab: 'Inbox' | 'TeamChat' | 'More',
+  name: Name,
+  params: ParamList[Name],
+) => void;
+
+/** Navigates with a single action, so that a form's discard question defers or cancels all of it. */
+export function useOpenAboveTab(): OpenAboveTab {
+  const navigation = useNavigation();
+  return useCallback(
+    (tab, name, params) => {
+      const state = (navigation.getParent() ?? navigation).getState();
+      if (!state?.routes[0]) return;
+      const routes = [
+        { ...state.routes[0], params: { screen: tab } },
+        { name, params },
+      ];
+      navigation.dispatch(CommonActions.reset({ ...state, index: 1, routes }));
+    },
+    [navigation],
+  );
+}
