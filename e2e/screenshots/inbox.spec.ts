@@ -27,7 +27,7 @@ test('inbox tabs and row actions', async ({ page, app, demo, capture }) => {
 test('inbox filters and search', async ({ page, app, demo, capture }) => {
   await app.signIn(demo.admin);
   await searchInbox(page, 'book');
-  await expect(getRow(page, 'Marina Costa')).toBeVisible();
+  await expect(getRow(page, 'Amara Nwosu')).toBeVisible();
   await capture('inbox-search');
 
   await searchInbox(page, 'xylophone');
