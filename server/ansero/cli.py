@@ -22,7 +22,6 @@ from ansero.features.users.schemas import UserCreate
 from ansero.features.users.service import create_user
 from ansero.migrations.runner import OutdatedSchemaError, require_current_schema, upgrade_database
 from ansero.realtime.change_log import write_changes
-from ansero.worker import run_worker
 
 cli = typer.Typer(
     help="The Ansero server. Settings come from environment variables.",
@@ -86,6 +85,9 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> No
 @cli.command("worker")
 def start_worker() -> None:
     """Run background jobs and their schedule."""
+    # Imported here, so that API processes do not hold Celery in memory.
+    from ansero.worker import run_worker
+
     run_worker(load_settings())
 
 

@@ -26,7 +26,9 @@ from ansero.features.webchat import router as webchat
 from ansero.features.webhooks import router as webhooks
 from ansero.realtime import router as realtime
 
+# Routers are matched in order, and webhooks are the most frequent requests.
 ROUTERS = [
+    webhooks.router,
     appointments.router,
     auth.router,
     companies.router,
@@ -53,5 +55,4 @@ ROUTERS = [
     templates.router,
     users.router,
     webchat.router,
-    webhooks.router,
 ]

@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
@@ -14,6 +15,7 @@ from ansero.integrations.mail import MailSender, create_mail_sender
 from ansero.integrations.push import PushSender, create_push_sender
 
 HTTP_TIMEOUT = httpx.Timeout(20, connect=5)
+MAX_CONCURRENT_SEARCH_COUNT = 4
 MAX_USER_REQUESTS_PER_MINUTE = 30_000
 
 
@@ -30,6 +32,9 @@ class AppContext:
     # None when PUSH_GATEWAY_URL is not set.
     push_sender: PushSender | None = None
     background: BackgroundTasks = field(default_factory=BackgroundTasks)
+    search_semaphore: asyncio.Semaphore = field(
+        default_factory=lambda: asyncio.Semaphore(MAX_CONCURRENT_SEARCH_COUNT)
+    )
     user_rate_limiter: LocalRateLimiter = field(
         default_factory=lambda: LocalRateLimiter(MAX_USER_REQUESTS_PER_MINUTE)
     )

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from ansero.api.dependencies import NowDep, SessionDep, UserDep
+from ansero.api.dependencies import ContextDep, NowDep, SessionDep, UserDep
 from ansero.core.schemas import Page
 from ansero.features.conversations import inbox, queries, read_marks, service
 from ansero.features.conversations.schemas import (
@@ -23,9 +23,14 @@ router = APIRouter(prefix="/conversations", tags=["conversations"])
 
 @router.get("")
 async def list_conversations(
-    query: Annotated[InboxQuery, Query()], session: SessionDep, user: UserDep
+    query: Annotated[InboxQuery, Query()], session: SessionDep, user: UserDep, context: ContextDep
 ) -> Page[ConversationRead]:
-    return await inbox.list_conversations(session, user, query)
+    if not query.q:
+        return await inbox.list_conversations(session, user, query)
+    # Returns the connection to the pool while the search waits, so that searches never hold all.
+    await session.commit()
+    async with context.search_semaphore:
+        return await inbox.list_conversations(session, user, query)
 
 
 @router.get("/counts")

@@ -23,7 +23,7 @@ from ansero.realtime.change_log import Change, add_change
 logger = structlog.get_logger()
 
 BATCH_SIZE = 200
-BATCH_INTERVAL_SECONDS = 0.1
+BATCH_INTERVAL_SECONDS = 0.25
 LEASE_DURATION = timedelta(minutes=1)
 MAX_ATTEMPT_COUNT = 8
 
