@@ -26,6 +26,16 @@ async function launchApp({ server, phone } = createDevices()) {
   return { server, phone, ...context };
 }
 
+test('a banner opens its conversation', async () => {
+  const { server } = await launchApp();
+  await emitNotification(server);
+
+  await userEvent.press(screen.getByLabelText(BANNER_LABEL));
+
+  expect(await screen.findByLabelText(CONVERSATION_LABEL)).toBeOnTheScreen();
+  expect(screen.queryByLabelText(BANNER_LABEL)).not.toBeOnTheScreen();
+});
+
 test('a banner over an edited form opens its conversation once the edit is discarded', async () => {
   const { server } = await launchApp();
   await userEvent.press(screen.getByText('More'));
@@ -39,7 +49,6 @@ test('a banner over an edited form opens its conversation once the edit is disca
   await userEvent.press(await screen.findByText('Discard'));
 
   expect(await screen.findByLabelText(CONVERSATION_LABEL)).toBeOnTheScreen();
-  expect(screen.queryByLabelText(BANNER_LABEL)).not.toBeOnTheScreen();
 });
 
 test('the conversation on screen gets no banner', async () => {

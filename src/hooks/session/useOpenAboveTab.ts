@@ -1,5 +1,9 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import {
+  CommonActions,
+  NavigationContainerRefContext,
+  useNavigation,
+} from '@react-navigation/native';
+import { useCallback, useContext } from 'react';
 
 type ParamList = ReactNavigation.RootParamList;
 
@@ -12,9 +16,11 @@ type OpenAboveTab = <Name extends keyof ParamList>(
 /** Navigates with a single action, so that a form's discard question defers or cancels all of it. */
 export function useOpenAboveTab(): OpenAboveTab {
   const navigation = useNavigation();
+  const container = useContext(NavigationContainerRefContext);
   return useCallback(
     (tab, name, params) => {
-      const state = (navigation.getParent() ?? navigation).getState();
+      // At a cold start, a tab's screen can read the stack's state before the container can.
+      const state = navigation.getParent()?.getState() ?? container?.getRootState();
       if (!state?.routes[0]) return;
       const routes = [
         { ...state.routes[0], params: { screen: tab } },
@@ -22,6 +28,6 @@ export function useOpenAboveTab(): OpenAboveTab {
       ];
       navigation.dispatch(CommonActions.reset({ ...state, index: 1, routes }));
     },
-    [navigation],
+    [navigation, container],
   );
 }
