@@ -7,6 +7,7 @@ pytest_plugins = [
     "tests.fixtures.accounts",
     "tests.fixtures.channels",
     "tests.fixtures.processes",
+    "tests.fixtures.record_factories",
 ]
 
 settings.register_profile("seeded", derandomize=True, deadline=None, max_examples=50, database=None)

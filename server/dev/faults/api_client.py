@@ -26,6 +26,7 @@ class ApiClient:
 
     async def select_address(self) -> str:
         while True:
+            self._cluster.require_no_crash()
             if addresses := self._cluster.list_api_addresses():
                 return addresses[next(self._request_indexes) % len(addresses)]
             await asyncio.sleep(POLL_INTERVAL_SECONDS)

@@ -5,14 +5,16 @@ from contextlib import asynccontextmanager
 
 import pytest
 
+from ansero.core.enums import MessageStatus
 from ansero.core.transactions import open_transaction
 from ansero.features.conversations.queries import lock_conversation
 from ansero.features.conversations.schemas import AssignRequest
 from ansero.features.conversations.service import assign_conversation, transfer_conversation
+from ansero.features.outbox.dispatch import LEASE_DURATION, RECEIPT_TIMEOUT, dispatch_conversation
 from ansero.features.queues.deletion import delete_queue
 from ansero.features.tags.service import delete_tag
-from tests.support.api import get_conversation, list_conversations
-from tests.support.factories import create_tag
+from tests.support.api import get_conversation, list_conversations, list_messages
+from tests.support.factories import create_reply, create_tag
 from tests.support.locks import wait_for_blocked_queries
 
 
@@ -96,3 +98,21 @@ async def test_tagging_during_tag_deletion_is_refused(
         tagging = await start_blocked_request(request)
 
     assert tagging.result().status_code == 404
+
+
+async def test_send_is_abandoned_before_its_lease_expires(
+    open_race, context, session, network, clock, agent, agent_client, conversation
+):
+    fields = {"status": MessageStatus.QUEUED, "next_attempt_at": clock(), "external_id": None}
+    await create_reply(session, conversation, agent, **fields)
+    network.intercept_next_request(lambda _: asyncio.Future())
+
+    async with open_race() as (transaction, start_blocked_request):
+        await lock_conversation(transaction, agent, conversation.id)
+        await start_blocked_request(dispatch_conversation(context, conversation.id))
+        clock.advance_time(seconds=(LEASE_DURATION - RECEIPT_TIMEOUT).total_seconds())
+    clock.advance_time(seconds=RECEIPT_TIMEOUT.total_seconds())
+    await dispatch_conversation(context, conversation.id)
+
+    [message] = await list_messages(agent_client, conversation)
+    assert message["failure_code"] == "delivery_unconfirmed"

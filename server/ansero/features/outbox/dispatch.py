@@ -1,5 +1,6 @@
 """Sends a conversation's queued messages one at a time, oldest first."""
 
+import asyncio
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -38,15 +39,24 @@ ARCHIVED = ChannelFailure(kind=FailureKind.MESSAGE, reason="this connection was 
 
 async def dispatch_conversation(context: AppContext, conversation_id: UUID) -> None:
     while message := await _claim_next_message(context, conversation_id):
-        adapter = create_adapter(context, message.conversation.connection)
         try:
-            outbound_message = await build_outbound_message(context, message, adapter.capabilities)
-            recipient = build_recipient(message.conversation)
-            external_id = await adapter.send_message(recipient, outbound_message)
+            external_id = await _send_within_lease(context, message)
+        except TimeoutError:
+            await _record_failure(context, message.id, UNCONFIRMED)
         except ChannelError as error:
             await _record_failure(context, message.id, error.failure)
         else:
             await _record_success(context, message.id, external_id)
+
+
+async def _send_within_lease(context: AppContext, message: Message) -> str:
+    """Once the lease expires the next message is sent, so this one must not still be on its way."""
+    now = context.clock()
+    timeout = (message.next_attempt_at or now) - RECEIPT_TIMEOUT - now
+    adapter = create_adapter(context, message.conversation.connection)
+    async with asyncio.timeout(timeout.total_seconds()):
+        outbound_message = await build_outbound_message(context, message, adapter.capabilities)
+        return await adapter.send_message(build_recipient(message.conversation), outbound_message)
 
 
 async def _claim_next_message(context: AppContext, conversation_id: UUID) -> Message | None:

@@ -57,14 +57,15 @@ async def delete_stage(
     stage, other_stages = await _lock_stage(session, admin.company_id, stage_id)
     if not other_stages:
         raise LastStageError("a pipeline needs at least 1 stage")
-    if deals := await lock_stage_deals(session, stage):
-        if destination_id is None or destination_id == stage.id:
-            raise DestinationRequiredError(
-                f"destination_id must be another stage, because this one has {len(deals)} deals"
-            )
+    deals = await lock_stage_deals(session, stage)
+    if destination_id is not None and destination_id != stage.id:
         destination = await get_record(session, PipelineStage, admin.company_id, destination_id)
         for deal in deals:
             move_deal(session, deal, destination, admin, now)
+    elif deals:
+        raise DestinationRequiredError(
+            f"destination_id must be another stage, because this one has {len(deals)} deals"
+        )
     stage.archived_at = now
     record_removal(session, EventType.STAGE_UPDATED, stage)
     _renumber_stages(session, other_stages)

@@ -2,14 +2,34 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Text, any_, cast, func, literal, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    Exists,
+    Select,
+    Text,
+    any_,
+    cast,
+    exists,
+    func,
+    literal,
+    or_,
+    select,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.sql.expression import SQLColumnExpression, type_coerce
 
 from ansero.core.enums import Role
 from ansero.core.errors import NotFoundError
-from ansero.features.team_chat.keys import DIRECT_PREFIX, GENERAL_KEY, QUEUE_PREFIX
+from ansero.features.team_chat.keys import (
+    DIRECT_PREFIX,
+    GENERAL_KEY,
+    QUEUE_PREFIX,
+    parse_queue_id,
+    parse_user_ids,
+)
+from ansero.models.base import CompanyRecord
+from ansero.models.companies import Queue
 from ansero.models.users import User
 
 
@@ -39,7 +59,16 @@ def select_member_ids(
 async def require_member(session: AsyncSession, user: User, channel_key: str) -> set[UUID]:
     """Return the ids of the channel's active members."""
     statement = select_member_ids(user.company_id, literal(channel_key))
+    if queue_id := parse_queue_id(channel_key):
+        statement = statement.where(_build_exists(Queue, user.company_id, queue_id))
+    for user_id in parse_user_ids(channel_key):
+        statement = statement.where(_build_exists(User, user.company_id, user_id))
     member_ids = set(await session.scalars(statement))
     if user.id not in member_ids:
         raise NotFoundError(f"TeamChannel {channel_key} not found")
     return member_ids
+
+
+def _build_exists(model: type[CompanyRecord], company_id: UUID, record_id: UUID) -> Exists:
+    """An archived queue counts, because its channel stays readable."""
+    return exists().where(model.company_id == company_id, model.id == record_id).correlate(None)

@@ -5,7 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.core.enums import EventType
-from ansero.core.errors import ConflictError, NotFoundError
+from ansero.core.errors import ConflictError
 from ansero.core.queries import get_records
 from ansero.core.transactions import flush_unique
 from ansero.features.media.access import get_attachable_media
@@ -34,6 +34,7 @@ async def create_message(
 
     member_ids = await require_member(session, user, channel_key)
     await _require_open_channel(session, channel)
+    await get_records(session, User, user.company_id, request.mention_ids - member_ids)
     channel.queue_id = parse_queue_id(channel_key)
     channel.last_sequence_number += 1
     message = TeamMessage(
@@ -76,9 +77,7 @@ async def _lock_or_create_channel(
 
 async def _require_open_channel(session: AsyncSession, channel: TeamChannel) -> None:
     if queue_id := parse_queue_id(channel.key):
-        queue = await session.get(Queue, queue_id)
-        if queue is None or queue.company_id != channel.company_id:
-            raise NotFoundError(f"Queue {queue_id} not found")
+        queue = await session.get_one(Queue, queue_id)
         if queue.archived_at:
             raise TeamChannelClosedError(f"Queue {queue_id} is archived")
     for user in await get_records(session, User, channel.company_id, parse_user_ids(channel.key)):

@@ -1,7 +1,7 @@
-from ansero.core.errors import ConflictError, DomainError, ErrorCode
+from ansero.core.errors import DomainError, ErrorCode, NotFoundError
 
 
-class TemplateUnavailableError(ConflictError):
+class TemplateUnavailableError(NotFoundError):
     code = ErrorCode.TEMPLATE_UNAVAILABLE
 
 
