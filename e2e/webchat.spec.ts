@@ -144,6 +144,16 @@ test.describe('in an open chat', () => {
     await expect(getLauncher(page)).toHaveAccessibleName('Open chat');
   });
 
+  test('a second tab joins the chat', async ({ page, company }) => {
+    const secondTab = await page.context().newPage();
+    await secondTab.goto(page.url());
+    await getLauncher(secondTab).click();
+
+    await startChat(page, company);
+
+    await expect(getBubble(secondTab, 'You: Hello')).toBeVisible();
+  });
+
   test('markup stays text', async ({ page, company }) => {
     const markup = '<img src=x><b>hi</b>';
     const agent = await startChat(page, company, markup);

@@ -16,7 +16,7 @@ from dev.fakes.whatsapp.templates import create_whatsapp_template_router
 def create_fakes_app(state: FakeState | None = None) -> FastAPI:
     state = state or FakeState()
     app = FastAPI(openapi_url=None)
-    app.add_exception_handler(InvalidTokenError, handle_invalid_token)
+    app.exception_handler(InvalidTokenError)(handle_invalid_token)
     app.include_router(create_files_router(state))
     app.include_router(create_gateway_router(state), prefix="/gateway")
     app.include_router(create_instagram_router(state), prefix="/instagram")

@@ -19,21 +19,22 @@ INVALID_PROOF = {"code": 100, "message": "Invalid appsecret_proof provided in th
 
 
 class InvalidTokenError(Exception):
-    """The argument is the response's error object."""
+    def __init__(self, status_code: HTTPStatus, error: dict[str, Any]) -> None:
+        self.response = JSONResponse({"error": error}, status_code)
 
 
 async def require_access_token(
     authorization: Annotated[str, Header()] = "", appsecret_proof: str | None = None
 ) -> None:
     if not authorization.startswith(f"Bearer {ACCESS_TOKEN}"):
-        raise InvalidTokenError(INVALID_TOKEN)
+        raise InvalidTokenError(HTTPStatus.UNAUTHORIZED, INVALID_TOKEN)
     expected_proof = compute_app_secret_proof(authorization.removeprefix("Bearer "), APP_SECRET)
     if appsecret_proof not in (None, expected_proof):
-        raise InvalidTokenError(INVALID_PROOF)
+        raise InvalidTokenError(HTTPStatus.BAD_REQUEST, INVALID_PROOF)
 
 
-async def handle_invalid_token(request: Request, exception: Exception) -> JSONResponse:
-    return JSONResponse({"error": exception.args[0]}, HTTPStatus.BAD_REQUEST)
+async def handle_invalid_token(request: Request, exception: InvalidTokenError) -> JSONResponse:
+    return exception.response
 
 
 async def post_meta_webhook(

@@ -36,6 +36,7 @@ def encode_instagram_id(text):
         (200, 1545041, FailureKind.MESSAGE),
         (190, 463, FailureKind.CONNECTION),
         (613, None, FailureKind.RETRYABLE),
+        (80006, None, FailureKind.RETRYABLE),
     ],
 )
 def test_error_is_classified_by_subcode_then_code(code, subcode, expected_kind):

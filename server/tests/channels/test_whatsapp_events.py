@@ -73,6 +73,7 @@ async def test_standby_message_appears(agent_client, whatsapp):
             {"restriction_info": [{"restriction_type": "RESTRICTED_ADD_PHONE_NUMBER_ACTION"}]},
             "connected",
         ),
+        ({"event": "PARTNER_APP_UNINSTALLED"}, "connected"),
         ({"field": "message_template_status_update", "event": "REJECTED"}, "connected"),
     ],
 )

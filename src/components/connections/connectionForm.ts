@@ -6,7 +6,8 @@ import type { Schemas } from '../../api/types';
 import { nameSchema } from '../../lib/fieldSchemas';
 
 const MAX_SITE_COUNT = 20;
-const SITE_PATTERN = /^(https?:\/\/)?(localhost|[^\s/:@*.]+(\.[^\s/:@*.]+)+)(:\d{1,5})?(\/\S*)?$/i;
+const SITE_PATTERN =
+  /^(https?:\/\/)?(localhost|[\p{L}\p{M}\d_-]+(\.[\p{L}\p{M}\d_-]+)+)(:\d{1,5})?([/?#]\S*)?$/iu;
 const ACCOUNT_ID_PATTERN = /^\d{1,54}$/;
 const SECRET_PATTERN = /^[!-~]{1,1000}$/;
 

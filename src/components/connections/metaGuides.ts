@@ -51,7 +51,11 @@ export const metaGuides: Partial<Record<Channel, MetaGuide>> = {
         ...accessToken,
         hint: `Generate it in ${INSTAGRAM_LOCATION}. Ansero keeps it renewed.`,
       },
-      { ...appSecret, label: 'Instagram app secret', hint: 'At the top of the same page.' },
+      {
+        ...appSecret,
+        label: 'Instagram app secret',
+        hint: 'At the top of the same page. Ansero can’t check it, and no messages arrive if it’s wrong.',
+      },
       {
         ...appSecret,
         name: 'meta_app_secret',

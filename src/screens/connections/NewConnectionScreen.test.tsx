@@ -50,11 +50,11 @@ test('reports every invalid field at once', async () => {
   expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
 });
 
-test('names the website address that is invalid', async () => {
+test.each(['*.lumen.example', '<lumen.example>'])('names the invalid address %s', async (site) => {
   await renderForm('webchat');
-  await fillFields({ Name: 'Chat', Websites: 'lumen.example, *.lumen.example' });
+  await fillFields({ Name: 'Chat', Websites: `clínica.example, ${site}` });
 
   await userEvent.press(screen.getByRole('button', { name: 'Continue' }));
 
-  expect(await screen.findByText('“*.lumen.example” isn’t a website address.')).toBeOnTheScreen();
+  expect(await screen.findByText(`“${site}” isn’t a website address.`)).toBeOnTheScreen();
 });

@@ -4,11 +4,11 @@ from ansero.core.enums import ConnectionStatus
 
 RECOVERY_EVENTS = {"ACCOUNT_RECONNECTED", "REINSTATE"}
 
+# PARTNER_APP_UNINSTALLED can be about any app. The health check detects the removal of this one.
 FAILURE_REASONS = {
     "ACCOUNT_DELETED": "this WhatsApp Business account was deleted",
     "ACCOUNT_OFFBOARDED": "this number was disconnected from the WhatsApp Business Platform",
     "PARTNER_REMOVED": "this WhatsApp Business account is no longer shared with your Meta app",
-    "PARTNER_APP_UNINSTALLED": "a Meta app was removed from this WhatsApp Business account",
     "DISABLE": "Meta has disabled this WhatsApp Business account",
     "REJECTED": "Meta has rejected this WhatsApp Business account",
 }

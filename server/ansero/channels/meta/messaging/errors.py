@@ -28,7 +28,7 @@ FAILURES_BY_SUBCODE: dict[int | None, ChannelFailure] = {
     2534041: ACCESS_DISABLED,
 }
 FAILURES_BY_CODE = {
-    **dict.fromkeys([2, 4, 613], RATE_LIMITED),
+    **dict.fromkeys([2, 4, 17, 32, 613, 80002, 80006], RATE_LIMITED),
     190: INVALID_TOKEN,
     551: CUSTOMER_UNAVAILABLE,
     2018300: THREAD_NOT_OWNED,
