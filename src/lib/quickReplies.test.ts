@@ -10,6 +10,12 @@ test.each([
   expect(fillQuickReply(body, { contactName, agentName: 'Bea Novak' })).toBe(expected);
 });
 
+test('drops the comma after a leading name that is unknown', () => {
+  const names = { contactName: '+1 415-555-0142', agentName: 'Bea Novak' };
+
+  expect(fillQuickReply('{{contact}}, I’m on it', names)).toBe('I’m on it');
+});
+
 test.each([
   ['/', { query: '', startIndex: 0 }],
   ['Sure. /hou', { query: 'hou', startIndex: 6 }],

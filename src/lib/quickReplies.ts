@@ -3,7 +3,7 @@ import { getFirstName } from './getFirstName';
 import { fillPlaceholders } from './placeholders';
 import { normalizeSearchText } from './searchText';
 
-const CONTACT_PLACEHOLDER = /,? *\{\{ *contact *\}\}/gi;
+const CONTACT_PLACEHOLDER = /^\{\{ *contact *\}\}[,!:]? *|,? *\{\{ *contact *\}\}/gim;
 
 type Names = { contactName: string; agentName: string };
 

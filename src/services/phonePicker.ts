@@ -66,8 +66,12 @@ export const phonePicker: PickerService = {
   },
 };
 
+/** A format that the server cannot decode, such as AVI or TIFF, is sent as a document. */
 function getFileType(mimeType: string): PickedFile['type'] {
   if (/^image\/(jpeg|png|webp|heic|heif)$/.test(mimeType)) return 'image';
-  if (mimeType.startsWith('video/')) return 'video';
-  return mimeType.startsWith('audio/') ? 'audio' : 'document';
+  if (/^video\/(mp4|quicktime|3gpp|webm|x-m4v|x-matroska)/.test(mimeType)) return 'video';
+  const isAudio = /^audio\/(x-|vnd\.)?(aac|amr|flac|m4a|mp3|mp4|mpeg|ogg|opus|wav|webm)/.test(
+    mimeType,
+  );
+  return isAudio ? 'audio' : 'document';
 }

@@ -96,7 +96,8 @@ export function createQueueSender(options: Options) {
   }
 
   async function postponeItem(item: QueueItem): Promise<void> {
-    if (signal.aborted) return;
+    // An item whose upload the user cancelled has already been failed or removed.
+    if (signal.aborted || queue.getItem(item.id)?.state !== 'sending') return;
     backoffPartitions.add(item.partition);
     retryTimer.start(getRetryDelayMs(item.attemptCount + 1));
     await queue.updateItem(item.id, { state: 'queued' });

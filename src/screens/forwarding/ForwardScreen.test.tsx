@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { ForwardScreen } from './ForwardScreen';
 import { buildConversation, buildMessage } from '../../../test/factories';
@@ -9,8 +9,8 @@ import type { Message } from '../../api/messages';
 async function renderPicker(fields: Partial<Message>, target = buildConversation()) {
   const message = buildMessage({ ...fields, conversation_id: 'source' });
   const server = createFakeServer({ conversations: [target] });
-  await renderSignedIn(<ForwardScreen route={{ params: { message } }} />, server);
-  return server.data;
+  const { phone } = await renderSignedIn(<ForwardScreen route={{ params: { message } }} />, server);
+  return { data: server.data, phone };
 }
 
 async function forwardToTarget() {
@@ -20,7 +20,7 @@ async function forwardToTarget() {
 
 test('forwards a note as a note, even where the window has closed', async () => {
   const target = buildConversation({ last_customer_message_at: null });
-  const data = await renderPicker({ direction: 'note' }, target);
+  const { data } = await renderPicker({ direction: 'note' }, target);
 
   await forwardToTarget();
 
@@ -32,11 +32,22 @@ test('forwards a note as a note, even where the window has closed', async () => 
 test('forwards a location as its name and a map link', async () => {
   const location = { name: 'Clinic', address: null, latitude: 37.5, longitude: -122 };
   const details = { location, contact_cards: [], referral: null };
-  const data = await renderPicker({ type: 'location', body: null, details });
+  const { data } = await renderPicker({ type: 'location', body: null, details });
 
   await forwardToTarget();
 
   await waitFor(() => expect(data.messages[0]?.body).toMatch(/^Clinic\nhttps:.*37\.5,-122$/));
+});
+
+test('sends a copy that was forwarded offline after reconnecting', async () => {
+  const { data, phone } = await renderPicker({ body: 'Park behind the clinic' });
+  await screen.findByRole('checkbox', { disabled: false });
+  await act(async () => phone.setAirplaneMode(true));
+  await forwardToTarget();
+
+  await act(async () => phone.setAirplaneMode(false));
+
+  await waitFor(() => expect(data.messages).toMatchObject([{ body: 'Park behind the clinic' }]));
 });
 
 test('disables a conversation whose channel cannot take the text', async () => {

@@ -22,14 +22,40 @@ async function launchPhone(storedMedia: Media[] = []) {
   return { server, phone, storedMedia, ...(await phone.launchSignedIn()) };
 }
 
-async function enqueueDocument({ mediaLibrary, sender }: Runtime) {
+async function enqueueDocument({ mediaLibrary, sender }: Runtime, caption?: string) {
   const media = await mediaLibrary.importFile(buildPickedFile());
-  const body = { client_id: randomUUID(), type: media.type };
+  const body = { client_id: randomUUID(), type: media.type, body: caption };
   await sender.enqueueOperation({
     type: 'sendMessage',
     payload: { conversationId: conversation.id, body, media },
   });
+  return media;
 }
+
+async function cancelStalledUpload(caption?: string) {
+  const { server, runtime } = await launchPhone();
+  server.failNextRequest(/POST \/media/, 'timeout');
+  const media = await enqueueDocument(runtime, caption);
+  await jest.advanceTimersByTimeAsync(1000);
+  await runtime.mediaLibrary.cancelUpload(media.id);
+  await jest.advanceTimersByTimeAsync(2 * CLEANUP_DELAY_MS);
+  return { server, queueItems: runtime.queue.store.getState().items };
+}
+
+test('drops a message without a caption when its upload is cancelled', async () => {
+  const { server, queueItems } = await cancelStalledUpload();
+
+  expect(queueItems).toEqual([]);
+  expect(server.data.messages).toEqual([]);
+});
+
+test('keeps the caption as an unsent message when its upload is cancelled', async () => {
+  const { queueItems } = await cancelStalledUpload('Your results');
+
+  expect(queueItems).toMatchObject([
+    { state: 'failed', payload: { body: { body: 'Your results' } } },
+  ]);
+});
 
 test('does not upload again when the message is retried', async () => {
   const { server, runtime, storedMedia } = await launchPhone();

@@ -56,10 +56,16 @@ export function createMediaLibrary({ services, userId, queue, drafts, ...options
     return attachments.importFile(source);
   }
 
+  /** A message with a caption stays as unsent, so that its text is not lost. */
   async function cancelUpload(mediaId: string): Promise<void> {
     transfers.cancelTransfer(mediaId);
-    const items = queue.store.getState().items.filter((item) => getMediaId(item) === mediaId);
-    await Promise.all(items.map((item) => queue.removeItem(item.id)));
+    const item = queue.store.getState().items.find((queued) => getMediaId(queued) === mediaId);
+    if (!item) return;
+    if (!getDefinition(item).getTypedText?.(item.payload)) return queue.removeItem(item.id);
+    await queue.updateItem(item.id, {
+      state: 'failed',
+      failureReason: 'You cancelled the upload.',
+    });
   }
 
   async function shareMedia(media: Media): Promise<void> {

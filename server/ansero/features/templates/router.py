@@ -17,5 +17,9 @@ async def list_templates(session: SessionDep, user: UserDep) -> Page[TemplateRea
 
 
 @router.post("/connections/{connection_id}/templates/sync", status_code=HTTPStatus.NO_CONTENT)
-async def refresh_templates(connection_id: UUID, context: ContextDep, user: UserDep) -> None:
+async def refresh_templates(
+    connection_id: UUID, session: SessionDep, context: ContextDep, user: UserDep
+) -> None:
+    # Returns the authentication query's connection to the pool while Meta is called.
+    await session.commit()
     await sync.refresh_templates(context, user.company_id, connection_id)
