@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildContactSummary, buildConversation, buildMessage } from './factories';
 import type { FakeServer } from './fakeServer/createFakeServer';
@@ -23,9 +23,6 @@ export function buildWaitingRow(name: string, minuteCount = 1): Conversation {
   return buildRow(name, { status: 'waiting', assignee_id: null, waiting_since: waitingSince });
 }
 
-export async function findRow(name: string) {
-  const row = await screen.findByRole('button', { name });
-  // FlashList updates its state once more, a frame after the first rows appear.
-  await act(() => new Promise(requestAnimationFrame));
-  return row;
+export function findRow(name: string) {
+  return screen.findByRole('button', { name });
 }

@@ -67,6 +67,16 @@ async def test_reply_assigns_waiting_conversation_to_sender(
     assert (conversation["status"], conversation["assignee_id"]) == ("open", str(agent.id))
 
 
+async def test_claiming_reply_leaves_unseen_message_unread(
+    agent_client, waiting_conversation, whatsapp
+):
+    await whatsapp.post_text("One more thing", phone=waiting_conversation.contact.phone)
+
+    await send_message(agent_client, waiting_conversation, last_seen_sequence_number=0)
+
+    assert (await get_conversation(agent_client, waiting_conversation))["unread"] == 1
+
+
 async def test_claiming_reply_names_the_colleague_who_won(colleague_client, conversation, agent):
     response = await send_message(colleague_client, conversation, is_claim=True)
 

@@ -3,8 +3,10 @@ import asyncio
 import httpx
 import pytest
 
+from ansero.core.enums import MessageStatus
 from ansero.features.outbox.tasks import sweep_outbox
 from tests.support.api import get_json, list_messages, send_message
+from tests.support.factories import create_reply
 
 
 @pytest.fixture
@@ -44,6 +46,20 @@ async def test_rate_limited_message_holds_back_later_ones_until_its_retry(
     await run_sweep(seconds=1)
 
     assert get_sent_texts(network) == ["First", "First", "Second"]
+
+
+async def test_edit_is_not_local_after_another_attempt_sends_it(
+    session, conversation, agent, clock, run_sweep
+):
+    fields = {"status": MessageStatus.QUEUED, "next_attempt_at": clock()}
+    reply = await create_reply(
+        session, conversation, agent, "After", delivered_body="Before", is_edit_local=True, **fields
+    )
+
+    await run_sweep(seconds=1)
+
+    await session.refresh(reply)
+    assert (reply.is_edit_local, reply.delivered_body) == (False, None)
 
 
 async def test_refused_message_fails_with_reason(agent_client, conversation, network):

@@ -6,7 +6,10 @@ import type { QueueItem } from '../../sync/operations/operations';
 import { useRuntime } from '../session/useRuntime';
 import { useEnqueueOperation } from '../sync/useOutboundQueue';
 
-type MessageFields = Omit<Schemas['MessageCreate'], 'client_id' | 'reply_to_id' | 'is_claim'>;
+type MessageFields = Omit<
+  Schemas['MessageCreate'],
+  'client_id' | 'reply_to_id' | 'is_claim' | 'last_seen_sequence_number'
+>;
 
 type PayloadFields = Omit<
   QueueItem<'sendMessage'>['payload'],
@@ -14,7 +17,7 @@ type PayloadFields = Omit<
 >;
 
 /** The function queues a message that quotes the draft's reply target, and clears that target. */
-export function useSendMessage(conversation: Pick<Conversation, 'id' | 'status'>) {
+export function useSendMessage(conversation: Conversation) {
   const { drafts, queue } = useRuntime();
   const enqueueOperation = useEnqueueOperation();
   const conversationId = conversation.id;
@@ -37,6 +40,7 @@ export function useSendMessage(conversation: Pick<Conversation, 'id' | 'status'>
       client_id: randomUUID(),
       reply_to_id: replyTo?.id,
       is_claim: !isNote && !fields.scheduled_for && isUnclaimed(),
+      last_seen_sequence_number: conversation.last_sequence_number,
     };
     const payload = { ...payloadFields, conversationId, body, replyTo };
     const isStored = await enqueueOperation({ type: 'sendMessage', payload });

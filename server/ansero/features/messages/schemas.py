@@ -6,7 +6,14 @@ from pydantic import Field, StringConstraints, model_validator
 
 from ansero.core.content import Interactive, MessageDetails, MessagePreview, Reaction
 from ansero.core.enums import Direction, FailureCode, MessageStatus, MessageType
-from ansero.core.schemas import Page, PageQuery, RequestModel, ResponseModel, Timestamp
+from ansero.core.schemas import (
+    Page,
+    PageQuery,
+    RequestModel,
+    ResponseModel,
+    SequenceNumber,
+    Timestamp,
+)
 from ansero.core.template_content import FilledTemplate
 from ansero.features.conversations.schemas import ConversationEventRead
 from ansero.features.media.schemas import MEDIA_TYPES, MediaRead
@@ -56,6 +63,9 @@ class MessageCreate(MessageContent):
     scheduled_for: Timestamp | None = None
     is_claim: bool = Field(
         default=False, description="Refuse the reply if a colleague has the conversation."
+    )
+    last_seen_sequence_number: SequenceNumber | None = Field(
+        default=None, description="A reply that claims leaves later messages unread."
     )
 
     @model_validator(mode="after")

@@ -60,7 +60,7 @@ async def create_message(
         notify_mentions(session, message, user, request.mention_ids)
     else:
         if request.scheduled_for is None:
-            await _claim_for_reply(session, conversation, user, now, is_claim=request.is_claim)
+            await _claim_for_reply(session, conversation, user, request, now)
         _send_to_customer(session, message, request.scheduled_for, now)
     await flush_unique(session, ConflictError(f"client_id {request.client_id} is already in use"))
     return message
@@ -91,8 +91,6 @@ async def retry_message(
         message.external_id = None
         message.failure_code = None
         message.failure_reason = None
-        message.delivered_body = None
-        message.is_edit_local = False
         add_to_outbox(session, message, now)
         await session.flush()
     return message
@@ -163,13 +161,20 @@ async def _add_note(
 
 
 async def _claim_for_reply(
-    session: AsyncSession, conversation: Conversation, user: User, now: datetime, *, is_claim: bool
+    session: AsyncSession,
+    conversation: Conversation,
+    user: User,
+    request: MessageCreate,
+    now: datetime,
 ) -> None:
-    if is_claim:
+    if request.is_claim:
         await require_unclaimed(session, conversation, user)
     if conversation.status != ConversationStatus.OPEN:
         await assign_to_user(session, conversation, user, user, now)
-        await clear_unread(session, conversation, conversation.last_sequence_number, now)
+        last_seen = request.last_seen_sequence_number
+        if last_seen is None:
+            last_seen = conversation.last_sequence_number
+        await clear_unread(session, conversation, last_seen, now)
 
 
 def _send_to_customer(

@@ -71,6 +71,9 @@ async def _claim_next_message(context: AppContext, conversation_id: UUID) -> Mes
                 await fail_message(session, message, failure)
                 continue
             message.attempt_count += 1
+            # This attempt includes any edit that was made during or after an earlier one.
+            message.delivered_body = None
+            message.is_edit_local = False
             _set_outbox_status(session, message, MessageStatus.SENDING, now + LEASE_DURATION)
             return message
     return None
