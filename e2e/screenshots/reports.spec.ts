@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createCustomer } from '../support/customer';
-import { searchInbox, selectMenuAction } from '../support/inbox';
+import { getRows, searchInbox, selectMenuAction } from '../support/inbox';
 import { openReports } from '../support/reports';
 import { expect, test } from '../support/scenes';
 import { urls } from '../support/servers';
@@ -29,6 +29,14 @@ test('reports', async ({ page, app, demo, capture }) => {
   await page.getByRole('button', { name: /agents online/ }).click();
   await expect(page.getByText('Seen just now').first()).toBeVisible();
   await capture('reports-agents-online');
+});
+
+test('Inbox opened from a count', async ({ page, app, demo, capture }) => {
+  await app.signIn(demo.admin);
+  await openReports(page);
+  await page.getByRole('button', { name: /^Resolved today/ }).click();
+  await expect(getRows(page).first()).toBeVisible();
+  await capture('reports-resolved-today');
 });
 
 test('reports offline', async ({ page, app, demo, capture }) => {

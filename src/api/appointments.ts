@@ -7,7 +7,7 @@ import { queryKeys } from './queryKeys';
 import type { Schemas } from './types';
 import { getEndMs, getStartMs } from '../lib/agenda/periods';
 import { addLocalDays, getWeekStart, type LocalDate } from '../lib/localDates';
-import { convertToInstant } from '../lib/timeZones';
+import { getDayStart } from '../lib/timeZones';
 
 const PAGE_SIZE = 100;
 
@@ -40,11 +40,9 @@ export function getAppointmentsQuery(client: ApiClient, filter: AppointmentFilte
 
 export function getWeekFilter(date: LocalDate, timeZone: string): AppointmentFilter {
   const weekStart = getWeekStart(date);
-  const getMidnight = (day: LocalDate) =>
-    convertToInstant({ date: day, time: '00:00' }, timeZone).toISOString();
   return {
-    ends_after: getMidnight(weekStart),
-    starts_before: getMidnight(addLocalDays(weekStart, daysInWeek)),
+    ends_after: getDayStart(weekStart, timeZone),
+    starts_before: getDayStart(addLocalDays(weekStart, daysInWeek), timeZone),
   };
 }
 

@@ -4,9 +4,10 @@
 import type { Conversation, InboxCounts, InboxQuery } from './conversations';
 import type { User } from './users';
 
-/** Search and the status and agent filters reach past the tabs. */
+/** Search and the status, agent and resolution filters reach past the tabs. */
 export function getEffectiveTab(query: InboxQuery): InboxQuery['tab'] {
-  return query.q || query.status?.length || query.assignee_id?.length ? undefined : query.tab;
+  const { q, status, assignee_id, resolved_since } = query;
+  return q || status?.length || assignee_id?.length || resolved_since ? undefined : query.tab;
 }
 
 /** Checks everything except `q`. */
@@ -24,7 +25,9 @@ export function matchesInboxQuery(
     matchesAny(query.tag_id, conversation.tag_ids) &&
     (!query.contact_id || query.contact_id === conversation.contact_id) &&
     (!query.unread || conversation.unread > 0) &&
-    (!query.unanswered || conversation.is_unanswered)
+    (!query.unanswered || conversation.is_unanswered) &&
+    (!query.without_queue || conversation.queue_id === null) &&
+    (!query.resolved_since || isResolvedSince(conversation, query.resolved_since))
   );
 }
 
@@ -81,6 +84,10 @@ function isInTab(conversation: Conversation, tab: InboxQuery['tab'], userId: str
     default:
       return true;
   }
+}
+
+function isResolvedSince({ resolved_at }: Conversation, timestamp: string): boolean {
+  return resolved_at !== null && Date.parse(resolved_at) >= Date.parse(timestamp);
 }
 
 function matchesAny(filterValues: string[] | undefined, values: (string | null)[]): boolean {

@@ -2,7 +2,7 @@ import { TZDateMini } from '@date-fns/tz/date/mini';
 import { tzOffset } from '@date-fns/tz/tzOffset';
 import { addMinutes } from 'date-fns/addMinutes';
 
-import type { LocalDateTime } from './localDates';
+import type { LocalDate, LocalDateTime } from './localDates';
 
 type Instant = Date | number | string;
 
@@ -26,6 +26,11 @@ export function convertToInstant({ date, time }: LocalDateTime, timeZone: string
     timeZone,
   );
   return new Date(zonedDate.getTime());
+}
+
+/** Returns the ISO timestamp at which `date` begins in `timeZone`. */
+export function getDayStart(date: LocalDate, timeZone: string): string {
+  return convertToInstant({ date, time: '00:00' }, timeZone).toISOString();
 }
 
 /** Returns whether clocks in `timeZone` skip `local` at a daylight-saving change. */

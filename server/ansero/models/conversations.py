@@ -40,6 +40,7 @@ class Conversation(CompanyRecord, Versioned):
             "id",
             postgresql_where="status = 'waiting'",
         ),
+        Index(None, "company_id", "resolved_at", postgresql_where="resolved_at IS NOT NULL"),
         Index(None, "tag_ids", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
     )
 

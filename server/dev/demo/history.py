@@ -9,6 +9,8 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from ansero.features.reports.periods import get_current_range
+from ansero.features.reports.schemas import ReportPeriod
 from ansero.models.conversations import ConversationCycle
 from dev.demo.records import Demo
 
@@ -42,8 +44,10 @@ SLOW_RESPONSE_RATING_WEIGHTS = {5: 35, 4: 30, 3: 19, 2: 10, 1: 6}
 async def seed_history(session: AsyncSession, demo: Demo) -> None:
     random = Random(1)
     cycles = [_build_cycle(demo, random, time) for time in _generate_open_times(demo, random)]
+    # Today's figures come from the demo's conversations alone, so that the Inbox can list them.
+    today = get_current_range(ReportPeriod.TODAY, ZoneInfo(demo.company.timezone), demo.now)
     past_cycles = [
-        cycle for cycle in cycles if (cycle["rated_at"] or cycle["resolved_at"]) <= demo.now
+        cycle for cycle in cycles if (cycle["rated_at"] or cycle["resolved_at"]) < today.start
     ]
     # render_nulls keeps rated and unrated rows in one batch.
     statement = insert(ConversationCycle).execution_options(render_nulls=True)
@@ -52,7 +56,7 @@ async def seed_history(session: AsyncSession, demo: Demo) -> None:
 
 def _generate_open_times(demo: Demo, random: Random) -> Iterator[datetime]:
     local_now = demo.now.astimezone(ZoneInfo(demo.company.timezone))
-    for age_days in range(DAY_COUNT):
+    for age_days in range(1, DAY_COUNT):
         day = local_now - timedelta(days=age_days)
         growth_factor = 1 - 0.25 * age_days / DAY_COUNT
         volume = WEEKDAY_VOLUMES[day.weekday()] * growth_factor * random.uniform(0.85, 1.15)

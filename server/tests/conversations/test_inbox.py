@@ -4,6 +4,7 @@ import pytest
 
 from ansero.core.enums import ConversationStatus
 from tests.support.api import get_json, list_conversation_ids, list_conversations
+from tests.support.clock import START_TIME
 from tests.support.factories import create_conversation, create_tag
 from tests.support.statements import record_statements
 
@@ -59,6 +60,30 @@ async def test_flag_filter_selects_matching_conversations(
     expected = await create_conversation(session, connection, **fields)
 
     assert await list_conversation_ids(agent_client, **{filter_name: True}) == [expected.id]
+
+
+@pytest.mark.usefixtures("waiting_conversation")
+async def test_without_queue_narrows_the_tab(admin_client, session, connection):
+    expected = await create_conversation(session, connection, queue_id=None)
+
+    conversation_ids = await list_conversation_ids(admin_client, tab="queue", without_queue=True)
+
+    assert conversation_ids == [expected.id]
+
+
+async def test_resolved_since_excludes_earlier_resolutions(admin_client, session, connection):
+    _, expected = [
+        await create_conversation(
+            session, connection, status=ConversationStatus.RESOLVED, resolved_at=resolved_at
+        )
+        for resolved_at in (START_TIME - timedelta(seconds=1), START_TIME)
+    ]
+
+    conversation_ids = await list_conversation_ids(
+        admin_client, tab="all", resolved_since=START_TIME.isoformat()
+    )
+
+    assert conversation_ids == [expected.id]
 
 
 @pytest.mark.parametrize("tab", ["queue", "all"])

@@ -10,6 +10,13 @@ QUESTION = "How did we do? Please rate this conversation from 1 to 5."
 TITLES = ["⭐ Very poor", "⭐⭐ Poor", "⭐⭐⭐ Okay", "⭐⭐⭐⭐ Good", "⭐⭐⭐⭐⭐ Excellent"]
 
 
+async def send_options_and_resolve(client, conversation):
+    interactive = {"kind": "buttons", "options": [{"title": "Monday"}, {"title": "Friday"}]}
+    response = await send_message(client, conversation, type="interactive", interactive=interactive)
+    response.raise_for_status()
+    await resolve_conversation(client, conversation)
+
+
 async def test_official_whatsapp_gets_a_list(agent_client, conversation, network):
     await reply_and_resolve(agent_client, conversation)
 
@@ -34,6 +41,22 @@ async def test_direct_whatsapp_gets_numbered_text(
 
     lines = list(fake_state.messages.values())[-1].body.splitlines()
     assert (lines[0], lines[2], lines[6]) == (QUESTION, f"1. {TITLES[0]}", f"5. {TITLES[4]}")
+
+
+async def test_unanswered_numbered_options_prevent_request(
+    agent_client, gateway, open_conversation
+):
+    conversation = await open_conversation(gateway)
+
+    await send_options_and_resolve(agent_client, conversation)
+
+    assert await list_rating_requests(agent_client, conversation) == []
+
+
+async def test_unanswered_buttons_allow_request(agent_client, conversation):
+    await send_options_and_resolve(agent_client, conversation)
+
+    assert len(await list_rating_requests(agent_client, conversation)) == 1
 
 
 async def test_request_leaves_conversation_resolved(agent_client, conversation):

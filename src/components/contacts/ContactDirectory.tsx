@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ContactCard } from './ContactCard';
 import type { Contact } from '../../api/contacts';
 import { useContacts } from '../../hooks/contacts/useContacts';
+import { useNextPage } from '../../hooks/inbox/useNextPage';
 import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
 import { spacing } from '../../theme/tokens';
 import { EmptyView } from '../../ui/EmptyView';
@@ -17,7 +18,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { StackHeader } from '../../ui/StackHeader';
-import { loadNextPage, NextPageFooter } from '../common/NextPageFooter';
+import { NextPageFooter } from '../common/NextPageFooter';
 import { QueryFallback } from '../common/QueryFallback';
 
 type Props = { title: string; subtitle?: string; onSelect: (contact: Contact) => void };
@@ -28,6 +29,7 @@ export function ContactDirectory({ title, subtitle, onSelect }: Props) {
   const insets = useSafeAreaInsets();
   const [typedText, setTypedText] = useState('');
   const { contacts, searchText, query } = useContacts(typedText);
+  const requestNextPage = useNextPage(query, contacts?.length ?? 0);
   const refreshProps = usePullToRefresh(query.refetch);
   const openForm = () => navigation.navigate('ContactForm', { initialText: searchText });
 
@@ -64,7 +66,7 @@ export function ContactDirectory({ title, subtitle, onSelect }: Props) {
           style={styles.search}
         />
       </StackHeader>
-      {!contacts && <QueryFallback query={query} />}
+      {!contacts && <QueryFallback query={query} variant="cards" />}
       {contacts?.length === 0 && emptyView}
       {contacts?.length ? (
         <FlashList
@@ -77,7 +79,7 @@ export function ContactDirectory({ title, subtitle, onSelect }: Props) {
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingTop: spacing.md, paddingBottom: insets.bottom }}
           ListFooterComponent={<NextPageFooter query={query} />}
-          onEndReached={() => loadNextPage(query)}
+          onEndReached={requestNextPage}
           {...refreshProps}
         />
       ) : null}

@@ -2,8 +2,8 @@ import type { InboxFilters } from '../../api/conversations';
 import type { User } from '../../api/users';
 import type { ChannelKind } from '../../ui/ChannelGlyph';
 
-type FlagName = 'unread' | 'unanswered';
-type ListName = Exclude<keyof InboxFilters, FlagName>;
+type ScalarName = 'unread' | 'unanswered' | 'without_queue' | 'resolved_since';
+type ListName = Exclude<keyof InboxFilters, ScalarName>;
 
 /** One chip or tile. A list option can stand for several values, as WhatsApp does. */
 export type FilterOption = {
@@ -12,10 +12,10 @@ export type FilterOption = {
   channel?: ChannelKind;
   user?: User;
   dotColor?: string;
-} & ({ name: FlagName; values?: undefined } | { name: ListName; values: string[] });
+} & ({ name: ScalarName; values?: undefined } | { name: ListName; values: string[] });
 
 export function isOptionSelected(filters: InboxFilters, option: FilterOption): boolean {
-  if (!option.values) return filters[option.name] === true;
+  if (!option.values) return Boolean(filters[option.name]);
   return filters[option.name]?.some((value) => option.values.includes(value)) ?? false;
 }
 

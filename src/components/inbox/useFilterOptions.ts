@@ -2,9 +2,12 @@ import { type FilterOption, isOptionSelected } from './filters';
 import type { InboxFilters } from '../../api/conversations';
 import type { User } from '../../api/users';
 import { useQueues, useTags, useUsers } from '../../hooks/directory/useDirectory';
+import { useCompany } from '../../hooks/session/useCompany';
 import { useCurrentUser } from '../../hooks/session/useCurrentUser';
 import { capitalizeText } from '../../lib/capitalizeText';
 import { getFirstName } from '../../lib/getFirstName';
+import { formatLocalDate } from '../../lib/localDates';
+import { convertToLocal } from '../../lib/timeZones';
 import { channelLabels } from '../../ui/ChannelIcon';
 import { channelKinds } from '../common/channels';
 
@@ -28,6 +31,7 @@ const channelOptions = [...new Set(Object.values(channelKinds))].map((channel): 
 /** Every option by group, and the ones that `filters` selects. */
 export function useFilterOptions(filters: InboxFilters) {
   const currentUser = useCurrentUser();
+  const { timezone } = useCompany();
   const colleagues = useUsers().filter(
     ({ id, active }) => id !== currentUser.id && (active || filters.assignee_id?.includes(id)),
   );
@@ -40,7 +44,7 @@ export function useFilterOptions(filters: InboxFilters) {
   }
 
   const groups: Record<GroupName, FilterOption[]> = {
-    status: statusOptions,
+    status: [...getReportOptions(filters, timezone), ...statusOptions],
     channel: channelOptions,
     queue: useQueues().map(({ id, name }) => {
       return { key: id, label: name, name: 'queue_id', values: [id] };
@@ -58,4 +62,19 @@ export function useFilterOptions(filters: InboxFilters) {
     .filter((option) => isOptionSelected(filters, option));
 
   return { groups, selectedOptions };
+}
+
+/** Only Reports sets these filters, so each has an option only while it is set. */
+function getReportOptions(filters: InboxFilters, timeZone: string): FilterOption[] {
+  const options: FilterOption[] = [];
+  if (filters.without_queue) {
+    options.push({ key: 'without_queue', label: 'No queue', name: 'without_queue' });
+  }
+  if (filters.resolved_since) {
+    const { date } = convertToLocal(filters.resolved_since, timeZone);
+    const isToday = date === convertToLocal(Date.now(), timeZone).date;
+    const label = isToday ? 'Resolved today' : `Resolved since ${formatLocalDate(date, 'd MMM')}`;
+    options.push({ key: 'resolved_since', label, name: 'resolved_since' });
+  }
+  return options;
 }

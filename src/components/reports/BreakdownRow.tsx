@@ -14,12 +14,14 @@ import { Typography } from '../../ui/Typography';
 
 type Props = Pick<ListRowProps, 'title' | 'icon' | 'hue' | 'leading' | 'hasDivider'> & {
   metrics: Metrics;
+  periodStart: string;
   /** Undefined when the Inbox has no filter for this row. */
   filters: InboxFilters | undefined;
 };
 
-export function BreakdownRow({ metrics, filters, ...rowProps }: Props) {
+export function BreakdownRow({ metrics, periodStart, filters, ...rowProps }: Props) {
   const openInbox = useOpenInbox();
+  const resolvedSince = metrics.resolved_count > 0 ? periodStart : undefined;
   const averages = [
     ...durationMetrics.map(({ title, icon, hue, averageKey, countKey }) => {
       const value = formatAverageDuration(metrics[averageKey]);
@@ -44,7 +46,9 @@ export function BreakdownRow({ metrics, filters, ...rowProps }: Props) {
             : `${formatInteger(metrics.resolved_count)} resolved`}
         </Typography>
       }
-      onPress={filters && (() => openInbox({ tab: 'all', ...filters, status: getStatus(metrics) }))}
+      onPress={
+        filters && (() => openInbox({ tab: 'all', ...filters, resolved_since: resolvedSince }))
+      }
     >
       <View style={styles.averages}>
         {averages.map(({ title, icon, color, value, sampleCount }) => (
@@ -66,10 +70,6 @@ export function BreakdownRow({ metrics, filters, ...rowProps }: Props) {
       </View>
     </CardRow>
   );
-}
-
-function getStatus(metrics: Metrics): InboxFilters['status'] {
-  return metrics.resolved_count > 0 ? ['resolved'] : undefined;
 }
 
 const styles = StyleSheet.create({

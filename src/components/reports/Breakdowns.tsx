@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { BreakdownRow } from './BreakdownRow';
 import type { Report } from '../../api/reports';
 import { useQueues, useUsers } from '../../hooks/directory/useDirectory';
+import { useCompany } from '../../hooks/session/useCompany';
+import { getDayStart } from '../../lib/timeZones';
 import { controlSize, spacing } from '../../theme/tokens';
 import { ChannelIcon } from '../../ui/ChannelIcon';
 import { IconTile } from '../../ui/IconTile';
@@ -18,6 +20,7 @@ type Props = { report: Report };
 export function Breakdowns({ report }: Props) {
   const users = useUsers();
   const queues = useQueues();
+  const periodStart = getDayStart(report.first_date, useCompany().timezone);
   if (report.channels.length === 0) return null;
 
   function renderAvatar(userId: string | null) {
@@ -40,6 +43,7 @@ export function Breakdowns({ report }: Props) {
             title={row.name ?? 'Unassigned'}
             leading={renderAvatar(row.id)}
             metrics={row}
+            periodStart={periodStart}
             filters={row.id ? { assignee_id: [row.id] } : undefined}
             hasDivider={index > 0}
           />
@@ -53,6 +57,7 @@ export function Breakdowns({ report }: Props) {
             icon={Layers}
             hue={row.id ? 'indigo' : 'gray'}
             metrics={row}
+            periodStart={periodStart}
             filters={getQueueFilters(row.id)}
             hasDivider={index > 0}
           />
@@ -71,6 +76,7 @@ export function Breakdowns({ report }: Props) {
               />
             }
             metrics={row}
+            periodStart={periodStart}
             filters={{ channel: [row.channel] }}
             hasDivider={index > 0}
           />

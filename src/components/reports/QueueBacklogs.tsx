@@ -29,6 +29,7 @@ export function QueueBacklogs({ panel, isDisabled }: Props) {
   function renderRow(backlog: LivePanel['queues'][number]) {
     const { queue_id: queueId, waiting_count: count } = backlog;
     const name = backlog.name ?? 'No queue';
+    const filters = queueId ? { queue_id: [queueId] } : { without_queue: true };
     const longestWait = formatTimeSpan(
       Date.parse(panel.generated_at) - Date.parse(backlog.longest_waiting_since),
     );
@@ -37,7 +38,7 @@ export function QueueBacklogs({ panel, isDisabled }: Props) {
         key={queueId ?? 'none'}
         aria-label={`${name}, ${count} waiting, longest wait ${longestWait}`}
         isDisabled={isDisabled}
-        onPress={() => openInbox({ tab: 'queue', queue_id: queueId ? [queueId] : undefined })}
+        onPress={() => openInbox({ tab: 'queue', ...filters })}
         style={styles.row}
         pressedStyle={{ backgroundColor: colors.inset }}
       >

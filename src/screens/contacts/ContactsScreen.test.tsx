@@ -19,7 +19,7 @@ test('a contact that is added replaces the empty result of a matching search', a
   expect(await screen.findByText('João Pereira')).toBeOnTheScreen();
 });
 
-test('loads the next page when the end of the list is visible', async () => {
+test('loads the next page of contacts', async () => {
   const contacts = [buildContact(), buildContact({ name: 'Tom Becker' })];
 
   await renderSignedIn(<ContactsScreen />, createCrmServer({ contacts, pageSize: 1 }));

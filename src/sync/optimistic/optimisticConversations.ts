@@ -34,6 +34,7 @@ function applyItem(conversation: Conversation, item: QueueItem, userId: string):
       return {
         ...conversation,
         status: 'resolved',
+        resolved_at: item.createdAt,
         waiting_since: null,
         unread: 0,
         is_unanswered: false,
@@ -87,6 +88,7 @@ function setAssignee(
     ...conversation,
     assignee_id: assigneeId,
     status: assigneeId ? 'open' : 'waiting',
+    resolved_at: null,
     waiting_since: assigneeId ? null : (conversation.waiting_since ?? changedAt),
   };
 }

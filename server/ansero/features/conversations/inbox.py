@@ -40,7 +40,8 @@ async def list_conversations(
     if query.tab == InboxTab.ALL:
         require_role(user, Role.SUPERVISOR)
     search_query = query.q.strip()
-    tab = None if search_query or query.status or query.assignee_id else query.tab
+    ignores_tab = search_query or query.status or query.assignee_id or query.resolved_since
+    tab = None if ignores_tab else query.tab
     conditions = [build_visibility_condition(user), *_build_filter_conditions(query)]
     if tab:
         conditions.append(_build_tab_condition(tab, user))
@@ -114,4 +115,8 @@ def _build_filter_conditions(query: InboxQuery) -> list[ColumnElement[bool]]:
         conditions.append(Conversation.unread > 0)
     if query.unanswered:
         conditions.append(Conversation.is_unanswered.is_(True))
+    if query.without_queue:
+        conditions.append(Conversation.queue_id.is_(None))
+    if query.resolved_since:
+        conditions.append(Conversation.resolved_at >= query.resolved_since)
     return conditions

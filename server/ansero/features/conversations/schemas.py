@@ -6,7 +6,7 @@ from pydantic import Field
 
 from ansero.core.content import MessagePreview
 from ansero.core.enums import Channel, ConversationEventType, ConversationStatus
-from ansero.core.schemas import PageQuery, RequestModel, ResponseModel, SequenceNumber
+from ansero.core.schemas import PageQuery, RequestModel, ResponseModel, SequenceNumber, Timestamp
 from ansero.features.contacts.schemas import ContactSummary
 
 MAX_FILTER_VALUE_COUNT = 100
@@ -21,7 +21,7 @@ class InboxTab(StrEnum):
 class InboxQuery(PageQuery):
     tab: InboxTab | None = Field(
         default=None,
-        description="Ignored with q, status or assignee_id, which reach past the tabs.",
+        description="Ignored with q, status, assignee_id or resolved_since, which reach past it.",
     )
     q: str = Field(default="", max_length=200)
     status: list[ConversationStatus] = Field(default=[], max_length=MAX_FILTER_VALUE_COUNT)
@@ -32,6 +32,8 @@ class InboxQuery(PageQuery):
     contact_id: UUID | None = None
     unread: bool = False
     unanswered: bool = False
+    without_queue: bool = False
+    resolved_since: Timestamp | None = None
 
 
 class AssignRequest(RequestModel):

@@ -36,17 +36,16 @@ async def find_choice(
         is_prompt = prompt is not None and prompt.direction == Direction.OUT
         return Choice(prompt, int(match[2])) if prompt and is_prompt else None
     if content.type == MessageType.TEXT and (match := OPTION_NUMBER.fullmatch(content.body or "")):
-        return await _find_numbered_choice(session, conversation, int(match[1]) - 1, quoted_message)
+        prompt = await find_unanswered_prompt(session, conversation)
+        if prompt and quoted_message in (None, prompt):
+            return _build_typed_choice(prompt, int(match[1]) - 1)
     return None
 
 
-async def _find_numbered_choice(
-    session: AsyncSession,
-    conversation: Conversation,
-    option_index: int,
-    quoted_message: Message | None,
-) -> Choice | None:
-    """A lone number answers a prompt only if it is the next message and quotes no other."""
+async def find_unanswered_prompt(
+    session: AsyncSession, conversation: Conversation
+) -> Message | None:
+    """Return the latest message between the company and the customer, if it has options."""
     latest_message = await session.scalar(
         select(Message)
         .where(Message.conversation_id == conversation.id, Message.sequence_number.is_not(None))
@@ -54,9 +53,9 @@ async def _find_numbered_choice(
         .order_by(Message.sequence_number.desc())
         .limit(1)
     )
-    if latest_message is None or latest_message.interactive is None:
-        return None
-    if quoted_message and quoted_message.id != latest_message.id:
-        return None
-    is_option = option_index < len(latest_message.interactive.options)
-    return Choice(latest_message, option_index, is_typed=True) if is_option else None
+    return latest_message if latest_message and latest_message.interactive else None
+
+
+def _build_typed_choice(prompt: Message, option_index: int) -> Choice | None:
+    is_option = prompt.interactive and option_index < len(prompt.interactive.options)
+    return Choice(prompt, option_index, is_typed=True) if is_option else None

@@ -3,9 +3,11 @@ from datetime import datetime
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from ansero.channels.registry import get_capabilities
 from ansero.core.content import Interactive, InteractiveOption
 from ansero.core.enums import ConnectionStatus, MessageStatus, MessageType
 from ansero.features.conversations.state import update_cycle
+from ansero.features.inbound.choices import find_unanswered_prompt
 from ansero.features.messages.rules import is_reply_window_open
 from ansero.features.messages.schemas import MessageContent
 from ansero.features.messages.sending import create_automatic_message
@@ -37,6 +39,7 @@ async def send_rating_request(
         and connection.archived_at is None
         and is_reply_window_open(conversation, now)
         and await _has_human_reply(session, conversation)
+        and not await _awaits_typed_answer(session, conversation)
     )
     if not is_due:
         return None
@@ -54,3 +57,10 @@ async def _has_human_reply(session: AsyncSession, conversation: Conversation) ->
         IS_HUMAN_REPLY,
     )
     return bool(await session.scalar(select(has_reply)))
+
+
+async def _awaits_typed_answer(session: AsyncSession, conversation: Conversation) -> bool:
+    """After a request, the "1" that confirms an appointment would count as a one-star rating."""
+    if get_capabilities(conversation.channel).has_buttons:
+        return False
+    return await find_unanswered_prompt(session, conversation) is not None

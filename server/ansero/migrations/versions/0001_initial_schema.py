@@ -569,6 +569,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_conversations_company_id_resolved_at"),
+        "conversations",
+        ["company_id", "resolved_at"],
+        unique=False,
+        postgresql_where="resolved_at IS NOT NULL",
+    )
+    op.create_index(
         op.f("ix_conversations_contact_id"), "conversations", ["contact_id"], unique=False
     )
     op.create_index(
