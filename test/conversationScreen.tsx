@@ -1,7 +1,7 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildConversation, buildMessage, USER_ID } from './factories';
-import type { createFakePhone } from './fakePhone';
+import type { FakePhone } from './fakePhone';
 import type { ServerData } from './fakeServer/coreRoutes';
 import { createFakeServer, type FakeServer } from './fakeServer/createFakeServer';
 import { renderSignedIn } from './render';
@@ -31,7 +31,7 @@ export function createConversationServer(
   });
 }
 
-type Options = { messageId?: string; phone?: ReturnType<typeof createFakePhone> };
+type Options = { messageId?: string; phone?: FakePhone };
 
 export async function renderConversation(server: FakeServer, { messageId, phone }: Options = {}) {
   const route = { params: { conversationId: CONVERSATION_ID, messageId } };

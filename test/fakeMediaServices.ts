@@ -1,8 +1,6 @@
 import type { FakeServer } from './fakeServer/createFakeServer';
 import type { FilePath, MediaServices, PickedFile } from '../src/services/MediaServices';
 
-export type FakeMediaServices = ReturnType<typeof createFakeMediaServices>;
-
 const getUri = (path: FilePath) => `file:///${path.join('/')}`;
 
 /** Files are sizes in a map. Transfers go to the fake server without a body. */

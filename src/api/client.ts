@@ -9,7 +9,7 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 
 export type ApiClient = Client<paths>;
 
-export type ApiClientOptions = {
+type ApiClientOptions = {
   fetch: Fetch;
   serverUrl: string;
   token?: string;

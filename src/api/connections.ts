@@ -8,7 +8,6 @@ const QR_CODE_REFRESH_INTERVAL_MS = 4_000;
 
 export type Channel = Schemas['Channel'];
 export type Connection = Schemas['ConnectionRead'];
-export type ConnectionSetup = Schemas['ConnectionSetupRead'];
 
 export function getConnectionsQuery(client: ApiClient) {
   return queryOptions({

@@ -6,7 +6,7 @@ type Person = { id: string; name: string };
 /** By user id: the first name, or the full name where two people share the first. */
 export type ShortNames = Partial<Record<string, string>>;
 export type Mention = { userId: string; start: number; end: number };
-export type MentionQuery = { query: string; start: number; end: number };
+type MentionQuery = { query: string; start: number; end: number };
 
 const MENTION_START_PATTERN = /(?<![\p{L}\p{N}])@/gu;
 const MENTION_QUERY_PATTERN = /(?<![\p{L}\p{N}])@([^\s@]*)$/u;

@@ -8,8 +8,7 @@ const TYPED_AMOUNT =
 
 export type AmountError = 'invalid' | 'ambiguous' | 'tooLarge';
 
-export type ParsedAmount =
-  { amount: string; error?: never } | { amount?: never; error: AmountError };
+type ParsedAmount = { amount: string; error?: never } | { amount?: never; error: AmountError };
 
 /**
  * Reads both "1,234.50" and "1.234,50". "1.234" is ambiguous where the point is the decimal

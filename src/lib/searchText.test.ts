@@ -1,4 +1,4 @@
-import { findMatchRange, matchesPhone } from './searchText';
+import { findMatchRange } from './searchText';
 
 test.each([
   ['João Silva', 'joao', 'João'],
@@ -15,13 +15,4 @@ test.each([
 
 test.each(['ri', 'marine', '  '])('%j does not match "Marina"', (query) => {
   expect(findMatchRange('Marina', query)).toBeUndefined();
-});
-
-test.each([
-  ['(31) 98765-0142', true],
-  ['031 98765 0142', true],
-  ['142', false],
-  ['invoice 98765', false],
-])('phone query %j matches: %j', (query, expected) => {
-  expect(matchesPhone('+5531987650142', query)).toBe(expected);
 });

@@ -1,7 +1,4 @@
 const MIN_SUBSTRING_LENGTH = 3;
-const MIN_PHONE_DIGIT_COUNT = 4;
-// Includes the dashes and direction marks of a number copied from the phone's address book.
-const PHONE_QUERY = /^[\d\s+().\-\u2010-\u2015\u202a-\u202e]+$/;
 
 /** Like the server's search, ignores case, accents and the style of apostrophes. */
 export function normalizeSearchText(text: string): string {
@@ -27,13 +24,6 @@ export function findMatchRange(text: string, query: string): [number, number] | 
   if (matchIndex < 0) return undefined;
   const startIndex = matchIndex + prefix.length;
   return [sourceIndexes[startIndex] ?? 0, sourceIndexes[startIndex + term.length] ?? text.length];
-}
-
-/** Matches an E.164 `phone` however `query` is punctuated, with or without a trunk prefix. */
-export function matchesPhone(phone: string | null, query: string): boolean {
-  const digits = query.replace(/\D/g, '').replace(/^0+/, '');
-  const isPhoneQuery = PHONE_QUERY.test(query) && digits.length >= MIN_PHONE_DIGIT_COUNT;
-  return isPhoneQuery && phone !== null && phone.includes(digits);
 }
 
 function foldCharacters(text: string): string {

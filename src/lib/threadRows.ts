@@ -14,7 +14,7 @@ export type ThreadEntry<Item> = {
 };
 
 export type RunPosition = { isFirstInRun: boolean; isLastInRun: boolean };
-export type UnreadRange = { firstId: string; count: number };
+type UnreadRange = { firstId: string; count: number };
 
 export type ThreadRow<Item> =
   | { type: 'day'; key: string; time: string }

@@ -1,6 +1,8 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
+import type { Contact } from '../api/contacts';
 import type { Conversation } from '../api/conversations';
+import type { Deal } from '../api/deals';
 import { flattenPages, type Pages } from '../api/pages';
 import { queryKeys } from '../api/queryKeys';
 import type { Entity } from '../lib/records';
@@ -30,4 +32,12 @@ export function findCachedConversation(
   conversationId: string,
 ): Conversation | undefined {
   return getCachedConversations(queryClient).find(({ id }) => id === conversationId);
+}
+
+export function getCachedContacts(queryClient: QueryClient): Contact[] {
+  return getCachedRecords(queryClient, queryKeys.contact, queryKeys.contactLists);
+}
+
+export function getCachedDeals(queryClient: QueryClient): Deal[] {
+  return getCachedRecords(queryClient, queryKeys.deal, queryKeys.dealLists);
 }

@@ -6,7 +6,8 @@ import type { MessagePreview, Thread } from '../api/messages';
 import { flattenPages } from '../api/pages';
 import { queryKeys } from '../api/queryKeys';
 import type { Schemas } from '../api/types';
-import { findMatchRange, matchesPhone } from '../lib/searchText';
+import { matchesPhone } from '../lib/phones';
+import { findMatchRange } from '../lib/searchText';
 
 const EXCERPT_CONTEXT_LENGTH = 16;
 

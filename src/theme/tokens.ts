@@ -30,7 +30,13 @@ export const controlSize = {
 
 export const opacity = { pressed: 0.8, disabled: 0.6 } as const;
 
-export const durationMs = { fade: 200, sheetIn: 260, sheetOut: 220, pulse: 700 } as const;
+export const durationMs = {
+  fade: 200,
+  sheetIn: 260,
+  sheetOut: 220,
+  pulse: 700,
+  longPress: 350,
+} as const;
 
 export const springConfig = { damping: 20, stiffness: 200, mass: 1 } as const;
 

@@ -8,7 +8,7 @@ const options = [
 ];
 
 function renderOptionSheet(props) {
-  const handlers = { onSelect: jest.fn(), onValuesChange: jest.fn(), onClose: jest.fn() };
+  const handlers = { onSelect: jest.fn(), onClose: jest.fn() };
   render(<OptionSheet isOpen title="Queue" options={options} {...handlers} {...props} />);
   return handlers;
 }
@@ -28,14 +28,11 @@ test('closes after a single choice', async () => {
   expect(onClose).toHaveBeenCalled();
 });
 
-test.each([
-  ['Billing', ['sales', 'billing']],
-  ['Sales', []],
-])('stays open after toggling %s in a multiple choice', async (name, expectedValues) => {
-  const { onValuesChange, onClose } = renderOptionSheet({ values: ['sales'] });
+test('stays open after a press in a multiple choice', async () => {
+  const { onSelect, onClose } = renderOptionSheet({ values: ['sales'] });
 
-  await userEvent.press(screen.getByRole('checkbox', { name }));
+  await userEvent.press(screen.getByRole('checkbox', { name: 'Billing' }));
 
-  expect(onValuesChange).toHaveBeenCalledWith(expectedValues);
+  expect(onSelect).toHaveBeenCalledWith('billing');
   expect(onClose).not.toHaveBeenCalled();
 });

@@ -5,7 +5,6 @@ import { Button } from './Button';
 import { type Option, OptionRow } from './OptionRow';
 import { Sheet, type SheetProps } from './Sheet';
 import { Typography } from './Typography';
-import { toggleItem } from '../lib/toggleItem';
 import { spacing } from '../theme/tokens';
 
 type Props<Value> = Omit<SheetProps, 'children' | 'isFlush'> & {
@@ -16,8 +15,6 @@ type Props<Value> = Omit<SheetProps, 'children' | 'isFlush'> & {
   values?: readonly Value[];
   /** Receives the value of the pressed row. */
   onSelect?: (value: Value) => void;
-  /** Receives `values` with the pressed row added or removed. */
-  onValuesChange?: (values: Value[]) => void;
   emptyMessage?: string;
   /** Rendered below the options. */
   children?: ReactNode;
@@ -28,7 +25,6 @@ export function OptionSheet<Value extends string | number | null>({
   value,
   values,
   onSelect,
-  onValuesChange,
   emptyMessage = 'Nothing to choose from yet.',
   children,
   ...sheetProps
@@ -37,8 +33,7 @@ export function OptionSheet<Value extends string | number | null>({
 
   function selectOption(selectedValue: Value) {
     onSelect?.(selectedValue);
-    if (values) onValuesChange?.(toggleItem(values, selectedValue));
-    else onClose();
+    if (!values) onClose();
   }
 
   return (

@@ -14,7 +14,7 @@ const backButtons = {
   close: { icon: X, label: 'Close', iconSize: iconSize.xxl },
 };
 
-export type StackHeaderProps = HeaderFrameProps & {
+type StackHeaderProps = HeaderFrameProps & {
   title?: string;
   subtitle?: string;
   variant?: keyof typeof backButtons;

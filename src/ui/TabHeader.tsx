@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 import { COMPACT_FONT_SCALE, controlSize, spacing } from '../theme/tokens';
 
-export type TabHeaderProps = HeaderFrameProps & {
+type TabHeaderProps = HeaderFrameProps & {
   title: string;
   onTitlePress?: () => void;
   actions?: ReactNode;

@@ -29,7 +29,7 @@ const buttons = {
   },
 } as const;
 
-export type AppointmentAction = keyof typeof buttons;
+type AppointmentAction = keyof typeof buttons;
 
 type Props = { appointment: Appointment; handlers: Record<AppointmentAction, () => void> };
 

@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 
 import type { ColorName } from '../../theme/colors';
 
-export type BubbleColors = {
+type BubbleColors = {
   fill: ColorName;
   outline?: ColorName;
   text: ColorName;

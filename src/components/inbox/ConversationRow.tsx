@@ -10,13 +10,12 @@ import { SwipeableRow } from './SwipeableRow';
 import type { Conversation, InboxQuery } from '../../api/conversations';
 import { useQuickActions } from '../../hooks/conversation/useQuickActions';
 import { useColors } from '../../theme/ThemeProvider';
-import { spacing } from '../../theme/tokens';
+import { durationMs, spacing } from '../../theme/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { Typography } from '../../ui/Typography';
 import { PersonAvatar } from '../common/PersonAvatar';
 
 const AVATAR_SIZE = 52;
-const LONG_PRESS_DELAY_MS = 350;
 
 const accessibilityActions = [{ name: 'openMenu', label: 'Show actions' }];
 
@@ -57,7 +56,7 @@ export const ConversationRow = memo(function ConversationRow({
     >
       <Touchable
         accessibilityActions={accessibilityActions}
-        delayLongPress={LONG_PRESS_DELAY_MS}
+        delayLongPress={durationMs.longPress}
         onPress={openConversation}
         onLongPress={() => onOpenMenu(id)}
         onAccessibilityAction={() => onOpenMenu(id)}

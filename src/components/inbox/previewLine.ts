@@ -9,8 +9,8 @@ import Phone from 'lucide-react-native/icons/phone';
 
 import type { Conversation } from '../../api/conversations';
 import type { MessagePreview } from '../../api/messages';
+import { matchesPhone } from '../../lib/phones';
 import { removeFormatting } from '../../lib/richText';
-import { matchesPhone } from '../../lib/searchText';
 import { type Draft, hasDraftContent } from '../../stores/drafts';
 import type { ColorName } from '../../theme/colors';
 import { formatMessagePreview, getMessagePreviewIcon } from '../conversation/messagePreview';

@@ -7,10 +7,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { triggerHaptic } from '../../lib/haptics';
 import type { MenuAnchor } from '../../lib/menuPlacement';
-import { controlSize, spacing, springConfig } from '../../theme/tokens';
+import { controlSize, durationMs, spacing, springConfig } from '../../theme/tokens';
 import { IconTile } from '../../ui/IconTile';
 
-const LONG_PRESS_DURATION_MS = 350;
 const SWIPE_START_DISTANCE = 20;
 const SWIPE_COMMIT_DISTANCE = 40;
 const SWIPE_MAX_DISTANCE = 56;
@@ -32,7 +31,7 @@ export function MessageGestures({ onLongPress, onSwipe, children }: Props) {
   const arrowStyle = useAnimatedStyle(() => ({ opacity: offset.get() / SWIPE_COMMIT_DISTANCE }));
 
   const longPress = Gesture.LongPress()
-    .minDuration(LONG_PRESS_DURATION_MS)
+    .minDuration(durationMs.longPress)
     .runOnJS(true)
     .onStart(({ absoluteY, y }) => {
       triggerHaptic('medium');

@@ -1,8 +1,7 @@
-import { type QueryClient, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
-import { type Contact, getContactQuery } from '../../api/contacts';
-import { queryKeys } from '../../api/queryKeys';
-import { getCachedRecords } from '../../sync/cachedRecords';
+import { getContactQuery } from '../../api/contacts';
+import { getCachedContacts } from '../../sync/cachedRecords';
 import { applyQueueToContacts } from '../../sync/optimistic/optimisticContacts';
 import { useRuntime } from '../session/useRuntime';
 import { useQueueItems } from '../sync/useOutboundQueue';
@@ -18,8 +17,4 @@ export function useContact(contactId: string) {
   const storedContacts = query.data ? [query.data] : [];
   const [contact] = applyQueueToContacts(storedContacts, queueItems, session.company.id);
   return { contact, query };
-}
-
-export function getCachedContacts(queryClient: QueryClient): Contact[] {
-  return getCachedRecords(queryClient, queryKeys.contact, queryKeys.contactLists);
 }

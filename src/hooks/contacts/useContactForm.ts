@@ -4,8 +4,8 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { Contact, ContactSummary } from '../../api/contacts';
-import { isPhoneText } from '../../lib/contactMatching';
 import { nameSchema, notesSchema } from '../../lib/fieldSchemas';
+import { isPhoneText } from '../../lib/phones';
 import { pickChangedFields } from '../../lib/pickChangedFields';
 import { buildUnsentContactSummary } from '../../sync/optimistic/optimisticContacts';
 import { useEnqueueOperation } from '../sync/useOutboundQueue';

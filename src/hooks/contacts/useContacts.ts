@@ -1,11 +1,11 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { getCachedContacts } from './useContact';
 import { getContactListQuery } from '../../api/contacts';
 import { flattenPages } from '../../api/pages';
 import { matchesContactSearch } from '../../lib/contactMatching';
 import { sortByName } from '../../lib/sortByName';
+import { getCachedContacts } from '../../sync/cachedRecords';
 import { applyQueueToContacts } from '../../sync/optimistic/optimisticContacts';
 import { useDebouncedValue } from '../inbox/useDebouncedValue';
 import { useRuntime } from '../session/useRuntime';

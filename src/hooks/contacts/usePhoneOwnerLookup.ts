@@ -1,7 +1,7 @@
-import { getCachedContacts } from './useContact';
 import { type Contact, fetchContactByPhone } from '../../api/contacts';
 import { isTransientError } from '../../api/errors';
-import { isSamePhone } from '../../lib/contactMatching';
+import { isSamePhone } from '../../lib/phones';
+import { getCachedContacts } from '../../sync/cachedRecords';
 import { applyQueueToContacts } from '../../sync/optimistic/optimisticContacts';
 import { useRuntime } from '../session/useRuntime';
 import { useIsOnline } from '../sync/useIsOnline';
@@ -10,7 +10,7 @@ import { useQueueItems } from '../sync/useOutboundQueue';
 /** Asks the server, which also validates the phone, or else the contacts stored on this phone. */
 export function usePhoneOwnerLookup(): (phone: string) => Promise<Contact | undefined> {
   const { client, queryClient, session } = useRuntime();
-  const isConnected = useIsOnline();
+  const isOnline = useIsOnline();
   const queueItems = useQueueItems();
 
   function findStoredOwner(phone: string): Contact | undefined {
@@ -20,7 +20,7 @@ export function usePhoneOwnerLookup(): (phone: string) => Promise<Contact | unde
   }
 
   return async (phone) => {
-    if (!isConnected) return findStoredOwner(phone);
+    if (!isOnline) return findStoredOwner(phone);
     try {
       return await fetchContactByPhone(client, phone);
     } catch (error) {

@@ -6,7 +6,7 @@ import type { Conversation } from '../../api/conversations';
 
 const CLOSING_THRESHOLD_MS = 2 * millisecondsInHour;
 
-export type ReplyWindow = {
+type ReplyWindow = {
   state: 'unlimited' | 'open' | 'closing' | 'closed';
   /** Epoch milliseconds. Undefined when the channel has no window. */
   closesAt?: number;

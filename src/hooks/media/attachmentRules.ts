@@ -1,7 +1,7 @@
 import { MAX_FILE_SIZE_BYTES, type Media, type MediaRule } from '../../api/media';
 import { formatFileSize } from '../../lib/formatFileSize';
 
-export const mediaLabels: Record<Media['type'], string> = {
+const mediaLabels: Record<Media['type'], string> = {
   image: 'Photo',
   video: 'Video',
   audio: 'Voice message',

@@ -1,8 +1,7 @@
-import { type QueryClient, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
-import { type Deal, getDealQuery } from '../../api/deals';
-import { queryKeys } from '../../api/queryKeys';
-import { getCachedRecords } from '../../sync/cachedRecords';
+import { getDealQuery } from '../../api/deals';
+import { getCachedDeals } from '../../sync/cachedRecords';
 import { applyQueueToDeals, applyQueueToHistory } from '../../sync/optimistic/optimisticDeals';
 import { useRuntime, useUserId } from '../session/useRuntime';
 import { useQueueItems } from '../sync/useOutboundQueue';
@@ -25,8 +24,4 @@ export function useDeal(dealId: string) {
     history: storedHistory && applyQueueToHistory(storedHistory, queueItems, { dealId, userId }),
     query,
   };
-}
-
-export function getCachedDeals(queryClient: QueryClient): Deal[] {
-  return getCachedRecords(queryClient, queryKeys.deal, queryKeys.dealLists);
 }

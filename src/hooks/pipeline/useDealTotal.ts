@@ -14,11 +14,11 @@ export type DealTotal = { dealCount: number; value: string };
 export function useDealTotal(stages: Stage[], ownerId: string | undefined): DealTotal | undefined {
   const { data: serverTotals } = useQuery(getStageTotalsQuery(useApiClient(), ownerId));
   const queueItems = useQueueItems();
-  const isConnected = useIsOnline();
+  const isOnline = useIsOnline();
   if (!serverTotals) return undefined;
 
   // Online, an item leaves the queue before the totals refresh, so counting it would flicker.
-  const changes = isConnected ? [] : getQueuedTotalChanges(queueItems, { owner_id: ownerId });
+  const changes = isOnline ? [] : getQueuedTotalChanges(queueItems, { owner_id: ownerId });
   const totals = [...serverTotals, ...changes].filter((total) =>
     stages.some(({ id }) => id === total.stage_id),
   );

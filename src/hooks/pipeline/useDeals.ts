@@ -1,9 +1,9 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { getCachedDeals } from './useDeal';
 import { type DealFilter, getDealListQuery, matchesDealFilter, sortDeals } from '../../api/deals';
 import { flattenPages } from '../../api/pages';
+import { getCachedDeals } from '../../sync/cachedRecords';
 import { applyQueueToDeals } from '../../sync/optimistic/optimisticDeals';
 import { useRuntime } from '../session/useRuntime';
 import { useQueueItems } from '../sync/useOutboundQueue';

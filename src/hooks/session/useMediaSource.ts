@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { useRuntime } from './useRuntime';
 
-export type MediaSource = { uri: string; headers: Record<string, string> };
+type MediaSource = { uri: string; headers: Record<string, string> };
 
 /** An authenticated image source for a server path such as a photo_url. */
 export function useMediaSource(path: string | null | undefined): MediaSource | undefined {

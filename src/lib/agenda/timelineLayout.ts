@@ -3,7 +3,7 @@ import type { DaySegment } from './daySegments';
 /** The length of a free slot, and the least length at which a block is drawn. */
 export const SLOT_MINUTES = 30;
 
-export type TimelineBlock<Item> = DaySegment<Item> & { columnIndex: number; columnCount: number };
+type TimelineBlock<Item> = DaySegment<Item> & { columnIndex: number; columnCount: number };
 
 /** Blocks that touch, directly or through others, form a cluster and share its width equally. */
 export function layOutBlocks<Item>(segments: readonly DaySegment<Item>[]): TimelineBlock<Item>[] {

@@ -5,7 +5,7 @@ import type { Stage } from '../../api/stages';
 import type { ChangeEvent } from '../../api/sync';
 import type { Schemas } from '../../api/types';
 
-export type DealChanges = Partial<Pick<Deal, 'title' | 'value' | 'owner_id' | 'notes'>>;
+type DealChanges = Partial<Pick<Deal, 'title' | 'value' | 'owner_id' | 'notes'>>;
 
 /** `deal` is the deal as the user saw it, so that a list which never loaded it can show it. */
 type DealPayload = { deal: Deal };

@@ -3,12 +3,13 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, ScalarSelect, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ansero.core.enums import EventType, MessageStatus
+from ansero.core.enums import EventType
 from ansero.core.queries import get_record
 from ansero.features.contacts.errors import SupervisorRequiredError
 from ansero.features.contacts.schemas import ContactDeletionPreview
 from ansero.features.conversations.visibility import VIEWER_IDS, build_visibility_condition
 from ansero.features.media.erasure import release_media
+from ansero.features.scheduled_messages.queries import IS_SCHEDULED
 from ansero.features.team_chat.forwards import erase_forwarded_copies
 from ansero.models.appointments import Appointment
 from ansero.models.contacts import Contact
@@ -17,8 +18,6 @@ from ansero.models.deals import Deal
 from ansero.models.messages import Message
 from ansero.models.users import User
 from ansero.realtime.change_log import record_removal
-
-IS_SCHEDULED = Message.status == MessageStatus.SCHEDULED
 
 
 async def preview_deletion(

@@ -13,9 +13,9 @@ from ansero.features.conversations.visibility import (
 from ansero.models.conversations import Conversation
 from ansero.models.users import User
 
-SELECT_BY_ID = select(Conversation).where(Conversation.id == bindparam("conversation_id"))
-SELECT_VISIBLE_BY_ID = SELECT_BY_ID.where(IS_VISIBLE_TO_VIEWER)
-LOCK_BY_ID = add_row_lock(SELECT_BY_ID, Conversation)
+SELECT_VISIBLE_BY_ID = select(Conversation).where(
+    Conversation.id == bindparam("conversation_id"), IS_VISIBLE_TO_VIEWER
+)
 LOCK_VISIBLE_BY_ID = add_row_lock(SELECT_VISIBLE_BY_ID, Conversation)
 
 
@@ -26,31 +26,20 @@ def select_visible_conversations(user: User) -> Select[Conversation]:
 async def get_conversation(
     session: AsyncSession, user: User, conversation_id: UUID
 ) -> Conversation:
-    parameters = build_viewer_parameters(user)
-    return await _fetch_conversation(session, SELECT_VISIBLE_BY_ID, conversation_id, **parameters)
+    return await _fetch_conversation(session, SELECT_VISIBLE_BY_ID, user, conversation_id)
 
 
 async def lock_conversation(
     session: AsyncSession, user: User, conversation_id: UUID
 ) -> Conversation:
-    parameters = build_viewer_parameters(user)
-    return await _fetch_conversation(session, LOCK_VISIBLE_BY_ID, conversation_id, **parameters)
-
-
-async def lock_conversation_unscoped(session: AsyncSession, conversation_id: UUID) -> Conversation:
-    """For work that the server does on nobody's behalf."""
-    return await _fetch_conversation(session, LOCK_BY_ID, conversation_id)
+    return await _fetch_conversation(session, LOCK_VISIBLE_BY_ID, user, conversation_id)
 
 
 async def _fetch_conversation(
-    session: AsyncSession,
-    statement: Select[Conversation],
-    conversation_id: UUID,
-    **parameters: object,
+    session: AsyncSession, statement: Select[Conversation], user: User, conversation_id: UUID
 ) -> Conversation:
-    conversation = await session.scalar(
-        statement, {"conversation_id": conversation_id, **parameters}
-    )
+    parameters = {"conversation_id": conversation_id, **build_viewer_parameters(user)}
+    conversation = await session.scalar(statement, parameters)
     if conversation is None:
         raise NotFoundError(f"Conversation {conversation_id} not found")
     return conversation
