@@ -1,17 +1,8 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+
 import { Button } from '../../ui/Button';
 
-type PagedQuery = {
-  hasNextPage: boolean;
-  isFetching: boolean;
-  isPaused: boolean;
-  fetchNextPage: () => Promise<unknown>;
-};
-
-type Props = { query: PagedQuery };
-
-export function loadNextPage(query: PagedQuery): void {
-  if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-}
+type Props = { query: UseInfiniteQueryResult };
 
 export function NextPageFooter({ query }: Props) {
   if (!query.hasNextPage) return null;
@@ -23,7 +14,7 @@ export function NextPageFooter({ query }: Props) {
       size="medium"
       isBusy={query.isFetching}
       isDisabled={query.isPaused}
-      onPress={() => loadNextPage(query)}
+      onPress={() => void query.fetchNextPage()}
     />
   );
 }

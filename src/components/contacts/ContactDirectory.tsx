@@ -20,6 +20,7 @@ import { SearchField } from '../../ui/SearchField';
 import { StackHeader } from '../../ui/StackHeader';
 import { NextPageFooter } from '../common/NextPageFooter';
 import { QueryFallback } from '../common/QueryFallback';
+import { searchResultListProps } from '../common/searchResultListProps';
 
 type Props = { title: string; subtitle?: string; onSelect: (contact: Contact) => void };
 
@@ -74,8 +75,7 @@ export function ContactDirectory({ title, subtitle, onSelect }: Props) {
           data={contacts}
           keyExtractor={(contact) => contact.id}
           renderItem={({ item }) => <ContactCard contact={item} onPress={onSelect} />}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
+          {...searchResultListProps}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingTop: spacing.md, paddingBottom: insets.bottom }}
           ListFooterComponent={<NextPageFooter query={query} />}

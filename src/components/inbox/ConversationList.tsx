@@ -13,6 +13,7 @@ import { useNextPage } from '../../hooks/inbox/useNextPage';
 import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
 import { OfflineView } from '../../ui/OfflineView';
 import { QueryFallback } from '../common/QueryFallback';
+import { searchResultListProps } from '../common/searchResultListProps';
 
 // Otherwise the list follows the first visible row when it moves, and hides new rows above it.
 const SCROLL_ANCHORING = { disabled: true };
@@ -67,8 +68,7 @@ export function ConversationList({ inboxQuery, emptyView, onOpenMenu }: Props) {
         />
       }
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
+      {...searchResultListProps}
       contentContainerStyle={styles.content}
       onScrollBeginDrag={() => setSwipedId(undefined)}
       onEndReached={requestNextPage}

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SettingsCard } from './SettingsCard';
-import { TeamAdminCard } from './TeamAdminCard';
 import { useIsAdmin, useIsSupervisor } from '../../hooks/session/useCurrentUser';
 import { spacing } from '../../theme/tokens';
-import { ConnectionsCard } from '../connections/ConnectionsCard';
+import { TeamAdminMoreCard } from '../admin/TeamAdminMoreCard';
+import { ConnectionsMoreCard } from '../connections/ConnectionsMoreCard';
 import { ContactsMoreCard } from '../contacts/ContactsMoreCard';
 import { QuickRepliesMoreCard } from '../quickReplies/QuickRepliesMoreCard';
 import { ReportsMoreCard } from '../reports/ReportsMoreCard';
 import { ScheduledMoreCard } from '../scheduled/ScheduledMoreCard';
+import { SettingsMoreCard } from '../settings/SettingsMoreCard';
 
 export function MoreCards() {
   const isAdmin = useIsAdmin();
@@ -20,9 +20,9 @@ export function MoreCards() {
       <QuickRepliesMoreCard />
       <ScheduledMoreCard />
       {isSupervisor && <ReportsMoreCard />}
-      {isSupervisor && <ConnectionsCard />}
-      {isAdmin && <TeamAdminCard />}
-      <SettingsCard />
+      {isSupervisor && <ConnectionsMoreCard />}
+      {isAdmin && <TeamAdminMoreCard />}
+      <SettingsMoreCard />
     </View>
   );
 }

@@ -10,8 +10,9 @@ import { useTeamChannels } from '../../hooks/teamChat/useTeamChannels';
 import { filterBySearch } from '../../lib/filterBySearch';
 import { spacing } from '../../theme/tokens';
 import { SectionLabel } from '../../ui/SectionLabel';
+import { NoMatchesView } from '../common/NoMatchesView';
 import { QueryFallback } from '../common/QueryFallback';
-import { NoMatchesView, searchResultListProps } from '../common/searchResults';
+import { searchResultListProps } from '../common/searchResultListProps';
 
 type Section = { key: string; data: TeamChannel[] };
 

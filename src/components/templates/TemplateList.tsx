@@ -9,7 +9,8 @@ import { filterBySearch } from '../../lib/filterBySearch';
 import { spacing } from '../../theme/tokens';
 import { EmptyView } from '../../ui/EmptyView';
 import { SectionLabel } from '../../ui/SectionLabel';
-import { NoMatchesView, searchResultListProps } from '../common/searchResults';
+import { NoMatchesView } from '../common/NoMatchesView';
+import { searchResultListProps } from '../common/searchResultListProps';
 
 type Props = { templates: Template[]; search: string; onSelect: (template: Template) => void };
 

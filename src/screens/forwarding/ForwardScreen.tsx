@@ -4,19 +4,18 @@ import { useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import type { Message } from '../../api/messages';
-import { loadNextPage, NextPageFooter } from '../../components/common/NextPageFooter';
+import { HeaderSearchField } from '../../components/common/HeaderSearchField';
+import { NextPageFooter } from '../../components/common/NextPageFooter';
+import { NoMatchesView } from '../../components/common/NoMatchesView';
 import { QueryFallback } from '../../components/common/QueryFallback';
-import {
-  HeaderSearchField,
-  NoMatchesView,
-  searchResultListProps,
-} from '../../components/common/searchResults';
+import { searchResultListProps } from '../../components/common/searchResultListProps';
 import { ForwardFooter } from '../../components/forwarding/ForwardFooter';
 import { ForwardPreview } from '../../components/forwarding/ForwardPreview';
 import { ForwardTargetRow } from '../../components/forwarding/ForwardTargetRow';
 import { buildForwardedContent } from '../../hooks/forwarding/forwardedContent';
 import { useForwardSections } from '../../hooks/forwarding/useForwardSections';
 import { useForwardSelection } from '../../hooks/forwarding/useForwardSelection';
+import { useNextPage } from '../../hooks/inbox/useNextPage';
 import { spacing } from '../../theme/tokens';
 import { EmptyView } from '../../ui/EmptyView';
 import { Screen } from '../../ui/Screen';
@@ -31,6 +30,7 @@ export function ForwardScreen({ route }: Props) {
   const [search, setSearch] = useState('');
   const content = buildForwardedContent(message);
   const { query, isLoaded, sections } = useForwardSections(content, search);
+  const requestNextPage = useNextPage(query, sections.flatMap(({ data }) => data).length);
   const selection = useForwardSelection();
 
   function renderFallback() {
@@ -62,7 +62,7 @@ export function ForwardScreen({ route }: Props) {
             {...searchResultListProps}
             sections={sections}
             stickySectionHeadersEnabled={false}
-            onEndReached={() => loadNextPage(query)}
+            onEndReached={requestNextPage}
             ListHeaderComponent={<ForwardPreview message={message} />}
             ListFooterComponent={isLoaded ? <NextPageFooter query={query} /> : renderFallback()}
             renderSectionHeader={({ section }) => (

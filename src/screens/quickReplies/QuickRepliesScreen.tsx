@@ -5,13 +5,11 @@ import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { HeaderSearchField } from '../../components/common/HeaderSearchField';
+import { NoMatchesView } from '../../components/common/NoMatchesView';
 import { PlaceholderText } from '../../components/common/PlaceholderText';
 import { QueryFallback } from '../../components/common/QueryFallback';
-import {
-  HeaderSearchField,
-  NoMatchesView,
-  searchResultListProps,
-} from '../../components/common/searchResults';
+import { searchResultListProps } from '../../components/common/searchResultListProps';
 import { useQuickReplies } from '../../hooks/quickReplies/useQuickReplies';
 import { searchQuickReplies } from '../../lib/quickReplies';
 import { spacing } from '../../theme/tokens';

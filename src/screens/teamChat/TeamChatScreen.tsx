@@ -2,7 +2,7 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState } from 'react';
 
 import { GENERAL_KEY } from '../../api/teamChat';
-import { HeaderSearchField } from '../../components/common/searchResults';
+import { HeaderSearchField } from '../../components/common/HeaderSearchField';
 import { ChannelList } from '../../components/teamChat/ChannelList';
 import { ColleagueSheet } from '../../components/teamChat/ColleagueSheet';
 import { iconSize } from '../../theme/tokens';

@@ -4,8 +4,8 @@ import { useState } from 'react';
 
 import type { Conversation } from '../../api/conversations';
 import { refreshTemplates } from '../../api/templates';
+import { HeaderSearchField } from '../../components/common/HeaderSearchField';
 import { QueryFallback } from '../../components/common/QueryFallback';
-import { HeaderSearchField } from '../../components/common/searchResults';
 import { showErrorToast } from '../../components/common/showErrorToast';
 import { TemplateList } from '../../components/templates/TemplateList';
 import { useIsOnline } from '../../hooks/sync/useIsOnline';

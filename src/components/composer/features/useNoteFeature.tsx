@@ -6,7 +6,8 @@ import { triggerHaptic } from '../../../lib/haptics';
 import { hasDraftContent } from '../../../stores/drafts';
 import { Dialog } from '../../../ui/Dialog';
 import type { ComposerFeature } from '../composerFeature';
-import { NoteButton, NoteHeading } from '../NoteControls';
+import { NoteButton } from '../NoteButton';
+import { NoteHeading } from '../NoteHeading';
 
 /**
  * Note mode ends only when the user ends it, and its content becomes a reply only if they confirm.

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import UsersRound from 'lucide-react-native/icons/users-round';
 
-import { MoreCard } from './MoreCard';
 import { useQueues, useUsers } from '../../hooks/directory/useDirectory';
 import { formatCount } from '../../lib/formatCount';
+import { MoreCard } from '../more/MoreCard';
 
-export function TeamAdminCard() {
+export function TeamAdminMoreCard() {
   const navigation = useNavigation();
   const userCount = useUsers().filter((user) => user.active).length;
   const queueCount = useQueues().length;

@@ -7,7 +7,7 @@ import { getConnectionsQuery } from '../../api/connections';
 import { useApiClient } from '../../hooks/session/useRuntime';
 import { MoreCard } from '../more/MoreCard';
 
-export function ConnectionsCard() {
+export function ConnectionsMoreCard() {
   const navigation = useNavigation();
   const { data: connections } = useQuery(getConnectionsQuery(useApiClient()));
   const faultyCount = getFaultyConnections(connections ?? []).length;

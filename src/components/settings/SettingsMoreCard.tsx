@@ -7,7 +7,7 @@ import { Card } from '../../ui/Card';
 import { CardRow } from '../../ui/CardRow';
 import { IconTile } from '../../ui/IconTile';
 
-export function SettingsCard() {
+export function SettingsMoreCard() {
   const navigation = useNavigation();
 
   return (
