@@ -21,9 +21,9 @@ def run_worker(settings: Settings) -> None:
         start_blocking_portal() as portal,
         portal.wrap_async_context_manager(open_context(settings)) as context,
     ):
-        celery = create_celery(settings)
+        celery = _create_celery(settings)
         for task in PERIODIC_TASKS:
-            register_task(celery, portal, context, task)
+            _register_task(celery, portal, context, task)
         # The default scheduler writes its state to the working directory.
         beat = Service(celery, scheduler_cls=Scheduler)
         Thread(target=beat.start, name="beat", daemon=True).start()
@@ -36,7 +36,7 @@ def run_worker(settings: Settings) -> None:
         ).start()
 
 
-def create_celery(settings: Settings) -> Celery:
+def _create_celery(settings: Settings) -> Celery:
     celery = Celery()
     celery.conf.update(
         get_broker_settings(settings),
@@ -48,7 +48,7 @@ def create_celery(settings: Settings) -> Celery:
     return celery
 
 
-def register_task(
+def _register_task(
     celery: Celery, portal: BlockingPortal, context: AppContext, task: PeriodicTask
 ) -> None:
     """Each task runs in the background on the event loop, so a slow one delays no other."""

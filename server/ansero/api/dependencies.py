@@ -27,38 +27,38 @@ async def get_context(connection: HTTPConnection) -> AppContext:
 ContextDep = Annotated[AppContext, Depends(get_context)]
 
 
-async def get_now(context: ContextDep) -> datetime:
+async def _get_now(context: ContextDep) -> datetime:
     return context.clock()
 
 
-NowDep = Annotated[datetime, Depends(get_now)]
+NowDep = Annotated[datetime, Depends(_get_now)]
 
 
-async def get_client_address(connection: HTTPConnection) -> str:
+async def _get_client_address(connection: HTTPConnection) -> str:
     """Uvicorn takes it from X-Forwarded-For when the peer is listed in FORWARDED_ALLOW_IPS."""
     return normalize_client_address(connection.client.host if connection.client else "")
 
 
-ClientAddressDep = Annotated[str, Depends(get_client_address)]
+ClientAddressDep = Annotated[str, Depends(_get_client_address)]
 
 
-async def open_session(context: ContextDep) -> AsyncIterator[AsyncSession]:
+async def _open_session(context: ContextDep) -> AsyncIterator[AsyncSession]:
     async with open_transaction(context) as session:
         yield session
 
 
 # scope="function" commits before the response is sent, so a failed commit returns 500.
-SessionDep = Annotated[AsyncSession, Depends(open_session, scope="function")]
+SessionDep = Annotated[AsyncSession, Depends(_open_session, scope="function")]
 
 
-async def get_token(credentials: BearerDep) -> str:
+async def _get_token(credentials: BearerDep) -> str:
     return credentials.credentials if credentials else ""
 
 
-TokenDep = Annotated[str, Depends(get_token)]
+TokenDep = Annotated[str, Depends(_get_token)]
 
 
-async def authorize_request(
+async def _authorize_request(
     request: Request,
     security_scopes: SecurityScopes,
     token: TokenDep,
@@ -76,6 +76,6 @@ async def authorize_request(
 
 
 # The scope is the least role that may call the route. It is published in openapi.json.
-UserDep = Annotated[User, Security(authorize_request, scopes=[Role.AGENT])]
-SupervisorDep = Annotated[User, Security(authorize_request, scopes=[Role.SUPERVISOR])]
-AdminDep = Annotated[User, Security(authorize_request, scopes=[Role.ADMIN])]
+UserDep = Annotated[User, Security(_authorize_request, scopes=[Role.AGENT])]
+SupervisorDep = Annotated[User, Security(_authorize_request, scopes=[Role.SUPERVISOR])]
+AdminDep = Annotated[User, Security(_authorize_request, scopes=[Role.ADMIN])]

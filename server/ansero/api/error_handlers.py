@@ -13,23 +13,23 @@ REPLAY_HEADER = "Idempotent-Replayed"
 
 
 def add_error_handlers(app: FastAPI) -> None:
-    app.exception_handler(DomainError)(handle_domain_error)
-    app.exception_handler(RequestValidationError)(handle_validation_error)
-    app.exception_handler(HTTPException)(handle_http_error)
-    app.exception_handler(ClientDisconnect)(handle_client_disconnect)
-    app.exception_handler(ReplayedRequestError)(handle_replayed_request)
+    app.exception_handler(DomainError)(_handle_domain_error)
+    app.exception_handler(RequestValidationError)(_handle_validation_error)
+    app.exception_handler(HTTPException)(_handle_http_error)
+    app.exception_handler(ClientDisconnect)(_handle_client_disconnect)
+    app.exception_handler(ReplayedRequestError)(_handle_replayed_request)
 
 
 def build_error_response(status_code: int, error: ErrorRead) -> Response:
     return Response(error.model_dump_json(), status_code, media_type="application/json")
 
 
-async def handle_domain_error(request: Request, error: DomainError) -> Response:
+async def _handle_domain_error(request: Request, error: DomainError) -> Response:
     body = ErrorRead.model_validate(error)
     return build_error_response(error.status_code, body)
 
 
-async def handle_validation_error(request: Request, error: RequestValidationError) -> Response:
+async def _handle_validation_error(request: Request, error: RequestValidationError) -> Response:
     first_error = error.errors()[0]
     source, *path = first_error["loc"]
     field = ".".join(map(str, path))
@@ -41,16 +41,16 @@ async def handle_validation_error(request: Request, error: RequestValidationErro
     return build_error_response(HTTPStatus.UNPROCESSABLE_ENTITY, body)
 
 
-async def handle_http_error(request: Request, error: HTTPException) -> Response:
+async def _handle_http_error(request: Request, error: HTTPException) -> Response:
     is_not_found = error.status_code == HTTPStatus.NOT_FOUND
     code = ErrorCode.NOT_FOUND if is_not_found else ErrorCode.VALIDATION_ERROR
     return build_error_response(error.status_code, ErrorRead(code=code, detail=error.detail))
 
 
-async def handle_client_disconnect(request: Request, error: ClientDisconnect) -> Response:
+async def _handle_client_disconnect(request: Request, error: ClientDisconnect) -> Response:
     """A cancelled upload is not a server error. Nobody reads this response."""
     return Response(status_code=HTTPStatus.BAD_REQUEST)
 
 
-async def handle_replayed_request(request: Request, error: ReplayedRequestError) -> Response:
+async def _handle_replayed_request(request: Request, error: ReplayedRequestError) -> Response:
     return Response(status_code=HTTPStatus.NO_CONTENT, headers={REPLAY_HEADER: "true"})

@@ -29,14 +29,14 @@ class Payload(BaseModel):
     model_config = ConfigDict(coerce_numbers_to_str=True)
 
 
-def use_default_on_error(value: Any, validate: ValidatorFunctionWrapHandler) -> Any:
+def _use_default_on_error(value: Any, validate: ValidatorFunctionWrapHandler) -> Any:
     try:
         return validate(value)
     except ValidationError as error:
         raise PydanticUseDefault from error
 
 
-OrDefault = Annotated[ValueT, WrapValidator(use_default_on_error)]
+OrDefault = Annotated[ValueT, WrapValidator(_use_default_on_error)]
 
 ExternalId = Annotated[str, StringConstraints(min_length=1, max_length=512)]
 ChannelTimestamp = Annotated[AwareDatetime, Field(ge=datetime.fromtimestamp(0, UTC))]

@@ -12,7 +12,7 @@ def configure_logging() -> None:
         structlog.contextvars.merge_contextvars,
         structlog.stdlib.add_log_level,
         structlog.processors.TimeStamper(fmt="iso"),
-        structlog.processors.ExceptionRenderer(format_exception),
+        structlog.processors.ExceptionRenderer(_format_exception),
     ]
     renderer = structlog.processors.JSONRenderer()
     structlog.configure(processors=[*processors, renderer], cache_logger_on_first_use=True)
@@ -25,7 +25,7 @@ def configure_logging() -> None:
     logging.captureWarnings(True)
 
 
-def format_exception(exc_info: ExcInfo) -> str:
+def _format_exception(exc_info: ExcInfo) -> str:
     _, exception, stack = exc_info
     return "".join([*traceback.format_tb(stack), _format_types(exception)])
 

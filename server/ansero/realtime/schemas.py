@@ -12,16 +12,16 @@ from ansero.realtime.frames import REMOVAL_EVENT_TYPE, ActivityEvent, ControlFra
 from ansero.realtime.sources import EVENT_SOURCES
 
 
-def create_event_schema(event_type: str, data_schema: type[BaseModel]) -> type[BaseModel]:
+def _create_event_schema(event_type: str, data_schema: type[BaseModel]) -> type[BaseModel]:
     name = re.sub(r"[._]", "", event_type.title()) + "Frame"
     fields: dict[str, Any] = {"type": Literal[str(event_type)], "data": data_schema}
     return create_model(name, **fields)
 
 
 EVENT_SCHEMAS = [
-    create_event_schema(REMOVAL_EVENT_TYPE, Removal),
+    _create_event_schema(REMOVAL_EVENT_TYPE, Removal),
     *(
-        create_event_schema(event_type, source.schema)
+        _create_event_schema(event_type, source.schema)
         for source in EVENT_SOURCES
         for event_type in source.event_types
     ),

@@ -23,17 +23,13 @@ def refuse_next_request(network, code):
     network.answer_next_request(400, {"error": {"code": code, "message": "Refused"}})
 
 
-def get_sent_texts(network):
-    return [body["text"]["body"] for body in network.get_json_bodies("/messages")]
-
-
 async def test_concurrent_sends_reach_channel_in_thread_order(agent_client, conversation, network):
     await asyncio.gather(
         *(send_message(agent_client, conversation, str(index)) for index in range(8))
     )
 
     messages = await list_messages(agent_client, conversation)
-    assert get_sent_texts(network) == [message["body"] for message in messages]
+    assert network.get_sent_texts() == [message["body"] for message in messages]
 
 
 async def test_rate_limited_message_holds_back_later_ones_until_its_retry(
@@ -45,7 +41,7 @@ async def test_rate_limited_message_holds_back_later_ones_until_its_retry(
 
     await run_sweep(seconds=1)
 
-    assert get_sent_texts(network) == ["First", "First", "Second"]
+    assert network.get_sent_texts() == ["First", "First", "Second"]
 
 
 async def test_edit_is_not_local_after_another_attempt_sends_it(
@@ -91,7 +87,7 @@ async def test_unknown_outcome_fails_as_unconfirmed_without_resending(
 
     [message] = await list_messages(agent_client, conversation)
     assert message["failure_code"] == "delivery_unconfirmed"
-    assert get_sent_texts(network) == ["Hello"]
+    assert network.get_sent_texts() == ["Hello"]
 
 
 async def post_first_attempt_status(whatsapp, network, status):

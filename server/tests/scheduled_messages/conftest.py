@@ -24,8 +24,3 @@ def run_worker(context):
         await context.background.wait_until_idle()
 
     return run_worker
-
-
-@pytest.fixture
-def list_sent_texts(network):
-    return lambda: [body["text"]["body"] for body in network.get_json_bodies("/messages")]

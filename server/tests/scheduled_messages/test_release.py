@@ -6,17 +6,17 @@ from tests.support.api import list_messages
 from tests.support.templates import send_template, sync_templates
 
 
-async def test_message_is_not_sent_early(schedule_message, run_worker, list_sent_texts, clock):
+async def test_message_is_not_sent_early(schedule_message, run_worker, network, clock):
     await schedule_message()
     clock.advance_time(seconds=299)
 
     await run_worker()
 
-    assert list_sent_texts() == []
+    assert network.get_sent_texts() == []
 
 
 async def test_two_workers_send_each_message_once_and_in_order(
-    schedule_message, run_worker, list_sent_texts, clock
+    schedule_message, run_worker, network, clock
 ):
     texts = [f"Part {number}" for number in range(5)]
     for text in texts:
@@ -26,11 +26,11 @@ async def test_two_workers_send_each_message_once_and_in_order(
 
     await asyncio.gather(run_worker(), run_worker())
 
-    assert list_sent_texts() == texts
+    assert network.get_sent_texts() == texts
 
 
 async def test_message_released_before_a_crash_is_sent_once_after_it(
-    schedule_message, run_worker, list_sent_texts, clock, context, monkeypatch
+    schedule_message, run_worker, network, clock, context, monkeypatch
 ):
     await schedule_message()
     clock.advance_time(minutes=5)
@@ -41,7 +41,7 @@ async def test_message_released_before_a_crash_is_sent_once_after_it(
     await sweep_outbox(context)
     await run_worker()
 
-    assert list_sent_texts() == ["Hello"]
+    assert network.get_sent_texts() == ["Hello"]
 
 
 async def test_closed_window_fails_the_message(
@@ -73,14 +73,14 @@ async def test_template_is_sent_after_the_window_closes(
 
 
 async def test_cancelled_message_is_not_sent(
-    agent_client, schedule_message, run_worker, list_sent_texts, clock
+    agent_client, schedule_message, run_worker, network, clock
 ):
     await agent_client.delete(await schedule_message())
     clock.advance_time(minutes=5)
 
     await run_worker()
 
-    assert list_sent_texts() == []
+    assert network.get_sent_texts() == []
 
 
 async def test_sent_message_cannot_be_cancelled(agent_client, schedule_message, run_worker, clock):
@@ -92,7 +92,7 @@ async def test_sent_message_cannot_be_cancelled(agent_client, schedule_message, 
 
 
 async def test_cancellation_and_dispatch_exclude_each_other(
-    agent_client, schedule_message, run_worker, list_sent_texts, clock
+    agent_client, schedule_message, run_worker, network, clock
 ):
     paths = {text: await schedule_message(text) for text in "ABCDEF"}
     clock.advance_time(minutes=5)
@@ -102,19 +102,19 @@ async def test_cancellation_and_dispatch_exclude_each_other(
     refused_texts = [
         text for text, response in zip(paths, responses, strict=True) if response.is_error
     ]
-    assert sorted(list_sent_texts()) == refused_texts
+    assert sorted(network.get_sent_texts()) == refused_texts
 
 
 async def test_rescheduled_message_waits_for_its_new_time(
-    agent_client, schedule_message, run_worker, list_sent_texts, clock, now
+    agent_client, schedule_message, run_worker, network, clock, now
 ):
     body = {"scheduled_for": (now + timedelta(hours=1)).isoformat()}
     await agent_client.patch(await schedule_message(), json=body)
     clock.advance_time(minutes=59)
     await run_worker()
-    assert list_sent_texts() == []
+    assert network.get_sent_texts() == []
 
     clock.advance_time(minutes=1)
     await run_worker()
 
-    assert list_sent_texts() == ["Hello"]
+    assert network.get_sent_texts() == ["Hello"]

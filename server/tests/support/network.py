@@ -30,6 +30,9 @@ class FakeNetwork(httpx.AsyncBaseTransport):
         requests = [request for request in self.requests if request.url.path.endswith(path_suffix)]
         return [json.loads(request.content) for request in requests]
 
+    def get_sent_texts(self):
+        return [body["text"]["body"] for body in self.get_json_bodies("/messages")]
+
     async def handle_async_request(self, request):
         await request.aread()
         self.requests.append(request)

@@ -15,7 +15,7 @@ GUESSABLE_SEQUENCES = ["password", "01234567890", "09876543210", "qwertyuiop", a
 CRYPT_CONTEXT = CryptContext(schemes=["bcrypt"])
 
 
-def validate_password_size(password: str) -> str:
+def _validate_password_size(password: str) -> str:
     size_bytes = len(password.encode())
     if size_bytes > MAX_PASSWORD_BYTES:
         raise ValueError(f"password must be <= {MAX_PASSWORD_BYTES} bytes, got {size_bytes}")
@@ -27,7 +27,7 @@ def is_guessable(password: str) -> bool:
     return len(set(text)) == 1 or any(text in sequence for sequence in GUESSABLE_SEQUENCES)
 
 
-def validate_password_strength(password: str, info: ValidationInfo) -> str:
+def _validate_password_strength(password: str, info: ValidationInfo) -> str:
     if is_guessable(password):
         raise WeakPasswordError(info.field_name)
     return password
@@ -36,8 +36,8 @@ def validate_password_strength(password: str, info: ValidationInfo) -> str:
 NewPassword = Annotated[
     str,
     Field(min_length=MIN_PASSWORD_LENGTH),
-    AfterValidator(validate_password_size),
-    AfterValidator(validate_password_strength),
+    AfterValidator(_validate_password_size),
+    AfterValidator(_validate_password_strength),
 ]
 
 

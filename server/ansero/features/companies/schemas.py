@@ -9,7 +9,7 @@ from ansero.core.schemas import Name, RequestModel, ResponseModel
 from ansero.features.companies.regions import COUNTRY_NAMES, CURRENCY_NAMES
 
 
-def normalize_timezone(name: str) -> str:
+def _normalize_timezone(name: str) -> str:
     timezones = {timezone.lower(): timezone for timezone in available_timezones()}
     timezone = timezones.get(name.strip().lower().replace(" ", "_"))
     if timezone is None:
@@ -17,23 +17,23 @@ def normalize_timezone(name: str) -> str:
     return "UTC" if timezone == "Etc/UTC" else timezone
 
 
-def normalize_country_code(text: str) -> str:
+def _normalize_country_code(text: str) -> str:
     country_code = text.strip().upper()
     if country_code not in COUNTRY_NAMES:
         raise ValueError(f"country_code must be an ISO 3166 code such as BR, got {text!r}")
     return country_code
 
 
-def normalize_currency(text: str) -> str:
+def _normalize_currency(text: str) -> str:
     currency = text.strip().upper()
     if currency not in CURRENCY_NAMES:
         raise ValueError(f"currency must be an ISO 4217 code such as BRL, got {text!r}")
     return currency
 
 
-Timezone = Annotated[str, AfterValidator(normalize_timezone)]
-CountryCode = Annotated[str, AfterValidator(normalize_country_code)]
-Currency = Annotated[str, AfterValidator(normalize_currency)]
+Timezone = Annotated[str, AfterValidator(_normalize_timezone)]
+CountryCode = Annotated[str, AfterValidator(_normalize_country_code)]
+Currency = Annotated[str, AfterValidator(_normalize_currency)]
 
 
 class CompanyCreate(RequestModel):

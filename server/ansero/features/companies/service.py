@@ -16,7 +16,7 @@ async def create_company(session: AsyncSession, request: CompanyCreate, now: dat
     session.add(company)
     await session.flush()
     session.add_all(build_default_stages(company.id))
-    record_company_change(session, company)
+    _record_company_change(session, company)
     return company
 
 
@@ -26,9 +26,9 @@ async def update_company(
     company = await lock_company(session, company_id)
     for field_name, value in request.model_dump(exclude_none=True).items():
         setattr(company, field_name, value)
-    record_company_change(session, company)
+    _record_company_change(session, company)
     return company
 
 
-def record_company_change(session: AsyncSession, company: Company) -> None:
+def _record_company_change(session: AsyncSession, company: Company) -> None:
     add_change(session, company.id, Change(EventType.COMPANY_UPDATED, company.id))

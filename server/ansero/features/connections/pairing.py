@@ -38,10 +38,10 @@ async def request_pairing_code(
         return await adapter.session.request_pairing_code(parse_phone(phone, company.country_code))
 
 
-async def unlink_phone(context: AppContext, connection_id: UUID) -> None:
+async def _unlink_phone(context: AppContext, connection_id: UUID) -> None:
     async with open_transaction(context) as session:
         connection = await session.get_one(Connection, connection_id)
     await create_gateway_adapter(context, connection).session.delete_session()
 
 
-UNLINK_PHONE = JobType("unlink_phone", unlink_phone)
+UNLINK_PHONE = JobType("unlink_phone", _unlink_phone)

@@ -22,7 +22,7 @@ MAX_ORIGIN_COUNT = 20
 ORIGIN = re.compile(r"https?://[a-z0-9_.-]+(:[0-9]+)?(?=/)")
 
 
-def parse_origin(address: str) -> str:
+def _parse_origin(address: str) -> str:
     """Return the Origin header that a browser sends from the page at address."""
     url = HttpUrl(address if "://" in address else f"https://{address}")
     match = ORIGIN.match(str(url))
@@ -40,7 +40,7 @@ Secret = Annotated[
     str, StringConstraints(strip_whitespace=True, max_length=1000, pattern=r"^[\x21-\x7e]+$")
 ]
 Origin = Annotated[
-    str, StringConstraints(strip_whitespace=True, max_length=2000), AfterValidator(parse_origin)
+    str, StringConstraints(strip_whitespace=True, max_length=2000), AfterValidator(_parse_origin)
 ]
 Origins = Annotated[
     list[Origin],

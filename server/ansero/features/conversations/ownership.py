@@ -7,12 +7,12 @@ from ansero.models.conversations import Conversation
 from ansero.models.users import User
 
 
-def belongs_to_colleague(conversation: Conversation, user: User) -> bool:
+def _belongs_to_colleague(conversation: Conversation, user: User) -> bool:
     return conversation.status == ConversationStatus.OPEN and conversation.assignee_id != user.id
 
 
 async def require_unclaimed(session: AsyncSession, conversation: Conversation, user: User) -> None:
-    if belongs_to_colleague(conversation, user):
+    if _belongs_to_colleague(conversation, user):
         assignee = await session.get_one(User, conversation.assignee_id)
         raise AlreadyClaimedError(
             f"Conversation {conversation.id} is assigned to {assignee.name}",
@@ -21,7 +21,7 @@ async def require_unclaimed(session: AsyncSession, conversation: Conversation, u
 
 
 def require_reassign_permission(conversation: Conversation, user: User) -> None:
-    if belongs_to_colleague(conversation, user) and not has_role(user, Role.SUPERVISOR):
+    if _belongs_to_colleague(conversation, user) and not has_role(user, Role.SUPERVISOR):
         raise ReassignForbiddenError(
             f"role {user.role} cannot reassign a conversation of User {conversation.assignee_id}"
         )

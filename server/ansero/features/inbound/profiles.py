@@ -45,7 +45,7 @@ def get_profile_deadline(
     return now + MAX_NOTIFICATION_DELAY if has_profile and previous_message_at is None else None
 
 
-async def fetch_sender_profile(context: AppContext, message_id: UUID) -> None:
+async def _fetch_sender_profile(context: AppContext, message_id: UUID) -> None:
     statement = select(Conversation).join(Message).where(Message.id == message_id)
     async with open_transaction(context) as session:
         conversation = await session.scalar(statement)
@@ -89,5 +89,5 @@ async def _lock_contact(session: AsyncSession, conversation: Conversation) -> Co
 
 
 FETCH_PROFILE = JobType(
-    "fetch_sender_profile", fetch_sender_profile, is_permanent_failure=is_permanent_failure
+    "fetch_sender_profile", _fetch_sender_profile, is_permanent_failure=is_permanent_failure
 )

@@ -66,7 +66,7 @@ async def send_edit(context: AppContext, message_id: UUID) -> None:
         await send_edit(context, message_id)
 
 
-async def mark_edit_local(context: AppContext, message_id: UUID) -> None:
+async def _mark_edit_local(context: AppContext, message_id: UUID) -> None:
     async with open_transaction(context) as session:
         if message := await lock_message_unscoped(session, Message.id == message_id):
             message.is_edit_local = message.delivered_body not in (None, message.body)
@@ -90,5 +90,5 @@ SEND_READ_RECEIPT = JobType(
 )
 SEND_REACTION = JobType("send_reaction", send_reaction, is_permanent_failure=is_permanent_failure)
 SEND_EDIT = JobType(
-    "send_edit", send_edit, is_permanent_failure=is_permanent_failure, on_failure=mark_edit_local
+    "send_edit", send_edit, is_permanent_failure=is_permanent_failure, on_failure=_mark_edit_local
 )

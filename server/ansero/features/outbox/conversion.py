@@ -27,7 +27,7 @@ async def build_outbound_message(
     reply_to = build_reference(message.quoted_message)
     interactive = message.interactive
     if interactive and not _is_supported(interactive, capabilities):
-        body = format_numbered_options(message.body or "", interactive)
+        body = _format_numbered_options(message.body or "", interactive)
         return OutboundMessage(
             message.id, MessageType.TEXT, body, reply_to, sequence_number=message.sequence_number
         )
@@ -46,7 +46,7 @@ async def build_outbound_message(
     )
 
 
-def format_numbered_options(body: str, interactive: Interactive) -> str:
+def _format_numbered_options(body: str, interactive: Interactive) -> str:
     lines = [
         f"{number}. " + " – ".join(filter(None, [option.title, option.description]))
         for number, option in enumerate(interactive.options, start=1)

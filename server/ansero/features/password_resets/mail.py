@@ -11,7 +11,7 @@ from ansero.models.companies import Company
 from ansero.models.users import PasswordLink, User
 
 
-async def send_link_mail(context: AppContext, link_id: UUID) -> None:
+async def _send_link_mail(context: AppContext, link_id: UUID) -> None:
     async with open_transaction(context) as session:
         link = await session.get(PasswordLink, link_id)
         if context.mail_sender is None or link is None or link.expires_at <= context.clock():
@@ -55,4 +55,4 @@ def _get_wording(user: User, company: Company) -> dict[str, str]:
     }
 
 
-SEND_LINK_MAIL = JobType("send_link_mail", send_link_mail)
+SEND_LINK_MAIL = JobType("send_link_mail", _send_link_mail)

@@ -10,7 +10,7 @@ MAX_SHORTCUT_LENGTH = 32
 MAX_BODY_LENGTH = 4096
 
 
-def normalize_shortcut(text: str) -> str:
+def _normalize_shortcut(text: str) -> str:
     """Turn " /Opening Hours" into "opening-hours"."""
     shortcut = "-".join(text.replace("/", " ").lower().split())
     if not 1 <= len(shortcut) <= MAX_SHORTCUT_LENGTH:
@@ -19,7 +19,7 @@ def normalize_shortcut(text: str) -> str:
 
 
 class QuickReplyWrite(RequestModel):
-    shortcut: Annotated[str, AfterValidator(normalize_shortcut)]
+    shortcut: Annotated[str, AfterValidator(_normalize_shortcut)]
     body: TrimmedText = Field(max_length=MAX_BODY_LENGTH)
 
 

@@ -25,7 +25,7 @@ def parse_user_ids(channel_key: str) -> list[UUID]:
     return [UUID(part) for part in channel_key.split(":")[1:]] if is_direct else []
 
 
-def validate_user_order(channel_key: str) -> str:
+def _validate_user_order(channel_key: str) -> str:
     user_ids = parse_user_ids(channel_key)
     if user_ids != sorted(set(user_ids)):
         raise ValueError("a direct channel_key must have two distinct user ids in ascending order")
@@ -33,5 +33,5 @@ def validate_user_order(channel_key: str) -> str:
 
 
 ChannelKey = Annotated[
-    str, StringConstraints(pattern=KEY_PATTERN), AfterValidator(validate_user_order)
+    str, StringConstraints(pattern=KEY_PATTERN), AfterValidator(_validate_user_order)
 ]
