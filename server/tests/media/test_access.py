@@ -57,9 +57,14 @@ async def test_range_request_returns_partial_content(agent_client, media):
     assert (response.status_code, response.content) == (206, content[10:20])
 
 
-async def test_signed_url_works_without_session_until_expiry(client, settings, clock, media):
-    url = build_signed_url(settings, media.id, clock())
+async def test_signed_url_works_without_session(client, settings, now, media):
+    url = build_signed_url(settings, media.id, now)
+
     assert (await client.get(url)).status_code == 200
+
+
+async def test_signed_url_expires_after_a_day(client, settings, clock, media):
+    url = build_signed_url(settings, media.id, clock())
 
     clock.advance_time(days=1, seconds=1)
 

@@ -37,15 +37,23 @@ async def test_agent_reaction_reaches_visitor(socket, agent_client, conversation
     assert (await receive_message(socket, company_reaction="❤️"))["body"] == "Hello"
 
 
-async def test_agent_read_receipt_reaches_visitor(socket, visitor, agent_client, conversation):
-    assert (await visitor.send_text("Are you open?"))["status"] == "delivered"
-
+async def mark_read(client, conversation):
     body = {"last_seen_sequence_number": 1000}
-    (
-        await agent_client.post(f"/conversations/{conversation.id}/read", json=body)
-    ).raise_for_status()
+    response = await client.post(f"/conversations/{conversation.id}/read", json=body)
+    response.raise_for_status()
+
+
+async def test_agent_read_receipt_reaches_visitor(socket, visitor, agent_client, conversation):
+    await visitor.send_text("Are you open?")
+
+    await mark_read(agent_client, conversation)
 
     assert (await receive_message(socket, status="read"))["body"] == "Are you open?"
+
+
+async def test_message_after_read_mark_is_only_delivered(visitor, agent_client, conversation):
+    await mark_read(agent_client, conversation)
+
     assert (await visitor.send_text("One more thing"))["status"] == "delivered"
 
 
