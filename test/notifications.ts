@@ -8,7 +8,7 @@ import type { Schemas } from '../src/api/types';
 
 export const BANNER_LABEL = 'Notification, Marina Costa: Are you open?';
 
-export const conversation = buildConversation({ assignee_id: USER_ID, status: 'open', unread: 1 });
+export const conversation = buildConversation({ assignee_id: USER_ID, status: 'open', unread: 0 });
 export const notification: Schemas['NotificationRead'] = {
   id: 'notification-1',
   kind: 'message',
@@ -24,8 +24,8 @@ export const notification: Schemas['NotificationRead'] = {
 };
 export const pushMessage = buildPushMessage(notification, USER_ID);
 
-export function createDevices() {
-  const server = createFakeServer({ conversations: [conversation] });
+export function createDevices({ unread = 0 } = {}) {
+  const server = createFakeServer({ conversations: [{ ...conversation, unread }] });
   return { server, phone: createFakePhone(server) };
 }
 

@@ -84,7 +84,7 @@ test('opening a conversation removes only its delivered notifications', async ()
 });
 
 test('signing out removes the badge and all delivered notifications', async () => {
-  const { phone, auth } = await launchApp();
+  const { phone, auth } = await launchApp(createDevices({ unread: 1 }));
   phone.push.state.delivered = [pushMessage];
   expect(phone.push.state.badgeCount).toBe(1);
 

@@ -88,7 +88,9 @@ test('switching notifications off removes the registered token', async () => {
 
 test('the app icon counts unread conversations and team chats', async () => {
   const channel = buildTeamChannel({}, { read_sequence_number: 0, unread_sequence_numbers: [1] });
-  const server = createTeamChatServer([channel], { conversations: [conversation] });
+  const server = createTeamChatServer([channel], {
+    conversations: [{ ...conversation, unread: 1 }],
+  });
 
   const { phone } = await renderSignedIn(<NotificationHost />, server);
 
