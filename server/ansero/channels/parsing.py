@@ -39,7 +39,9 @@ def _use_default_on_error(value: Any, validate: ValidatorFunctionWrapHandler) ->
 OrDefault = Annotated[ValueT, WrapValidator(_use_default_on_error)]
 
 ExternalId = Annotated[str, StringConstraints(min_length=1, max_length=512)]
-ChannelTimestamp = Annotated[AwareDatetime, Field(ge=datetime.fromtimestamp(0, UTC))]
+ChannelTimestamp = Annotated[
+    AwareDatetime, Field(ge=datetime.fromtimestamp(0, UTC), lt=datetime(3000, 1, 1, tzinfo=UTC))
+]
 
 
 def parse_items(model: type[ModelT], items: list[Any]) -> list[ModelT]:

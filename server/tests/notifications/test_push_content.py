@@ -83,6 +83,8 @@ def test_initials_are_first_and_last_letter(name, expected):
     assert get_initials(name) == expected
 
 
-@pytest.mark.parametrize(("initials", "is_silhouette"), [("ÉЖ", False), ("王", True), ("ع", True)])
+@pytest.mark.parametrize(
+    ("initials", "is_silhouette"), [("ÉЖ", False), ("王", True), ("ع", True), ("\n", True)]
+)
 def test_letters_outside_the_font_become_a_silhouette(initials, is_silhouette):
     assert (render_initials(initials, 0) == render_initials("", 0)) == is_silhouette

@@ -39,7 +39,7 @@ async def record_webhooks(account, inbound_id, outbound_id):
     send_as_customer = replace(account, simulator=simulator).send_as_customer
     file = simulator.state.add_file(FakeFile(build_image(), "image/jpeg", "scan.jpg"))
     for action in [
-        send_as_customer(reply_to_id=outbound_id, referral={"headline": "Whitening"}),
+        send_as_customer(reply_to_id=outbound_id, referral={"kind": "ad", "headline": "Offer"}),
         send_as_customer(option_id=f"{account.connection.id}:0"),
         send_as_customer(type="image", file_id=file.id),
         send_as_customer(type="document", file_id=file.id),
@@ -111,3 +111,12 @@ async def test_webhook_is_applied_or_refused(account, external_ids, client, sess
     is_known_target = InboundEvent.target_external_id.in_(external_ids)
     has_failed = InboundEvent.target_external_id.is_(None) | is_known_target
     assert await session.scalar(select(func.count()).where(has_failed)) == 0
+
+
+async def test_watermark_beyond_supported_dates_is_ignored(messenger, session):
+    await messenger.send_as_customer()
+
+    read = {"watermark": "9999-12-31T23:59:59-23:59"}
+    await messenger.simulator.post_event(messenger.customer_id, read=read)
+
+    assert await session.scalar(select(func.count(InboundEvent.id))) == 0

@@ -41,13 +41,13 @@ def get_initials(name: str) -> str:
 
 @lru_cache(maxsize=512)
 def render_initials(initials: str, color_index: int) -> bytes:
-    """Return a PNG. It shows a silhouette when initials is empty or the font lacks a letter."""
+    """Return a PNG. It shows a silhouette unless initials are letters that the font has."""
     background, foreground = COLOR_PAIRS[color_index]
     image = Image.new("RGB", (IMAGE_SIDE, IMAGE_SIDE), background)
     canvas = ImageDraw.Draw(image)
     font = ImageFont.truetype(FONT_PATH, FONT_SIZE)
     center = IMAGE_SIDE / 2
-    if initials and all(_has_glyph(font, letter) for letter in initials):
+    if initials.isalpha() and all(_has_glyph(font, letter) for letter in initials):
         canvas.text((center, center), initials, fill=foreground, font=font, anchor="mm")
     else:
         canvas.circle((center, IMAGE_SIDE * 0.4), IMAGE_SIDE * 0.17, fill=foreground)
