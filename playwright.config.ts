@@ -6,8 +6,7 @@ export default defineConfig({
   globalSetup: './e2e/support/buildWebApp.ts',
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
-  // The screenshot scenes share the demo company.
-  workers: 1,
+  workers: '75%',
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
@@ -28,6 +27,8 @@ export default defineConfig({
       name: 'screenshots',
       testDir: 'e2e/screenshots',
       timeout: 300_000,
+      // The scenes share the demo company.
+      workers: 1,
       use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
     },
   ],

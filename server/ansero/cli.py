@@ -76,6 +76,8 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> No
         workers=workers,
         access_log=False,
         log_config=None,
+        # With the default of 5 s, a busy host kills each worker before its imports finish.
+        timeout_worker_healthcheck=120,
         ws_max_size=MAX_FRAME_SIZE_BYTES,
         # Frames are small, and compression would cost CPU and memory for each socket.
         ws_per_message_deflate=False,

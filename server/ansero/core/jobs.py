@@ -33,6 +33,8 @@ class JobType:
     on_failure: JobFunction | None = None
     max_attempt_count: int = 8
     lease_duration: timedelta = timedelta(minutes=1)
+    # Otherwise the process that enqueues the job makes the first attempt.
+    is_worker_only: bool = False
 
 
 def enqueue_job(session: AsyncSession, job_type: JobType, entity_id: UUID, now: datetime) -> None:
@@ -40,8 +42,9 @@ def enqueue_job(session: AsyncSession, job_type: JobType, entity_id: UUID, now: 
         id=uuid4(), name=job_type.name, entity_id=entity_id, attempt_count=0, next_attempt_at=now
     )
     session.add(job)
-    _lease_job(job, job_type, now)
-    run_after_commit(session, _run_job, job_type, job)
+    if not job_type.is_worker_only:
+        _lease_job(job, job_type, now)
+        run_after_commit(session, _run_job, job_type, job)
 
 
 async def run_due_jobs(context: AppContext, job_types: Sequence[JobType]) -> None:

@@ -3,6 +3,7 @@
 import pytest
 
 from ansero.channels.registry import ADAPTERS, get_capabilities
+from ansero.features.media.tasks import download_pending_media
 from dev.fakes.state import ChatKey, ChatMessage, FakeFile
 from tests.support.api import list_messages, send_message
 from tests.support.media import build_pdf
@@ -81,11 +82,12 @@ async def test_note_is_not_delivered(agent_client, conversation, reply, get_last
 
 
 async def test_customer_file_is_received(
-    agent_client, account, fake_state, get_last_thread_message
+    context, agent_client, account, fake_state, get_last_thread_message
 ):
     file = fake_state.add_file(FakeFile(build_pdf(), "application/pdf", "Insurance.pdf"))
 
     await account.send_as_customer(None, type="document", file_id=file.id)
+    await download_pending_media(context)
 
     media = (await get_last_thread_message())["media"]
     assert (await agent_client.get(media["url"])).content == file.content

@@ -1,4 +1,4 @@
-"""A customer's file is downloaded at once, because the channel's copy expires."""
+"""The worker downloads a customer's file at once, because the channel's copy expires."""
 
 import asyncio
 from datetime import datetime, timedelta
@@ -117,4 +117,5 @@ DOWNLOAD_MEDIA = JobType(
     is_permanent_failure=_is_permanent_failure,
     on_failure=_record_failure,
     lease_duration=timedelta(minutes=3),
+    is_worker_only=True,
 )

@@ -7,11 +7,11 @@ from ansero.features.media.erasure import erase_abandoned_media
 from ansero.features.media.inbound import DOWNLOAD_MEDIA
 
 
-async def retry_downloads(context: AppContext) -> None:
+async def download_pending_media(context: AppContext) -> None:
     await run_due_jobs(context, [DOWNLOAD_MEDIA])
 
 
 PERIODIC_TASKS = [
-    PeriodicTask(retry_downloads, timedelta(seconds=5)),
+    PeriodicTask(download_pending_media, timedelta(seconds=1)),
     PeriodicTask(erase_abandoned_media, timedelta(hours=1)),
 ]
