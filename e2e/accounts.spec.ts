@@ -1,5 +1,6 @@
-import { openFromMore, waitForPasswordLink } from './support/accounts';
+import { waitForPasswordLink } from './support/accounts';
 import type { App } from './support/app';
+import { openMoreCard } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { submitSignIn } from './support/inbox';
 import { PASSWORD } from './support/users';
@@ -24,7 +25,7 @@ test('a disabled user is signed out with the reason', async ({ app, otherApp, pa
   await otherApp.signIn(company.agent);
   await expect(otherApp.page.getByRole('tab', { name: 'Inbox' })).toBeVisible();
   await app.signIn(company.admin);
-  await openFromMore(page, 'Team admin');
+  await openMoreCard(page, 'Team admin');
 
   await page.getByRole('button', { name: company.agent.name }).click();
   await page.getByRole('button', { name: 'Disable user' }).click();
@@ -49,7 +50,7 @@ test('a promotion takes effect without signing in again', async ({ app, page, co
 test('a demotion closes Team admin', async ({ app, page, company }) => {
   const user = await company.createUser('Iris Moreno', 'admin');
   await app.signIn(user);
-  await openFromMore(page, 'Team admin');
+  await openMoreCard(page, 'Team admin');
   await expect(page.getByRole('tab', { name: 'Queues' })).toBeVisible();
 
   const params = { path: { user_id: user.id } };
@@ -99,7 +100,7 @@ test('an invited user chooses a password and signs in', async ({
 }) => {
   const email = `iris@${company.id}.example`;
   await app.signIn(company.admin);
-  await openFromMore(page, 'Team admin');
+  await openMoreCard(page, 'Team admin');
   await page.getByRole('button', { name: 'New user' }).click();
   await page.getByLabel('Name').fill('Iris Moreno');
   await page.getByLabel('E-mail').fill(email);
@@ -116,7 +117,7 @@ test('an invited user chooses a password and signs in', async ({
 
 test('a password changed in Settings works after signing out', async ({ app, page, company }) => {
   await app.signIn(company.agent);
-  await openFromMore(page, 'Settings');
+  await openMoreCard(page, 'Settings');
   await page.getByRole('button', { name: 'Change password' }).click();
   await page.getByLabel('Current password').fill(PASSWORD);
   await page.getByLabel('New password').fill(NEW_PASSWORD);

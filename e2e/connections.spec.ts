@@ -1,9 +1,5 @@
-import {
-  fillFields,
-  openConnections,
-  openNewConnection,
-  raiseConnectionError,
-} from './support/connections';
+import { openConnections, openNewConnection, raiseConnectionError } from './support/connections';
+import { fillFields } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getRow } from './support/inbox';
 

@@ -1,6 +1,7 @@
 import { buildExpiredDraft } from './support/compose';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { buildPhoto, getButton, listReceivedMimeTypes } from './support/media';
+import { buildPhoto, listReceivedMimeTypes } from './support/media';
 import { chooseMessageAction, openConversation } from './support/thread';
 
 test('a photo is forwarded to the conversations whose window is open', async ({

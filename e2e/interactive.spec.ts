@@ -1,7 +1,7 @@
 import { longPress } from './support/app';
-import { fillFields } from './support/compose';
+import { fillFields, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { chooseTile, getButton } from './support/media';
+import { chooseTile } from './support/media';
 import { chooseMessageAction, getBubble, openConversation } from './support/thread';
 
 test.beforeEach(async ({ page, app, company, customer }) => {

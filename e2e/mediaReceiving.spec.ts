@@ -1,5 +1,6 @@
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { buildPdf, buildPhoto, buildVideo, buildVoiceNote, getButton } from './support/media';
+import { buildPdf, buildPhoto, buildVideo, buildVoiceNote } from './support/media';
 import { chooseMessageAction, openConversation, sendText } from './support/thread';
 
 test.beforeEach(async ({ page, app, company, customer }) => {

@@ -1,3 +1,4 @@
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
   attachFiles,
@@ -8,7 +9,6 @@ import {
   buildTruncatedPdf,
   buildVideo,
   chooseTile,
-  getButton,
   listReceivedMimeTypes,
   pickFiles,
 } from './support/media';

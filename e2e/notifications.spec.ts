@@ -1,4 +1,4 @@
-import { openFromMore } from './support/accounts';
+import { openMoreCard } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { submitSignIn } from './support/inbox';
 import {
@@ -17,7 +17,7 @@ import { getBubble } from './support/thread';
 
 test('a banner opens its conversation above Inbox', async ({ page, app, company, customer }) => {
   await signInWithNotifications(app, company.agent);
-  await openFromMore(page, 'Settings');
+  await openMoreCard(page, 'Settings');
 
   await customer.sendMessage('Are you open?');
   await getBanner(page).filter({ hasText: 'Are you open?' }).click();
@@ -74,7 +74,7 @@ test('a shared phone keeps no push of its previous user', async ({
   await expect(getSystemNotification(page, customer.name)).toBeVisible();
   await setForeground(page, true);
 
-  await openFromMore(page, 'Settings');
+  await openMoreCard(page, 'Settings');
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await Promise.all([waitForRegistration(page), submitSignIn(page, company.colleague.email)]);
@@ -90,7 +90,7 @@ test('a shared phone keeps no push of its previous user', async ({
 test('allowing blocked notifications starts pushes', async ({ page, app, company, customer }) => {
   await enableNotifications(page, 'denied');
   await app.signIn(company.agent);
-  await openFromMore(page, 'Settings');
+  await openMoreCard(page, 'Settings');
 
   await Promise.all([waitForRegistration(page), page.getByText('Open settings').click()]);
   await customer.sendMessage('Are you open?');

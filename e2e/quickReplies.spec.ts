@@ -1,6 +1,6 @@
-import { fillFields } from './support/compose';
+import { fillFields, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { chooseTile, getButton } from './support/media';
+import { chooseTile } from './support/media';
 import { getComposerInput, openConversation } from './support/thread';
 
 test('a saved reply is typed with a slash and fills in both names', async ({

@@ -6,8 +6,9 @@ import {
   pickSendTime,
   scheduleMessage,
 } from './support/compose';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { attachFiles, buildPhoto, getButton } from './support/media';
+import { attachFiles, buildPhoto } from './support/media';
 import {
   chooseMessageAction,
   getBubble,

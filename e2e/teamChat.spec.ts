@@ -1,5 +1,6 @@
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { attachFiles, buildPdf, buildPhoto, getButton } from './support/media';
+import { attachFiles, buildPdf, buildPhoto } from './support/media';
 import { getBanner, signInWithNotifications } from './support/notifications';
 import { getChannelRow, getTeamChatTab, openChannel, sendTeamMessage } from './support/teamChat';
 import {

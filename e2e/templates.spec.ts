@@ -1,12 +1,12 @@
 import {
   buildExpiredDraft,
-  fillFields,
   getScheduleButton,
   listScheduledMessages,
   openTemplate,
 } from './support/compose';
+import { fillFields, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { buildPhoto, getButton, listReceivedMimeTypes, pickFiles } from './support/media';
+import { buildPhoto, listReceivedMimeTypes, pickFiles } from './support/media';
 import { openConversation } from './support/thread';
 
 test.beforeEach(async ({ page, app, company, customer }) => {

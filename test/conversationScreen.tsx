@@ -73,10 +73,6 @@ export async function listBubbleActions(name: RegExp): Promise<string[]> {
   return actions.flatMap(({ label }) => label ?? []);
 }
 
-export function listRequestBodies(server: FakeServer, pattern: RegExp): unknown[] {
-  return server.requests.filter(({ line }) => pattern.test(line)).map(({ body }) => body);
-}
-
 export function publishMessage(server: FakeServer, message: Message): Promise<void> {
   return act(async () => server.publishEvent({ type: 'message.updated', data: message }));
 }

@@ -1,6 +1,6 @@
 import { buildExpiredDraft } from '../support/compose';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/media';
 import { getComposerInput, openConversation } from '../support/thread';
 
 test('after 25 hours Send is disabled and templates are offered', async ({

@@ -1,9 +1,9 @@
 import { addMinutes } from 'date-fns';
 
 import { unwrapResponse } from '../../src/api/client';
-import { getScheduleButton, openMoreCard, pickSendTime } from '../support/compose';
+import { getScheduleButton, pickSendTime } from '../support/compose';
+import { getButton, openMoreCard } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/media';
 import { getComposerInput, openConversation } from '../support/thread';
 
 test('a message scheduled 5 minutes ahead is listed and can be cancelled', async ({

@@ -1,5 +1,6 @@
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { chooseTile, getButton } from '../support/media';
+import { chooseTile } from '../support/media';
 import { openConversation } from '../support/thread';
 
 test('the builder rejects a fourth button', async ({ page, app, company, customer }) => {

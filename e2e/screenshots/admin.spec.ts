@@ -1,11 +1,11 @@
-import { openFromMore } from '../support/accounts';
+import { openMoreCard } from '../support/controls';
 import { expect, test } from '../support/scenes';
 
 const LONG_NAME = 'Maria Aparecida dos Santos Albuquerque de Oliveira Figueiredo';
 
 test('users', async ({ app, page, demo, capture }) => {
   await app.signIn(demo.admin);
-  await openFromMore(page, 'Team admin');
+  await openMoreCard(page, 'Team admin');
   await expect(page.getByText('Finn Walsh')).toBeVisible();
   await capture('admin-users', { small: true });
 
@@ -32,7 +32,7 @@ test('users', async ({ app, page, demo, capture }) => {
 
 test('queues, tags, stages and professionals', async ({ app, page, demo, capture }) => {
   await app.signIn(demo.admin);
-  await openFromMore(page, 'Team admin');
+  await openMoreCard(page, 'Team admin');
   const rowNamesByTab = { tags: 'Urgent', stages: /^Won/, professionals: 'Dr.', queues: 'Sales' };
   for (const [tab, rowName] of Object.entries(rowNamesByTab)) {
     await page.getByRole('tab', { name: tab }).click();
@@ -53,7 +53,7 @@ test('queues, tags, stages and professionals', async ({ app, page, demo, capture
 
 test('company settings', async ({ app, page, demo, capture }) => {
   await app.signIn(demo.admin);
-  await openFromMore(page, 'Team admin');
+  await openMoreCard(page, 'Team admin');
   await page.route('**/company/region-options', (route) => route.fulfill({ status: 503 }));
   await page.getByRole('button', { name: 'Company settings' }).click();
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
@@ -70,7 +70,7 @@ test('company settings', async ({ app, page, demo, capture }) => {
 test('loading', async ({ app, page, demo, capture }) => {
   await page.route('**/{professionals,company/region-options}', () => undefined);
   await app.signIn(demo.admin);
-  await openFromMore(page, 'Team admin');
+  await openMoreCard(page, 'Team admin');
   await page.getByRole('tab', { name: 'Professionals' }).click();
   await capture('admin-loading');
   await page.getByRole('button', { name: 'Company settings' }).click();
@@ -91,7 +91,7 @@ test('empty, long text, no match and offline', async ({ app, page, emptyCompany,
     role: 'supervisor',
   } as const;
   await emptyCompany.admin.api.POST('/users', { body });
-  await openFromMore(page, 'Team admin');
+  await openMoreCard(page, 'Team admin');
   await expect(page.getByText('Invited')).toBeVisible();
   await capture('admin-long-text', { small: true });
   await page.getByRole('tab', { name: 'Tags' }).click();

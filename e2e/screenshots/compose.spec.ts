@@ -1,5 +1,6 @@
-import { fillFields, getScheduleButton, openMoreCard, pickSendTime } from '../support/compose';
-import { chooseTile, getButton } from '../support/media';
+import { getScheduleButton, pickSendTime } from '../support/compose';
+import { fillFields, getButton, openMoreCard } from '../support/controls';
+import { chooseTile } from '../support/media';
 import { expect, test } from '../support/scenes';
 import { urls } from '../support/servers';
 import {

@@ -1,18 +1,8 @@
-import type { Page } from '@playwright/test';
-
-import {
-  fillFields,
-  openConnections,
-  openNewConnection,
-  raiseConnectionError,
-} from '../support/connections';
+import { openConnections, openNewConnection, raiseConnectionError } from '../support/connections';
+import { fillFields, getButton } from '../support/controls';
 import { getRow } from '../support/inbox';
 import { expect, test } from '../support/scenes';
 import { urls } from '../support/servers';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('connections', async ({ page, app, demo, capture }) => {
   await app.signIn(demo.admin);
@@ -20,29 +10,29 @@ test('connections', async ({ page, app, demo, capture }) => {
   await expect(page.getByText('Needs attention', { exact: true })).toBeVisible();
   await capture('connections', { small: true });
 
-  await pressButton(page, /^Facebook page/);
+  await getButton(page, /^Facebook page/).click();
   await expect(page.getByText('Verify token')).toBeVisible();
   await capture('connection-error');
-  await pressButton(page, /^Replace credentials/);
+  await getButton(page, /^Replace credentials/).click();
   await capture('connection-credentials');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Archive connection');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Archive connection').click();
   await capture('connection-archive');
-  await pressButton(page, 'Cancel');
-  await pressButton(page, 'Back');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Back').click();
 
-  await pressButton(page, /^Website chat/);
+  await getButton(page, /^Website chat/).click();
   await capture('connection-web-chat');
-  await pressButton(page, 'Back');
+  await getButton(page, 'Back').click();
 
-  await pressButton(page, 'Link the phone');
+  await getButton(page, 'Link the phone').click();
   await expect(page.getByRole('img', { name: 'QR code for WhatsApp' })).toBeVisible();
   // Further requests would make the fake gateway link the phone.
   await page.route(`${urls.api}/connections/*/qr-code`, () => undefined);
   await capture('connection-qr-code', { small: true });
-  await pressButton(page, 'Link with a code instead');
+  await getButton(page, 'Link with a code instead').click();
   await fillFields(page, { 'WhatsApp number': '415 555 0101' });
-  await pressButton(page, 'Get a code');
+  await getButton(page, 'Get a code').click();
   await expect(page.getByRole('button', { name: 'Copy code' })).toBeVisible();
   await capture('connection-pairing-code');
 });
@@ -50,17 +40,17 @@ test('connections', async ({ page, app, demo, capture }) => {
 test('new connection', async ({ page, app, demo, capture }) => {
   await app.signIn(demo.admin);
   await openConnections(page);
-  await pressButton(page, 'Add connection');
+  await getButton(page, 'Add connection').click();
   await capture('connection-channels');
-  await pressButton(page, /^WhatsApp direct/);
+  await getButton(page, /^WhatsApp direct/).click();
   await expect(page.getByText('WhatsApp can ban this number')).toBeVisible();
   await capture('connection-new-direct');
-  await pressButton(page, 'Close');
+  await getButton(page, 'Close').click();
 
   await openNewConnection(page, 'Web chat');
-  await pressButton(page, 'Continue');
+  await getButton(page, 'Continue').click();
   await capture('connection-new-web-chat');
-  await pressButton(page, 'Close');
+  await getButton(page, 'Close').click();
 
   await openNewConnection(page, 'WhatsApp official');
   await expect(page.getByText('Verify token')).toBeVisible();
@@ -72,7 +62,7 @@ test('new connection', async ({ page, app, demo, capture }) => {
     'App secret': 'app-secret',
     Name: 'Second line',
   });
-  await pressButton(page, 'Check and connect');
+  await getButton(page, 'Check and connect').click();
   await expect(page.getByRole('alert')).toContainText('access token');
   await capture('connection-new-refused');
 });
@@ -89,9 +79,9 @@ test('connection states', async ({ page, app, emptyCompany, capture }) => {
   await expect(page.getByText('No default queue')).toBeVisible();
   await app.goOffline();
   await capture('connections-offline', { small: true });
-  await pressButton(page, /^Orthodontics/);
+  await getButton(page, /^Orthodontics/).click();
   await capture('connection-offline');
-  await pressButton(page, 'Edit connection');
+  await getButton(page, 'Edit connection').click();
   await capture('connection-edit');
 
   await app.goOnline();
@@ -101,7 +91,7 @@ test('connection states', async ({ page, app, emptyCompany, capture }) => {
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await capture('connections-failed');
   await page.route(listUrl, () => undefined);
-  await pressButton(page, 'Try again');
+  await getButton(page, 'Try again').click();
   await capture('connections-loading');
 });
 

@@ -1,3 +1,4 @@
+import { getButton } from '../support/controls';
 import {
   attachFiles,
   buildLogo,
@@ -8,7 +9,6 @@ import {
   buildVideo,
   buildVoiceNote,
   chooseTile,
-  getButton,
   pickFiles,
 } from '../support/media';
 import { expect, test } from '../support/scenes';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { unwrapResponse } from '../../src/api/client';
-import { openFromMore } from '../support/accounts';
+import { openMoreCard } from '../support/controls';
 import {
   enableNotifications,
   getBanner,
@@ -59,7 +59,7 @@ test('a broken connection', async ({ app, page, company, capture }) => {
 test('notification settings', async ({ app, page, company, capture }) => {
   await enableNotifications(page, 'denied');
   await app.signIn(company.agent);
-  await openFromMore(page, 'Settings');
+  await openMoreCard(page, 'Settings');
   await expect(page.getByText('Blocked on this phone')).toBeVisible();
   await capture('notification-blocked', { small: true });
 

@@ -1,4 +1,5 @@
-import { openFromMore, waitForPasswordLink } from '../support/accounts';
+import { waitForPasswordLink } from '../support/accounts';
+import { openMoreCard } from '../support/controls';
 import { expect, test } from '../support/scenes';
 
 test('more and settings', async ({ app, page, demo, capture }) => {
@@ -26,7 +27,7 @@ test('an agent offline', async ({ app, page, demo, capture }) => {
   await page.getByRole('tab', { name: 'More' }).click();
   await capture('more-agent');
   await app.goOffline();
-  await openFromMore(page, 'Settings');
+  await openMoreCard(page, 'Settings');
   await page.getByRole('button', { name: 'Theme' }).click();
   await capture('settings-theme');
   await page.getByRole('radio', { name: 'System' }).click();

@@ -1,5 +1,5 @@
 import { longPress } from '../support/app';
-import { getButton } from '../support/media';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/scenes';
 import { urls } from '../support/servers';
 import { getChannelRow, getTeamChatTab, openChannel, sendTeamMessage } from '../support/teamChat';

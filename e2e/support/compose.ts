@@ -1,24 +1,13 @@
 import type { Locator, Page } from '@playwright/test';
 import { addHours, subHours } from 'date-fns';
 
-import { getButton } from './media';
+import { getButton } from './controls';
 import type { TestUser } from './users';
 import { unwrapResponse } from '../../src/api/client';
 import { convertToLocal } from '../../src/lib/timeZones';
 
 /** A customer's draft that leaves the reply window closed. */
 export const buildExpiredDraft = () => ({ sent_at: subHours(new Date(), 25) });
-
-export async function fillFields(page: Page, values: Record<string, string>): Promise<void> {
-  for (const [name, value] of Object.entries(values)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(value);
-  }
-}
-
-export async function openMoreCard(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name }).click();
-}
 
 export async function openTemplate(page: Page, name: string): Promise<void> {
   await getButton(page, 'Choose template').click();

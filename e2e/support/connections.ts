@@ -1,21 +1,15 @@
 import type { Page } from '@playwright/test';
 
+import { openMoreCard } from './controls';
 import { callSimulator } from './servers';
 
 export async function openConnections(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: /^Connections/ }).click();
+  await openMoreCard(page, /^Connections/);
 }
 
 export async function openNewConnection(page: Page, channelName: string): Promise<void> {
   await page.getByRole('button', { name: 'Add connection' }).click();
   await page.getByRole('button', { name: new RegExp(`^${channelName}`) }).click();
-}
-
-export async function fillFields(page: Page, values: Record<string, string>): Promise<void> {
-  for (const [label, value] of Object.entries(values)) {
-    await page.getByLabel(label, { exact: true }).fill(value);
-  }
 }
 
 export function raiseConnectionError(connection: { id: string }): Promise<void> {

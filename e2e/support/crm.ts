@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { App } from './app';
+import { openMoreCard } from './controls';
 import type { TestUser } from './users';
 import { unwrapResponse } from '../../src/api/client';
 
@@ -29,8 +30,7 @@ export async function openPipeline(app: App, user: TestUser): Promise<void> {
 
 export async function openContacts(app: App, user: TestUser): Promise<void> {
   await app.signIn(user);
-  await app.page.getByRole('tab', { name: 'More' }).click();
-  await app.page.getByRole('button', { name: /^Contacts/ }).click();
+  await openMoreCard(app.page, /^Contacts/);
 }
 
 export function getColumn(page: Page, stageName: string): Locator {

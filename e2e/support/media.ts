@@ -1,9 +1,10 @@
-import { type Locator, type Page, test } from '@playwright/test';
+import { type Page, test } from '@playwright/test';
 import { execFile } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 
+import { getButton } from './controls';
 import type { Customer } from './customer';
 import { urls } from './servers';
 
@@ -36,10 +37,6 @@ export const buildTruncatedPdf = () =>
 /** 40 seconds of Ogg Opus. */
 export const buildVoiceNote = () => synthesizeFile('audio', 'voice.ogg', 'audio/ogg');
 export const buildVideo = () => synthesizeFile('video', 'clip.mp4', 'video/mp4');
-
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export async function chooseTile(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name: /^Add to (message|note)$/ }).click();

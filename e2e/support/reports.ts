@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { openMoreCard } from './controls';
+
 export async function openReports(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: /^Reports/ }).click();
+  await openMoreCard(page, /^Reports/);
 }

@@ -1,7 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Company } from './company';
-import { getButton, pickFiles } from './media';
+import { getButton } from './controls';
+import { pickFiles } from './media';
 import { urls } from './servers';
 import { getBubble, sendText } from './thread';
 import { unwrapResponse } from '../../src/api/client';

@@ -8,7 +8,7 @@ import { queryKeys } from '../api/queryKeys';
 import type { Entity } from '../lib/records';
 
 /** The newest version of each record in the detail queries and paged lists under the two keys. */
-export function getCachedRecords<Item extends Entity>(
+function getCachedRecords<Item extends Entity>(
   queryClient: QueryClient,
   detailKey: QueryKey,
   listKey: QueryKey,

@@ -38,7 +38,3 @@ export function createAdminServer(seed: Partial<ServerData> = {}): FakeServer {
   ]);
   return server;
 }
-
-export function listWrites(server: FakeServer) {
-  return server.requests.filter(({ line }) => !/^GET |\/auth\/login$/.test(line));
-}

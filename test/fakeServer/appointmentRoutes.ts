@@ -4,37 +4,10 @@ import { buildPage } from './coreRoutes';
 import type { FakeServer } from './createFakeServer';
 import { buildErrorResponse, defineRoute } from './defineRoute';
 import type { Appointment } from '../../src/api/appointments';
-import type { Professional } from '../../src/api/professionals';
 import { upsertRecord } from '../../src/lib/records';
-import { buildContactSummary, COMPANY_ID } from '../factories';
+import { buildAppointment, DR_OKAFOR, DR_YANG } from '../agendaFactories';
 
-export const DR_OKAFOR: Professional = {
-  id: randomUUID(),
-  company_id: COMPANY_ID,
-  name: 'Dr. Okafor',
-};
-export const DR_YANG: Professional = { id: randomUUID(), company_id: COMPANY_ID, name: 'Dr. Yang' };
-
-export function buildAppointment(
-  fields: Partial<Appointment> & Pick<Appointment, 'start'>,
-): Appointment {
-  const contact = fields.contact ?? buildContactSummary();
-  return {
-    id: randomUUID(),
-    version: 1,
-    company_id: COMPANY_ID,
-    contact_id: contact.id,
-    contact,
-    professional_id: DR_OKAFOR.id,
-    professional_name: DR_OKAFOR.name,
-    duration_min: 30,
-    status: 'pending',
-    notes: '',
-    confirmation_request: null,
-    is_reschedule_requested: false,
-    ...fields,
-  };
-}
+export const APPOINTMENT_WRITE = /^(POST|PATCH) \/appointments/;
 
 export function addAppointmentRoutes(server: FakeServer, seed: Appointment[]): void {
   let appointments = seed;
@@ -64,10 +37,4 @@ export function addAppointmentRoutes(server: FakeServer, seed: Appointment[]): v
       updateAppointment(id, {}),
     ),
   ]);
-}
-
-export function listAppointmentWrites(server: FakeServer): unknown[] {
-  return server.requests
-    .filter(({ line }) => /^(POST|PATCH) \/appointments/.test(line))
-    .map(({ body }) => body);
 }

@@ -1,53 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
 import { buildPage } from './coreRoutes';
 import { createFakeServer } from './createFakeServer';
 import { defineRoute } from './defineRoute';
 import type { Contact } from '../../src/api/contacts';
 import type { Deal } from '../../src/api/deals';
-import type { Stage } from '../../src/api/stages';
-import type { Schemas } from '../../src/api/types';
-import { buildContactSummary, COMPANY_ID, USER_ID } from '../factories';
+import { buildContact, buildDeal, newStage, wonStage } from '../crmFactories';
 
-function buildStage(name: string, position: number, fields: Partial<Stage> = {}): Stage {
-  const defaults = { company_id: COMPANY_ID, color: '#64748b', is_won: false, is_lost: false };
-  return { id: randomUUID(), name, position, ...defaults, ...fields };
-}
-
-export const newStage = buildStage('New', 0);
-export const wonStage = buildStage('Won', 1, { is_won: true });
-
-export function buildContact(fields: Partial<Contact> = {}): Contact {
-  return {
-    ...buildContactSummary(),
-    company_id: COMPANY_ID,
-    channel_handles: {},
-    notes: '',
-    created_at: new Date().toISOString(),
-    ...fields,
-  };
-}
-
-export function buildDeal(fields: Partial<Deal> = {}): Schemas['DealDetail'] {
-  const contact = fields.contact ?? buildContactSummary();
-  return {
-    id: randomUUID(),
-    version: 1,
-    company_id: COMPANY_ID,
-    contact_id: contact.id,
-    contact,
-    stage_id: newStage.id,
-    title: 'Clear aligners',
-    value: '4800.00',
-    owner_id: USER_ID,
-    notes: '',
-    created_at: new Date().toISOString(),
-    stage_entered_at: new Date().toISOString(),
-    closed_at: null,
-    history: [],
-    ...fields,
-  };
-}
+export const CRM_WRITE = /^(POST|PATCH) \/(contacts|deals)/;
 
 type CrmData = { contacts?: Contact[]; deals?: Deal[]; pageSize?: number };
 
@@ -86,9 +44,5 @@ export function createCrmServer({ contacts = [], deals = [], pageSize = 30 }: Cr
       }),
     ),
   ]);
-  const getWrittenBodies = () =>
-    server.requests
-      .filter(({ line }) => /^(POST|PATCH) \/(contacts|deals)/.test(line))
-      .map(({ body }) => body);
-  return { ...server, getWrittenBodies };
+  return server;
 }

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.appointments.factories import FRIDAY_START, create_professional
+from tests.support.appointments import FRIDAY_START, create_professional
 
 
 @pytest.fixture

@@ -2,8 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.appointments.factories import FRIDAY_START, create_professional
 from tests.support.api import get_json, get_sync_cursor, list_changes
+from tests.support.appointments import FRIDAY_START, create_professional
 from tests.support.factories import create_company, create_user
 
 

@@ -2,8 +2,8 @@ import asyncio
 
 import pytest
 
-from tests.appointments.confirmation import request_confirmation, tap_button
 from tests.support.api import get_conversation, get_json, get_sync_cursor, list_changes
+from tests.support.confirmations import request_confirmation, tap_button
 
 
 @pytest.fixture

@@ -4,7 +4,7 @@ from uuid import UUID
 import pytest
 
 from ansero.models.messages import Message
-from tests.appointments.confirmation import post_confirmation_request, request_confirmation
+from tests.support.confirmations import post_confirmation_request, request_confirmation
 
 THURSDAY_MORNING = datetime(2027, 1, 14, 9, 0, tzinfo=UTC)
 

@@ -1,5 +1,5 @@
-from tests.appointments.confirmation import post_confirmation_request, request_confirmation
 from tests.support.api import get_json, list_messages
+from tests.support.confirmations import post_confirmation_request, request_confirmation
 from tests.support.templates import build_listed_template, sync_templates
 
 

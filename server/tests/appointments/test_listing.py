@@ -1,5 +1,5 @@
-from tests.appointments.factories import create_professional
 from tests.support.api import get_json
+from tests.support.appointments import create_professional
 from tests.support.statements import record_statements
 
 SATURDAY = {"ends_after": "2027-01-16T00:00:00Z", "starts_before": "2027-01-17T00:00:00Z"}

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.appointments.factories import create_professional
+from tests.support.appointments import create_professional
 
 
 async def test_overlap_is_saved_and_names_the_other_appointment(book_appointment):

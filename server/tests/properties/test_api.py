@@ -12,7 +12,7 @@ from ansero.core.enums import Channel
 from tests.properties.strategies import json_values, property_settings
 from tests.support.operations import OPERATIONS
 from tests.support.valid_requests import build_valid_values
-from tests.webchat.visitors import ORIGIN, create_visitor
+from tests.support.visitors import ORIGIN, create_visitor
 
 # The isolation tests cover the operations that take only UUIDs in their path.
 INPUT_OPERATIONS = [

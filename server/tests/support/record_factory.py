@@ -8,9 +8,9 @@ from ansero.core.enums import Channel, MessageStatus
 from ansero.models.companies import Company
 from ansero.models.conversations import Conversation
 from ansero.models.users import User
-from tests.appointments.factories import FRIDAY_START, create_professional
 from tests.support import factories
 from tests.support.api import send_message
+from tests.support.appointments import FRIDAY_START, create_professional
 from tests.support.media import send_media, upload_media
 from tests.support.templates import sync_templates
 

@@ -5,7 +5,7 @@ A table's key is a field name, or "METHOD /path field" where one route differs f
 
 from uuid import uuid4
 
-from tests.appointments.factories import FRIDAY_START
+from tests.support.appointments import FRIDAY_START
 from tests.support.media import build_image
 from tests.support.record_factory import RecordFactory
 

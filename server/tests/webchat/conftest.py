@@ -7,7 +7,7 @@ from sqlalchemy import select
 from ansero.core.enums import Channel
 from ansero.models.conversations import Conversation
 from tests.support.api import send_message
-from tests.webchat.visitors import ORIGIN, create_visitor
+from tests.support.visitors import ORIGIN, create_visitor
 
 
 @pytest.fixture

@@ -8,7 +8,7 @@ from ansero.features.webchat import limits
 from ansero.realtime.frames import CloseCode
 from tests.support.media import build_pdf
 from tests.support.sockets import SocketClient
-from tests.webchat.visitors import ORIGIN, get_chat_path
+from tests.support.visitors import ORIGIN, get_chat_path
 
 
 @pytest.fixture

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { RemoveButton } from './RemoveButton';
 import type { ApiClient } from '../../api/client';
 import { OptionSheet } from '../../ui/OptionSheet';
 import { SelectField } from '../../ui/SelectField';
+import { RemoveButton } from '../common/RemoveButton';
 
 type NamedRecord = { id: string; name: string };
 

@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { ActionRow } from './ActionRow';
 import { updateUser } from '../../api/admin';
 import type { User } from '../../api/users';
+import { showErrorToast } from '../../hooks/common/showErrorToast';
 import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { useServerMutation } from '../../hooks/sync/useServerMutation';
 import { Button } from '../../ui/Button';
 import { showToast } from '../../ui/toast';
 import { PersonAvatar } from '../common/PersonAvatar';
-import { showErrorToast } from '../common/showErrorToast';
 
 type Props = { user: User; hasDivider: boolean };
 

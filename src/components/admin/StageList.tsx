@@ -8,6 +8,7 @@ import { type AdminListProps, adminTabs } from './adminTabs';
 import { getStageOutcome, outcomeDetails } from './stageOutcomes';
 import { updateStage } from '../../api/admin';
 import type { Stage } from '../../api/stages';
+import { showErrorToast } from '../../hooks/common/showErrorToast';
 import { useStagesQuery } from '../../hooks/pipeline/useStages';
 import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { useServerMutation } from '../../hooks/sync/useServerMutation';
@@ -16,7 +17,6 @@ import { getSwatchHue } from '../../theme/swatches';
 import { iconSize } from '../../theme/tokens';
 import { IconButton } from '../../ui/IconButton';
 import { CardSection } from '../common/CardSection';
-import { showErrorToast } from '../common/showErrorToast';
 
 export function StageList({ search }: AdminListProps) {
   const navigation = useNavigation();

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 
-import { RemoveButton } from './RemoveButton';
 import { updateUser } from '../../api/admin';
 import type { User } from '../../api/users';
 import { useUserId } from '../../hooks/session/useRuntime';
 import { CardRow } from '../../ui/CardRow';
 import { CardSection } from '../common/CardSection';
+import { RemoveButton } from '../common/RemoveButton';
 
 type Props = { user: User; onDisabled: (successMessage: string) => void };
 

@@ -8,7 +8,7 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 
 import { type Appointment, isAppointmentOpen } from '../../api/appointments';
-import { useNow } from '../../hooks/conversation/useNow';
+import { useNow } from '../../hooks/common/useNow';
 import { getStartMs } from '../../lib/agenda/periods';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';

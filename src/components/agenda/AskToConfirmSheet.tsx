@@ -4,7 +4,7 @@ import Send from 'lucide-react-native/icons/send';
 
 import type { Appointment } from '../../api/appointments';
 import { useAppointmentActions } from '../../hooks/agenda/useAppointmentActions';
-import { useCompanyClock } from '../../hooks/agenda/useCompanyClock';
+import { useCompanyClock } from '../../hooks/session/useCompanyClock';
 import { formatDayAndTime } from '../../lib/agenda/periods';
 import { addLocalDays } from '../../lib/localDates';
 import { convertToInstant, convertToLocal } from '../../lib/timeZones';

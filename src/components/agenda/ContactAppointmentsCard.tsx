@@ -5,7 +5,7 @@ import { AppointmentSheet } from './AppointmentSheet';
 import { statusStyles } from './statusStyles';
 import { useContactAppointments } from '../../hooks/agenda/useAppointments';
 import { useAppointmentSelection } from '../../hooks/agenda/useAppointmentSelection';
-import { useCompanyClock } from '../../hooks/agenda/useCompanyClock';
+import { useCompanyClock } from '../../hooks/session/useCompanyClock';
 import { formatDatedTime } from '../../lib/agenda/periods';
 import { CardRow } from '../../ui/CardRow';
 import { StatusLabel } from '../../ui/StatusLabel';

@@ -7,7 +7,7 @@ import { NowLine } from './NowLine';
 import { TimelineGrid } from './TimelineGrid';
 import { countDetailLines, useTimelineMetrics } from './timelineMetrics';
 import type { Appointment } from '../../api/appointments';
-import { useCompanyClock } from '../../hooks/agenda/useCompanyClock';
+import { useCompanyClock } from '../../hooks/session/useCompanyClock';
 import type { DaySegment } from '../../lib/agenda/daySegments';
 import { DEFAULT_START_TIME } from '../../lib/agenda/defaultStart';
 import { layOutBlocks } from '../../lib/agenda/timelineLayout';

@@ -3,8 +3,8 @@ import { useState } from 'react';
 
 import { StartWarning } from './StartWarning';
 import type { Appointment } from '../../api/appointments';
-import { useCompanyClock } from '../../hooks/agenda/useCompanyClock';
 import { useOverlaps } from '../../hooks/agenda/useOverlaps';
+import { useCompanyClock } from '../../hooks/session/useCompanyClock';
 import { formatDayAndTime } from '../../lib/agenda/periods';
 import { createStartSchema } from '../../lib/agenda/startSchema';
 import { addLocalDays } from '../../lib/localDates';

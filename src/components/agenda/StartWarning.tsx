@@ -2,7 +2,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import type { Appointment } from '../../api/appointments';
-import { useCompanyClock } from '../../hooks/agenda/useCompanyClock';
+import { useCompanyClock } from '../../hooks/session/useCompanyClock';
 import { formatTimeRange, getEndMs, type Period } from '../../lib/agenda/periods';
 import { Notice } from '../../ui/Notice';
 

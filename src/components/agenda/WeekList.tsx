@@ -9,7 +9,7 @@ import { AppointmentBlock } from './AppointmentBlock';
 import { WeekDayHeader } from './WeekDayHeader';
 import type { Appointment } from '../../api/appointments';
 import type { AgendaDay } from '../../hooks/agenda/useAgendaWeek';
-import { useCompanyClock } from '../../hooks/agenda/useCompanyClock';
+import { useCompanyClock } from '../../hooks/session/useCompanyClock';
 import { addLocalDays, getWeekStart, type LocalDate } from '../../lib/localDates';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';

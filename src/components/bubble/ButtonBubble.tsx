@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FIXED_BUBBLE_WIDTH } from './BubbleFrame';
+import { BubbleTouchable } from './BubbleTouchable';
 import { useColors } from '../../theme/ThemeProvider';
 import { getHitSlop, iconSize, radius, shadow, spacing } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
 import { Typography } from '../../ui/Typography';
-import { BubbleTouchable } from '../media/BubbleTouchable';
 
 const BUTTON_HEIGHT = 38;
 

@@ -8,7 +8,7 @@ import { useColors } from '../../theme/ThemeProvider';
 import { iconSize, radius, spacing } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
 import { Typography } from '../../ui/Typography';
-import { formatMessagePreview, getMessagePreviewIcon } from '../conversation/messagePreview';
+import { formatMessagePreview, getMessagePreviewIcon } from '../common/messagePreview';
 
 type Props = {
   title: string;

@@ -8,7 +8,7 @@ import { removeFormatting } from '../../lib/richText';
 import { formatSendTime } from '../../lib/scheduling';
 import { getTimeZoneLabel } from '../../lib/timeZones';
 import type { DeliveryState } from '../../sync/optimistic/deliveryState';
-import { formatMessagePreview } from '../conversation/messagePreview';
+import { formatMessagePreview } from '../common/messagePreview';
 
 type Delivery = DeliveryState | undefined;
 

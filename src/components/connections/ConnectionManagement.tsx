@@ -11,7 +11,7 @@ import { Card } from '../../ui/Card';
 import { CardRow } from '../../ui/CardRow';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { showToast } from '../../ui/toast';
-import { RemoveButton } from '../admin/RemoveButton';
+import { RemoveButton } from '../common/RemoveButton';
 
 const ARCHIVE_MESSAGE =
   'You’ll stop receiving its messages and can’t reply in its conversations. Their history is kept.';

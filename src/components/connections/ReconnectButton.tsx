@@ -5,12 +5,12 @@ import type { ComponentProps } from 'react';
 import { metaGuides } from './metaGuides';
 import { type Connection, reconnectAccount } from '../../api/connections';
 import { hasErrorCode } from '../../api/errors';
+import { showErrorToast } from '../../hooks/common/showErrorToast';
 import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { useServerMutation } from '../../hooks/sync/useServerMutation';
 import { formatSentence } from '../../lib/formatSentence';
 import { Button } from '../../ui/Button';
 import { showToast } from '../../ui/toast';
-import { showErrorToast } from '../common/showErrorToast';
 
 type Props = Pick<ComponentProps<typeof Button>, 'variant' | 'hue' | 'size' | 'style'> & {
   connection: Connection;

@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ContactSection } from './ContactSection';
 import type { Conversation } from '../../api/conversations';
+import { useNow } from '../../hooks/common/useNow';
 import { useContactConversations } from '../../hooks/contacts/useContactConversations';
-import { useNow } from '../../hooks/conversation/useNow';
 import { useQueues } from '../../hooks/directory/useDirectory';
 import { formatListTime } from '../../lib/formatListTime';
 import { CardRow } from '../../ui/CardRow';
 import { ChannelIcon } from '../../ui/ChannelIcon';
 import { StatusLabel } from '../../ui/StatusLabel';
 import { channelKinds } from '../common/channels';
-import { formatMessagePreview } from '../conversation/messagePreview';
+import { formatMessagePreview } from '../common/messagePreview';
 
 type Props = { contactId: string };
 
@@ -23,13 +23,13 @@ const statuses = {
 export function ContactConversationsCard({ contactId }: Props) {
   const navigation = useNavigation();
   const queues = useQueues();
-  const now = useNow();
+  const nowMs = useNow();
   const { conversations, query } = useContactConversations(contactId);
 
   function renderRow(conversation: Conversation, index: number) {
     const { id, channel, last_message: lastMessage } = conversation;
     const queue = queues.find((item) => item.id === conversation.queue_id);
-    const time = formatListTime(conversation.last_message_at, now);
+    const time = formatListTime(conversation.last_message_at, nowMs);
     return (
       <CardRow
         key={id}

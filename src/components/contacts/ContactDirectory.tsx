@@ -9,8 +9,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ContactCard } from './ContactCard';
 import type { Contact } from '../../api/contacts';
+import { useNextPage } from '../../hooks/common/useNextPage';
 import { useContacts } from '../../hooks/contacts/useContacts';
-import { useNextPage } from '../../hooks/inbox/useNextPage';
 import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
 import { spacing } from '../../theme/tokens';
 import { EmptyView } from '../../ui/EmptyView';

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { type ContactSummary, setContactPhoto } from '../../api/contacts';
+import { showErrorToast } from '../../hooks/common/showErrorToast';
 import { useImageUpload } from '../../hooks/media/useImageUpload';
 import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { useServerMutation } from '../../hooks/sync/useServerMutation';
@@ -14,7 +15,6 @@ import { Icon } from '../../ui/Icon';
 import { MenuSheet } from '../../ui/MenuSheet';
 import { Touchable } from '../../ui/Touchable';
 import { PersonAvatar } from '../common/PersonAvatar';
-import { showErrorToast } from '../common/showErrorToast';
 
 type Props = { contact: ContactSummary };
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { describeDeletion } from './describeDeletion';
 import { type ContactSummary, deleteContact, fetchDeletionPreview } from '../../api/contacts';
+import { showErrorToast } from '../../hooks/common/showErrorToast';
 import { useApiClient } from '../../hooks/session/useRuntime';
 import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { useServerMutation } from '../../hooks/sync/useServerMutation';
@@ -13,7 +14,6 @@ import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { showToast } from '../../ui/toast';
 import { Typography } from '../../ui/Typography';
-import { showErrorToast } from '../common/showErrorToast';
 
 type Props = { contact: ContactSummary };
 

@@ -1,17 +1,14 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
+import { buildAppointment } from '../../../test/agendaFactories';
+import { buildContact, buildDeal, newStage } from '../../../test/crmFactories';
 import {
   addAppointmentRoutes,
-  buildAppointment,
-  listAppointmentWrites,
+  APPOINTMENT_WRITE,
 } from '../../../test/fakeServer/appointmentRoutes';
-import {
-  buildContact,
-  buildDeal,
-  createCrmServer,
-  newStage,
-} from '../../../test/fakeServer/crmRoutes';
+import { createCrmServer, CRM_WRITE } from '../../../test/fakeServer/crmRoutes';
 import { buildErrorResponse } from '../../../test/fakeServer/defineRoute';
+import { listRequestBodies } from '../../../test/fakeServer/requests';
 import { renderSignedIn } from '../../../test/render';
 import { UnsentScreen } from '../../screens/sync/UnsentScreen';
 
@@ -42,7 +39,7 @@ test('holds back the deal and the appointment of a refused contact', async () =>
   const server = await renderRefusedContact();
 
   expect(screen.getAllByText('Waits until the contact is added.')).toHaveLength(2);
-  expect(server.getWrittenBodies()).toEqual([]);
+  expect(listRequestBodies(server, CRM_WRITE)).toEqual([]);
 });
 
 test('gives the notes, the deal and the appointment to the existing contact', async () => {
@@ -51,11 +48,13 @@ test('gives the notes, the deal and the appointment to the existing contact', as
   await userEvent.press(screen.getByLabelText('Use Marina Costa'));
 
   await screen.findByText('Everything is sent');
-  expect(server.getWrittenBodies()).toMatchObject([
+  expect(listRequestBodies(server, CRM_WRITE)).toMatchObject([
     { notes: 'Prefers afternoons\nMet at the fair' },
     { contact_id: existingContact.id },
   ]);
-  expect(listAppointmentWrites(server)).toMatchObject([{ contact_id: existingContact.id }]);
+  expect(listRequestBodies(server, APPOINTMENT_WRITE)).toMatchObject([
+    { contact_id: existingContact.id },
+  ]);
 });
 
 test('adds the contact without its phone, and then its deal', async () => {
@@ -64,7 +63,7 @@ test('adds the contact without its phone, and then its deal', async () => {
   await userEvent.press(screen.getByLabelText('Add without phone'));
 
   await screen.findByText('Everything is sent');
-  expect(server.getWrittenBodies()).toMatchObject([
+  expect(listRequestBodies(server, CRM_WRITE)).toMatchObject([
     { id: contact.id, phone: null },
     { contact_id: contact.id },
   ]);

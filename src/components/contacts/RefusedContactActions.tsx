@@ -1,11 +1,11 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { type Contact, getPhoneOwnerQuery } from '../../api/contacts';
+import { showErrorToast } from '../../hooks/common/showErrorToast';
 import { useRuntime } from '../../hooks/session/useRuntime';
 import { mergeQueuedContact } from '../../sync/mergeQueuedContact';
 import type { QueueItem } from '../../sync/operations/operations';
 import { Button } from '../../ui/Button';
-import { showErrorToast } from '../common/showErrorToast';
 
 type Props = { item: QueueItem<'createContact'>; phone: string };
 

@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 
 import type { Conversation } from '../../api/conversations';
+import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { useQuickActions } from '../../hooks/conversation/useQuickActions';
-import { useIsNarrow } from '../../hooks/inbox/useIsNarrow';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { StatusLabel } from '../../ui/StatusLabel';

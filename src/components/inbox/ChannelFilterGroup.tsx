@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { FilterGroupProps } from './FilterGroup';
 import { isOptionSelected } from './filters';
-import { useIsNarrow } from '../../hooks/inbox/useIsNarrow';
+import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { useColors } from '../../theme/ThemeProvider';
 import { radius, spacing } from '../../theme/tokens';
 import { ChannelIcon } from '../../ui/ChannelIcon';

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { HighlightedText } from './HighlightedText';
 import { RowDetails } from './RowDetails';
 import { RowPreview } from './RowPreview';
 import { RowTime } from './RowTime';
@@ -13,6 +12,7 @@ import { useColors } from '../../theme/ThemeProvider';
 import { durationMs, spacing } from '../../theme/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { Typography } from '../../ui/Typography';
+import { HighlightedText } from '../common/HighlightedText';
 import { PersonAvatar } from '../common/PersonAvatar';
 
 const AVATAR_SIZE = 52;

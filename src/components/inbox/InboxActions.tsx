@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 
-import { AvailabilityChip } from './AvailabilityChip';
 import { useConnections } from '../../hooks/directory/useDirectory';
 import { iconSize } from '../../theme/tokens';
 import { IconButton } from '../../ui/IconButton';
+import { AvailabilityChip } from '../common/AvailabilityChip';
 
 export function InboxActions() {
   const navigation = useNavigation();

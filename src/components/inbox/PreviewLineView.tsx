@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { HighlightedText } from './HighlightedText';
 import type { PreviewLine } from './previewLine';
 import { controlSize, iconSize, spacing } from '../../theme/tokens';
 import { CountBadge } from '../../ui/CountBadge';
 import { Icon } from '../../ui/Icon';
 import { Typography } from '../../ui/Typography';
+import { HighlightedText } from '../common/HighlightedText';
 
 type Props = {
   line: PreviewLine;

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { RowOwner } from './RowOwner';
 import type { Conversation } from '../../api/conversations';
+import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { useQueues, useTags } from '../../hooks/directory/useDirectory';
-import { useIsNarrow } from '../../hooks/inbox/useIsNarrow';
 import { getSwatchHue } from '../../theme/swatches';
 import { controlSize, spacing } from '../../theme/tokens';
 import { Tag } from '../../ui/Tag';

@@ -13,7 +13,7 @@ import { matchesPhone } from '../../lib/phones';
 import { removeFormatting } from '../../lib/richText';
 import { type Draft, hasDraftContent } from '../../stores/drafts';
 import type { ColorName } from '../../theme/colors';
-import { formatMessagePreview, getMessagePreviewIcon } from '../conversation/messagePreview';
+import { formatMessagePreview, getMessagePreviewIcon } from '../common/messagePreview';
 
 /** `label` is written out when `isLabelVisible`, and otherwise only spoken. */
 type Marker = { label: string; color: ColorName; icon?: LucideIcon; isLabelVisible?: boolean };

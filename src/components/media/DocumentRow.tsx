@@ -1,6 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
 
-import { BubbleTouchable } from './BubbleTouchable';
 import { FileRow } from './FileRow';
 import { ProgressRing } from './ProgressRing';
 import { UploadControl } from './UploadControl';
@@ -12,6 +11,7 @@ import { controlSize } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
 import type { FooterContent } from '../bubble/BubbleFooter';
 import { useBubbleColors } from '../bubble/bubbleTones';
+import { BubbleTouchable } from '../bubble/BubbleTouchable';
 
 type Props = { media: Media; footer?: FooterContent };
 

@@ -1,16 +1,16 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { ActivityIndicator } from 'react-native';
 
-import { BubbleTouchable } from './BubbleTouchable';
 import { FileRow } from './FileRow';
 import { type Media, retryMediaDownload } from '../../api/media';
+import { showErrorToast } from '../../hooks/common/showErrorToast';
 import { getMediaLabel } from '../../hooks/media/attachmentRules';
 import { useServerMutation } from '../../hooks/sync/useServerMutation';
 import { useColors } from '../../theme/ThemeProvider';
 import { Icon } from '../../ui/Icon';
 import type { FooterContent } from '../bubble/BubbleFooter';
 import { useBubbleColors } from '../bubble/bubbleTones';
-import { showErrorToast } from '../common/showErrorToast';
+import { BubbleTouchable } from '../bubble/BubbleTouchable';
 
 type Props = { media: Media; footer?: FooterContent };
 

@@ -4,13 +4,13 @@ import Image from 'lucide-react-native/icons/image';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { StyleSheet, View } from 'react-native';
 
-import { BubbleTouchable } from './BubbleTouchable';
 import type { Schemas } from '../../api/types';
 import { useColors } from '../../theme/ThemeProvider';
 import { controlSize, iconSize, radius, spacing } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
 import { Typography } from '../../ui/Typography';
 import { useBubbleColors } from '../bubble/bubbleTones';
+import { BubbleTouchable } from '../bubble/BubbleTouchable';
 import { openLink } from '../bubble/openLink';
 
 const kinds = {

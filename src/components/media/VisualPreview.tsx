@@ -3,7 +3,6 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BubbleTouchable } from './BubbleTouchable';
 import { OverlayLabel } from './OverlayLabel';
 import { UploadControl } from './UploadControl';
 import type { Media } from '../../api/media';
@@ -13,6 +12,7 @@ import { useColors } from '../../theme/ThemeProvider';
 import { iconSize, radius, spacing } from '../../theme/tokens';
 import { BubbleFooter, type FooterContent } from '../bubble/BubbleFooter';
 import { useBubbleColors } from '../bubble/bubbleTones';
+import { BubbleTouchable } from '../bubble/BubbleTouchable';
 
 const MIN_ASPECT_RATIO = 250 / 340;
 const MAX_ASPECT_RATIO = 2.2;

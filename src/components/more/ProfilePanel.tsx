@@ -5,9 +5,9 @@ import { useCurrentUser } from '../../hooks/session/useCurrentUser';
 import { spacing } from '../../theme/tokens';
 import { BrandPanel } from '../../ui/BrandPanel';
 import { Typography } from '../../ui/Typography';
+import { AvailabilityChip } from '../common/AvailabilityChip';
 import { PersonAvatar } from '../common/PersonAvatar';
 import { roleLabels } from '../common/roles';
-import { AvailabilityChip } from '../inbox/AvailabilityChip';
 
 export function ProfilePanel() {
   const user = useCurrentUser();

@@ -2,7 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { NotificationHost } from './NotificationHost';
 import { defineRoute } from '../../../test/fakeServer/defineRoute';
-import { buildTeamChannel, createTeamChatServer } from '../../../test/fakeServer/teamChatRoutes';
+import { createTeamChatServer } from '../../../test/fakeServer/teamChatRoutes';
 import {
   BANNER_LABEL,
   conversation,
@@ -12,6 +12,7 @@ import {
   pushMessage,
 } from '../../../test/notifications';
 import { renderSignedIn } from '../../../test/render';
+import { buildTeamChannel } from '../../../test/teamChatFactories';
 import { buildPushMessage } from '../../api/notifications';
 
 async function renderHost({ server, phone } = createDevices()) {

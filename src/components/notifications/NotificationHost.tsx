@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { NotificationBanner } from './NotificationBanner';
 import { type AppNotification, getThreadId } from '../../api/notifications';
+import { useIsForeground } from '../../hooks/common/useIsForeground';
 import { useAppIconBadge } from '../../hooks/notifications/useAppIconBadge';
 import { useDeviceRegistration } from '../../hooks/notifications/useDeviceRegistration';
 import { useIncomingNotifications } from '../../hooks/notifications/useIncomingNotifications';
@@ -9,7 +10,6 @@ import { useOpenNotification } from '../../hooks/notifications/useOpenNotificati
 import { usePushPermissionRequest } from '../../hooks/notifications/usePushPermission';
 import { useVisibleThreadId } from '../../hooks/notifications/useVisibleThreadId';
 import { useServices } from '../../hooks/session/useAppContext';
-import { useIsForeground } from '../../hooks/session/useIsForeground';
 
 /** Mount once, in the signed-in stack's layout, after its screens. */
 export function NotificationHost() {

@@ -6,7 +6,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { ColumnHeader } from './ColumnHeader';
 import { DealCard, type DealCardControls } from './DealCard';
 import type { Stage } from '../../api/stages';
-import { useNextPage } from '../../hooks/inbox/useNextPage';
+import { useNextPage } from '../../hooks/common/useNextPage';
 import { useDeals } from '../../hooks/pipeline/useDeals';
 import { useDealTotal } from '../../hooks/pipeline/useDealTotal';
 import { sumAmounts } from '../../lib/money';

@@ -4,6 +4,7 @@ import type { Stage } from '../../api/stages';
 import type { DealTotal } from '../../hooks/pipeline/useDealTotal';
 import { useCompany } from '../../hooks/session/useCompany';
 import { formatCount } from '../../lib/formatCount';
+import { formatInteger } from '../../lib/formatInteger';
 import { formatMoney } from '../../lib/money';
 import { COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
 import { Dot } from '../../ui/Dot';
@@ -29,7 +30,7 @@ export function ColumnHeader({ stage, total }: Props) {
             {...textProps}
             style={styles.count}
           >
-            {total.dealCount.toLocaleString()}
+            {formatInteger(total.dealCount)}
           </Typography>
           <Typography
             variant="secondary"

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Deal } from '../../api/deals';
-import { useNow } from '../../hooks/conversation/useNow';
+import { useNow } from '../../hooks/common/useNow';
 import { useCompany } from '../../hooks/session/useCompany';
 import { formatMoney } from '../../lib/money';
 import { spacing } from '../../theme/tokens';

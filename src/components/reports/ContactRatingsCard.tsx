@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Stars } from './Stars';
 import { getContactRatingsQuery, MAX_RATING } from '../../api/ratings';
 import type { Schemas } from '../../api/types';
-import { useNow } from '../../hooks/conversation/useNow';
+import { useNow } from '../../hooks/common/useNow';
 import { useUsers } from '../../hooks/directory/useDirectory';
 import { useApiClient } from '../../hooks/session/useRuntime';
 import { formatListTime } from '../../lib/formatListTime';
@@ -20,7 +20,7 @@ type Props = { contactId: string };
 export function ContactRatingsCard({ contactId }: Props) {
   const navigation = useNavigation();
   const users = useUsers();
-  const now = useNow();
+  const nowMs = useNow();
   const { data: ratings } = useQuery(getContactRatingsQuery(useApiClient(), contactId));
   if (!ratings?.length) return null;
 
@@ -31,7 +31,9 @@ export function ContactRatingsCard({ contactId }: Props) {
       <CardRow
         key={item.id}
         title={`${item.rating} out of ${MAX_RATING}`}
-        subtitle={[formatListTime(item.rated_at, now), assignee?.name].filter(Boolean).join(' · ')}
+        subtitle={[formatListTime(item.rated_at, nowMs), assignee?.name]
+          .filter(Boolean)
+          .join(' · ')}
         leading={<ChannelIcon channel={channel} variant="tile" size={controlSize.action} />}
         trailing={<Stars rating={item.rating} />}
         hasDivider={index > 0}

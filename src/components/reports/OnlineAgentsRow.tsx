@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { OnlineAgentsSheet } from './OnlineAgentsSheet';
 import type { LivePanel } from '../../api/reports';
-import { useIsNarrow } from '../../hooks/inbox/useIsNarrow';
+import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { formatCount } from '../../lib/formatCount';
 import { controlSize, spacing } from '../../theme/tokens';
 import { CardRow } from '../../ui/CardRow';

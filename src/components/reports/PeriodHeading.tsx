@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { SectionHeading } from './SectionHeading';
 import type { Report, ReportPeriod } from '../../api/reports';
-import { useIsNarrow } from '../../hooks/inbox/useIsNarrow';
+import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { formatDateRange } from '../../lib/reports/figures';
 import { Segments } from '../../ui/Segments';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProportionBar } from './ProportionBar';
 import type { Report } from '../../api/reports';
 import { formatCount } from '../../lib/formatCount';
-import { formatInteger } from '../../lib/reports/figures';
+import { formatInteger } from '../../lib/formatInteger';
 import { spacing } from '../../theme/tokens';
 import { Typography } from '../../ui/Typography';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 
 import { useLivePanel } from '../../hooks/reports/useReports';
-import { formatInteger } from '../../lib/reports/figures';
+import { formatInteger } from '../../lib/formatInteger';
 import { MoreCard } from '../more/MoreCard';
 
 export function ReportsMoreCard() {

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
 import type { LivePanel } from '../../api/reports';
+import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import type { RequestedQuery } from '../../hooks/inbox/useInboxQuery';
-import { useIsNarrow } from '../../hooks/inbox/useIsNarrow';
 import { useOpenInbox } from '../../hooks/reports/useOpenInbox';
 import { useCompany } from '../../hooks/session/useCompany';
-import { formatInteger } from '../../lib/reports/figures';
+import { formatInteger } from '../../lib/formatInteger';
 import { convertToLocal, getDayStart } from '../../lib/timeZones';
 import { useColors } from '../../theme/ThemeProvider';
 import { COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';

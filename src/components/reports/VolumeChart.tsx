@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { PLOT_HEIGHT, VolumeBars } from './VolumeBars';
-import { formatInteger } from '../../lib/reports/figures';
+import { formatInteger } from '../../lib/formatInteger';
 import {
   formatBucket,
   getAxisMaximum,

@@ -1,10 +1,10 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 
 import { cancelScheduledMessage } from '../../api/scheduledMessages';
+import { showErrorToast } from '../../hooks/common/showErrorToast';
 import { useServerMutation } from '../../hooks/sync/useServerMutation';
 import { Dialog } from '../../ui/Dialog';
 import { showToast } from '../../ui/toast';
-import { showErrorToast } from '../common/showErrorToast';
 
 type Props = { isOpen: boolean; messageId: string; contactName: string; onClose: () => void };
 

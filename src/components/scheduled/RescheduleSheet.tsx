@@ -4,11 +4,11 @@ import { CancelMessageDialog } from './CancelMessageDialog';
 import { ScheduleSheet } from './ScheduleSheet';
 import type { Conversation } from '../../api/conversations';
 import { buildMessagePreview, type Message } from '../../api/messages';
+import { showErrorToast } from '../../hooks/common/showErrorToast';
 import { useReschedule } from '../../hooks/scheduled/useReschedule';
 import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { Button } from '../../ui/Button';
-import { showErrorToast } from '../common/showErrorToast';
-import { formatMessagePreview } from '../conversation/messagePreview';
+import { formatMessagePreview } from '../common/messagePreview';
 
 type Props = { isOpen: boolean; message: Message; conversation: Conversation; onClose: () => void };
 

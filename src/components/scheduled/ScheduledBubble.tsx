@@ -1,6 +1,6 @@
 import { type DisplayedMessage, useThreadContext } from '../../hooks/thread/useThreadContext';
+import { BubbleTouchable } from '../bubble/BubbleTouchable';
 import { MessageBubble } from '../bubble/MessageBubble';
-import { BubbleTouchable } from '../media/BubbleTouchable';
 
 /** Screen readers reach the same sheet through the bubble's "Edit time" action. */
 export function ScheduledBubble(displayed: DisplayedMessage) {

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type ScheduledAction, ScheduledMessageCard } from './ScheduledMessageCard';
 import type { ScheduledMessage } from '../../api/scheduledMessages';
-import { useCompanyClock } from '../../hooks/agenda/useCompanyClock';
-import { useNextPage } from '../../hooks/inbox/useNextPage';
+import { useNextPage } from '../../hooks/common/useNextPage';
+import { useCompanyClock } from '../../hooks/session/useCompanyClock';
 import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
 import { formatLocalDate } from '../../lib/localDates';
 import { formatUpcomingDay } from '../../lib/scheduling';

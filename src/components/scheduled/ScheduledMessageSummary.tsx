@@ -4,16 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { buildMessagePreview } from '../../api/messages';
 import type { ScheduledMessage } from '../../api/scheduledMessages';
+import { useShortNames } from '../../hooks/directory/useShortNames';
 import { useClosingTime } from '../../hooks/scheduled/useClosingTime';
 import { useCompany } from '../../hooks/session/useCompany';
-import { useShortNames } from '../../hooks/thread/useShortNames';
 import { removeFormatting } from '../../lib/richText';
 import { convertToLocal } from '../../lib/timeZones';
 import { iconSize, spacing } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
 import { StatusLabel } from '../../ui/StatusLabel';
 import { Typography } from '../../ui/Typography';
-import { formatMessagePreview } from '../conversation/messagePreview';
+import { formatMessagePreview } from '../common/messagePreview';
 
 export function ScheduledMessageSummary({ message }: { message: ScheduledMessage }) {
   const { timezone } = useCompany();

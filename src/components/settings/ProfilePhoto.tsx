@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { setProfilePhoto } from '../../api/account';
+import { showErrorToast } from '../../hooks/common/showErrorToast';
 import { useImageUpload } from '../../hooks/media/useImageUpload';
 import { useCurrentUser } from '../../hooks/session/useCurrentUser';
 import { useIsOnline } from '../../hooks/sync/useIsOnline';
@@ -8,7 +9,6 @@ import { useServerMutation } from '../../hooks/sync/useServerMutation';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { PersonAvatar } from '../common/PersonAvatar';
-import { showErrorToast } from '../common/showErrorToast';
 
 export function ProfilePhoto() {
   const user = useCurrentUser();

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { buildPreviewContent, formatRoleAndPresence } from './teamChatText';
 import { useDraft } from '../../hooks/composer/useDraft';
+import { useShortNames } from '../../hooks/directory/useShortNames';
 import { useUserId } from '../../hooks/session/useRuntime';
 import type { TeamChannel } from '../../hooks/teamChat/teamChannels';
-import { useShortNames } from '../../hooks/thread/useShortNames';
 import { hasDraftContent } from '../../stores/drafts';
 import { iconSize } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';

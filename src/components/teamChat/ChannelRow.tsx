@@ -10,8 +10,8 @@ import { controlSize, spacing } from '../../theme/tokens';
 import { Divider } from '../../ui/Divider';
 import { Touchable } from '../../ui/Touchable';
 import { Typography } from '../../ui/Typography';
-import { HighlightedText } from '../inbox/HighlightedText';
-import { LastMessageTime } from '../inbox/LastMessageTime';
+import { HighlightedText } from '../common/HighlightedText';
+import { LastMessageTime } from '../common/LastMessageTime';
 
 type Props = { channel: TeamChannel; searchText: string; hasDivider: boolean };
 

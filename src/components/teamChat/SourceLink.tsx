@@ -10,7 +10,7 @@ import { controlSize, getHitSlop, iconSize, radius, spacing } from '../../theme/
 import { Icon } from '../../ui/Icon';
 import { Typography } from '../../ui/Typography';
 import { useBubbleColors } from '../bubble/bubbleTones';
-import { BubbleTouchable } from '../media/BubbleTouchable';
+import { BubbleTouchable } from '../bubble/BubbleTouchable';
 
 type Source = Schemas['ForwardSource'];
 

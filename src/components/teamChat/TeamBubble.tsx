@@ -1,7 +1,7 @@
 import { SourceLink } from './SourceLink';
 import { buildFooter, type DisplayedTeamMessage, getTone } from './teamMessageAppearance';
+import { useShortNames } from '../../hooks/directory/useShortNames';
 import { useOpenTeamMedia } from '../../hooks/teamChat/useOpenTeamMedia';
-import { useShortNames } from '../../hooks/thread/useShortNames';
 import { findMentions } from '../../lib/mentions';
 import type { BubbleFrameProps } from '../bubble/BubbleFrame';
 import { BubbleLabel } from '../bubble/BubbleLabel';

@@ -7,7 +7,7 @@ import type { DeliveryState } from '../../sync/optimistic/deliveryState';
 import type { TeamThreadMessage } from '../../sync/optimistic/optimisticTeamChat';
 import { deliveryLabels, type FooterContent } from '../bubble/BubbleFooter';
 import type { BubbleTone } from '../bubble/bubbleTones';
-import { formatMessagePreview } from '../conversation/messagePreview';
+import { formatMessagePreview } from '../common/messagePreview';
 
 export type DisplayedTeamMessage = RunPosition & {
   message: TeamThreadMessage;

@@ -5,7 +5,7 @@ import type { HeaderMedia } from '../../hooks/templates/useHeaderMedia';
 import { Button } from '../../ui/Button';
 import { FieldError } from '../../ui/FieldError';
 import { SectionLabel } from '../../ui/SectionLabel';
-import { formatMessagePreview } from '../conversation/messagePreview';
+import { formatMessagePreview } from '../common/messagePreview';
 
 export function HeaderMediaField({ header }: { header: HeaderMedia }) {
   const { type, media, error, isImporting, pickFile } = header;

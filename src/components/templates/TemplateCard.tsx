@@ -12,8 +12,8 @@ import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { StatusLabel } from '../../ui/StatusLabel';
 import { Typography } from '../../ui/Typography';
+import { formatMessagePreview } from '../common/messagePreview';
 import { PlaceholderText } from '../common/PlaceholderText';
-import { formatMessagePreview } from '../conversation/messagePreview';
 
 /** Why a template with this approval cannot be sent. */
 const unsendableReasons = {

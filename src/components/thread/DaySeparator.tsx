@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useNow } from '../../hooks/conversation/useNow';
+import { useNow } from '../../hooks/common/useNow';
 import { formatDay } from '../../lib/formatDay';
 import { useColors } from '../../theme/ThemeProvider';
 import { radius, shadow, spacing } from '../../theme/tokens';
@@ -9,11 +9,11 @@ import { Typography } from '../../ui/Typography';
 type Props = { time: string };
 
 export function DaySeparator({ time }: Props) {
-  const now = useNow();
+  const nowMs = useNow();
   return (
     <View style={[styles.pill, { backgroundColor: useColors().card }]}>
       <Typography role="heading" variant="footnote" weight="semibold" color="textSecondary">
-        {formatDay(time, now)}
+        {formatDay(time, nowMs)}
       </Typography>
     </View>
   );

@@ -10,7 +10,7 @@ import { HistoryStatus } from './HistoryStatus';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { RisingRow } from './RisingRow';
 import { UnreadDivider } from './UnreadDivider';
-import { useNextPage } from '../../hooks/inbox/useNextPage';
+import { useNextPage } from '../../hooks/common/useNextPage';
 import { type ScrollTarget, useThreadScroll } from '../../hooks/thread/useThreadScroll';
 import {
   buildThreadRows,

@@ -3,10 +3,10 @@ import { type ReactNode, useMemo, useState } from 'react';
 
 import { MessageOverlays } from './MessageOverlays';
 import type { Conversation } from '../../api/conversations';
+import { useSenderNames, useShortNames } from '../../hooks/directory/useShortNames';
 import { useCompany } from '../../hooks/session/useCompany';
 import { useUserId } from '../../hooks/session/useRuntime';
 import { useMessageCommands } from '../../hooks/thread/useMessageCommands';
-import { useSenderNames, useShortNames } from '../../hooks/thread/useShortNames';
 import { type MessageOverlay, ThreadContext } from '../../hooks/thread/useThreadContext';
 
 type Props = {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { useCompanyClock } from './useCompanyClock';
 import type { LocalDate, LocalTime } from '../../lib/localDates';
+import { useCompanyClock } from '../session/useCompanyClock';
 
 export type AgendaFocus = { date: LocalDate; time?: LocalTime };
 

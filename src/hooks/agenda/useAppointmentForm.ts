@@ -4,7 +4,6 @@ import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useAppointmentActions } from './useAppointmentActions';
-import { useCompanyClock } from './useCompanyClock';
 import { useOverlaps } from './useOverlaps';
 import { useProfessionals } from './useProfessionals';
 import type { Appointment } from '../../api/appointments';
@@ -18,6 +17,7 @@ import type { LocalDateTime } from '../../lib/localDates';
 import { pickChangedFields } from '../../lib/pickChangedFields';
 import { convertToInstant, convertToLocal } from '../../lib/timeZones';
 import { useCompany } from '../session/useCompany';
+import { useCompanyClock } from '../session/useCompanyClock';
 
 export type ProfessionalChoice = Pick<Professional, 'id' | 'name'>;
 

@@ -12,7 +12,7 @@ import {
 import { getEndMs, getStartMs } from '../../lib/agenda/periods';
 import { getWeekStart, type LocalDate } from '../../lib/localDates';
 import { applyQueueToAppointments } from '../../sync/optimistic/optimisticAppointments';
-import { useNow } from '../conversation/useNow';
+import { useNow } from '../common/useNow';
 import { useCompany } from '../session/useCompany';
 import { useApiClient } from '../session/useRuntime';
 import { useQueueItems } from '../sync/useOutboundQueue';

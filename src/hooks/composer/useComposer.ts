@@ -14,8 +14,8 @@ import type { Draft } from '../../stores/drafts';
 import { useConnection } from '../conversation/useConnection';
 import { useReplyWindow } from '../conversation/useReplyWindow';
 import { useUsers } from '../directory/useDirectory';
+import { useShortNames } from '../directory/useShortNames';
 import { useUserId } from '../session/useRuntime';
-import { useShortNames } from '../thread/useShortNames';
 
 export type Composer = ReturnType<typeof useComposer>['composer'];
 

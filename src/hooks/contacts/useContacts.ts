@@ -7,7 +7,7 @@ import { matchesContactSearch } from '../../lib/contactMatching';
 import { sortByName } from '../../lib/sortByName';
 import { getCachedContacts } from '../../sync/cachedRecords';
 import { applyQueueToContacts } from '../../sync/optimistic/optimisticContacts';
-import { useDebouncedValue } from '../inbox/useDebouncedValue';
+import { useDebouncedValue } from '../common/useDebouncedValue';
 import { useRuntime } from '../session/useRuntime';
 import { useQueueItems } from '../sync/useOutboundQueue';
 

@@ -1,8 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { useConnection } from './useConnection';
-import { useNow } from './useNow';
 import type { Conversation } from '../../api/conversations';
+import { useNow } from '../common/useNow';
 
 const CLOSING_THRESHOLD_MS = 2 * millisecondsInHour;
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { useDebouncedValue } from './useDebouncedValue';
 import type { InboxFilters, InboxQuery, InboxTab } from '../../api/conversations';
+import { useDebouncedValue } from '../common/useDebouncedValue';
 import { useIsSupervisor } from '../session/useCurrentUser';
 
 export type RequestedQuery = InboxFilters & { tab?: InboxTab; q?: string };

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import { useOpenAboveTab } from '../session/useOpenAboveTab';
+import { useOpenAboveTab } from '../common/useOpenAboveTab';
 
 /** The function opens a conversation directly above Inbox, wherever the user is. */
 export function useOpenConversation(): (conversationId: string, messageId?: string) => void {

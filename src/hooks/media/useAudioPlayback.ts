@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { getErrorMessage } from '../../api/errorMessages';
 import type { Media } from '../../api/media';
-import { showToast } from '../../ui/toast';
+import { showErrorToast } from '../common/showErrorToast';
 import { useRuntime } from '../session/useRuntime';
 
 export function useAudioPlayback(media: Media) {
@@ -26,11 +25,7 @@ export function useAudioPlayback(media: Media) {
       playback.stopPlayback();
     });
     void playback.playMedia(media, (error) => {
-      showToast({
-        tone: 'error',
-        title: 'Couldn’t play the audio',
-        detail: getErrorMessage(error),
-      });
+      showErrorToast('Couldn’t play the audio', error);
     });
   }
 

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
-import { getErrorMessage } from '../../api/errorMessages';
 import type { Media } from '../../api/media';
-import { showToast } from '../../ui/toast';
+import { showErrorToast } from '../common/showErrorToast';
 import { useRuntime } from '../session/useRuntime';
 
 /** For an image outside the outbound queue, such as a contact's photo. It needs a connection. */
@@ -18,7 +17,7 @@ export function useImageUpload(type: 'image' | 'sticker' = 'image') {
       setIsUploading(true);
       return await mediaLibrary.uploadMedia(await mediaLibrary.importFile({ ...file, type }));
     } catch (error) {
-      showToast({ tone: 'error', title: 'Couldn’t add the image', detail: getErrorMessage(error) });
+      showErrorToast('Couldn’t add the image', error);
       return undefined;
     } finally {
       setIsUploading(false);

@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { getErrorMessage } from '../../api/errorMessages';
 import type { Media } from '../../api/media';
-import { showToast } from '../../ui/toast';
+import { showErrorToast } from '../common/showErrorToast';
 import { useMediaSource } from '../session/useMediaSource';
 import { useRuntime } from '../session/useRuntime';
 
@@ -45,7 +44,7 @@ export function useShareMedia(): (media: Media) => void {
   const { mediaLibrary } = useRuntime();
   return (media) => {
     mediaLibrary.shareMedia(media).catch((error: unknown) => {
-      showToast({ tone: 'error', title: 'Couldn’t open the file', detail: getErrorMessage(error) });
+      showErrorToast('Couldn’t open the file', error);
     });
   };
 }

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useImageUpload } from './useImageUpload';
-import { getErrorMessage } from '../../api/errorMessages';
 import { createSticker, deleteSticker, getStickersQuery, type Sticker } from '../../api/media';
 import { showToast } from '../../ui/toast';
+import { showErrorToast } from '../common/showErrorToast';
 import { useIsSupervisor } from '../session/useCurrentUser';
 import { useApiClient, useUserId } from '../session/useRuntime';
 import { useServerMutation } from '../sync/useServerMutation';
@@ -37,9 +37,5 @@ export function useStickers() {
 }
 
 function showStickerError(error: unknown): void {
-  showToast({
-    tone: 'error',
-    title: 'Couldn’t change the stickers',
-    detail: getErrorMessage(error),
-  });
+  showErrorToast('Couldn’t change the stickers', error);
 }

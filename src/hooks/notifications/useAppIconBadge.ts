@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
+import { useIsForeground } from '../common/useIsForeground';
 import { useInboxCounts } from '../inbox/useInboxCounts';
 import { useServices } from '../session/useAppContext';
-import { useIsForeground } from '../session/useIsForeground';
 import { useUnreadTeamChannelCount } from '../teamChat/useTeamChannels';
 
 export function useAppIconBadge(): void {

@@ -5,8 +5,8 @@ import { useHasPushPermission } from './usePushPermission';
 import { isTransientError } from '../../api/errors';
 import { registerDevice, unregisterDevice } from '../../api/notifications';
 import type { DeviceToken } from '../../services/PushService';
+import { useIsForeground } from '../common/useIsForeground';
 import { usePreference } from '../session/useAppContext';
-import { useIsForeground } from '../session/useIsForeground';
 import { useRuntime } from '../session/useRuntime';
 import { useIsOnline } from '../sync/useIsOnline';
 

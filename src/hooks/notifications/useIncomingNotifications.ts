@@ -6,8 +6,8 @@ import {
   getNotificationTag,
   parsePushMessage,
 } from '../../api/notifications';
+import { useIsForeground } from '../common/useIsForeground';
 import { usePreference } from '../session/useAppContext';
-import { useIsForeground } from '../session/useIsForeground';
 import { useRuntime, useUserId } from '../session/useRuntime';
 
 const MAX_HANDLED_ID_COUNT = 500;

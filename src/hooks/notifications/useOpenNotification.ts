@@ -1,6 +1,6 @@
 import type { AppNotification } from '../../api/notifications';
+import { useOpenAboveTab } from '../common/useOpenAboveTab';
 import { useOpenConversation } from '../inbox/useOpenConversation';
-import { useOpenAboveTab } from '../session/useOpenAboveTab';
 
 export function useOpenNotification(): (notification: AppNotification) => void {
   const openAboveTab = useOpenAboveTab();

@@ -3,8 +3,8 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { getLivePanelQuery, getReportQuery, type ReportPeriod } from '../../api/reports';
+import { useIsScreenActive } from '../common/useIsScreenActive';
 import { useApiClient } from '../session/useRuntime';
-import { useIsScreenActive } from '../thread/useIsScreenActive';
 
 /** The previous period's data stays while `period` loads, so that the scroll offset is kept. */
 export function useReport(period: ReportPeriod) {

@@ -9,7 +9,7 @@ import {
   TOO_SOON_MESSAGE,
 } from '../../lib/scheduling';
 import { convertToInstant, convertToLocal, isSkippedTime } from '../../lib/timeZones';
-import { useCompanyClock } from '../agenda/useCompanyClock';
+import { useCompanyClock } from '../session/useCompanyClock';
 
 type Selection = { presetId?: SchedulePreset['id']; customTime?: LocalDateTime };
 

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
 
 import type { TeamChannel } from './teamChannels';
+import { useIsScreenActive } from '../common/useIsScreenActive';
 import { useEnqueueOperation } from '../sync/useOutboundQueue';
-import { useIsScreenActive } from '../thread/useIsScreenActive';
 
 /** Marks the channel as read up to `sequenceNumber` while its screen is in front of the user. */
 export function useMarkChannelRead(channel: TeamChannel, sequenceNumber: number): void {

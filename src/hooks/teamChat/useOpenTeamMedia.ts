@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { flattenPages } from '../../api/pages';
 import { getTeamThreadQuery } from '../../api/teamChat';
 import type { TeamThreadMessage } from '../../sync/optimistic/optimisticTeamChat';
+import { useShortNames } from '../directory/useShortNames';
 import { useRuntime, useUserId } from '../session/useRuntime';
-import { useShortNames } from '../thread/useShortNames';
 
 /** The viewer pages through the loaded photos and videos. An unsent one is shown alone. */
 export function useOpenTeamMedia(message: TeamThreadMessage): () => void {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { useIsScreenActive } from './useIsScreenActive';
 import { type Activity, startActivityTracker } from '../../sync/activityTracker';
+import { useIsScreenActive } from '../common/useIsScreenActive';
 import { useRuntime } from '../session/useRuntime';
 
 /** Who else is viewing or typing. The user's own typing is detected from changes to the draft. */

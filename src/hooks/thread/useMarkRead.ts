@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { useIsScreenActive } from './useIsScreenActive';
 import type { Conversation } from '../../api/conversations';
+import { useIsScreenActive } from '../common/useIsScreenActive';
 import { useConversationActions } from '../conversation/useConversationActions';
 import { useQueueItems } from '../sync/useOutboundQueue';
 

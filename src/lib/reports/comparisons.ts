@@ -1,4 +1,5 @@
-import { formatInteger, formatRating, roundRating } from './figures';
+import { formatRating, roundRating } from './figures';
+import { formatInteger } from '../formatInteger';
 
 export type Comparison = {
   label: string;

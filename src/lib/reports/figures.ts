@@ -31,10 +31,6 @@ export function formatRating(rating: number | null): string {
   return rating === null ? NO_DATA : roundRating(rating).toFixed(RATING_DECIMAL_COUNT);
 }
 
-export function formatInteger(value: number): string {
-  return value.toLocaleString('en');
-}
-
 /** "Wed 13 Jan", "7–13 Jan" or "15 Dec–13 Jan". */
 export function formatDateRange(firstDate: LocalDate, lastDate: LocalDate): string {
   if (firstDate === lastDate) return formatLocalDate(lastDate, 'EEE d MMM');

@@ -10,7 +10,7 @@ import { getRegionOptionsQuery, updateCompany } from '../../api/admin';
 import { RegionField } from '../../components/admin/RegionField';
 import { FormScreen } from '../../components/common/FormScreen';
 import { QueryFallback } from '../../components/common/QueryFallback';
-import { useServerForm } from '../../components/common/useServerForm';
+import { useServerForm } from '../../hooks/common/useServerForm';
 import { useCompany } from '../../hooks/session/useCompany';
 import { useApiClient } from '../../hooks/session/useRuntime';
 import { nameSchema } from '../../lib/fieldSchemas';

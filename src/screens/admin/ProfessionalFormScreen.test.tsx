@@ -1,7 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { ProfessionalFormScreen } from './ProfessionalFormScreen';
-import { createAdminServer, listWrites } from '../../../test/fakeServer/adminRoutes';
+import { createAdminServer } from '../../../test/fakeServer/adminRoutes';
+import { listWrites } from '../../../test/fakeServer/requests';
 import { renderSignedIn } from '../../../test/render';
 
 const professional = { id: 'professional-1', company_id: 'company-1', name: 'Dr. Yang' };

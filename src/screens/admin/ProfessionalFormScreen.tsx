@@ -4,10 +4,10 @@ import { z } from 'zod';
 
 import { archiveProfessional, saveProfessional } from '../../api/admin';
 import type { Professional } from '../../api/professionals';
-import { RemoveButton } from '../../components/admin/RemoveButton';
 import { FormScreen } from '../../components/common/FormScreen';
 import { Hint } from '../../components/common/Hint';
-import { useServerForm } from '../../components/common/useServerForm';
+import { RemoveButton } from '../../components/common/RemoveButton';
+import { useServerForm } from '../../hooks/common/useServerForm';
 import { nameSchema } from '../../lib/fieldSchemas';
 import { FormTextField } from '../../ui/FormTextField';
 

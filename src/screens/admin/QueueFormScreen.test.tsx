@@ -2,8 +2,9 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { QueueFormScreen } from './QueueFormScreen';
 import { buildQueue } from '../../../test/factories';
-import { createAdminServer, listWrites } from '../../../test/fakeServer/adminRoutes';
+import { createAdminServer } from '../../../test/fakeServer/adminRoutes';
 import { buildErrorResponse } from '../../../test/fakeServer/defineRoute';
+import { listWrites } from '../../../test/fakeServer/requests';
 import { renderSignedIn } from '../../../test/render';
 
 const user = userEvent.setup();

@@ -8,7 +8,7 @@ import { ChipsField } from '../../components/admin/ChipsField';
 import { DeleteWithDestination } from '../../components/admin/DeleteWithDestination';
 import { FormScreen } from '../../components/common/FormScreen';
 import { PersonAvatar } from '../../components/common/PersonAvatar';
-import { useServerForm } from '../../components/common/useServerForm';
+import { useServerForm } from '../../hooks/common/useServerForm';
 import { useQueues, useUsers } from '../../hooks/directory/useDirectory';
 import { nameSchema } from '../../lib/fieldSchemas';
 import { FormTextField } from '../../ui/FormTextField';

@@ -13,7 +13,7 @@ import {
   STAGE_OUTCOMES,
 } from '../../components/admin/stageOutcomes';
 import { FormScreen } from '../../components/common/FormScreen';
-import { useServerForm } from '../../components/common/useServerForm';
+import { useServerForm } from '../../hooks/common/useServerForm';
 import { useStages } from '../../hooks/pipeline/useStages';
 import { nameSchema } from '../../lib/fieldSchemas';
 import { FormTextField } from '../../ui/FormTextField';

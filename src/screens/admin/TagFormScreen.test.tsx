@@ -1,7 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { TagFormScreen } from './TagFormScreen';
-import { createAdminServer, listWrites } from '../../../test/fakeServer/adminRoutes';
+import { createAdminServer } from '../../../test/fakeServer/adminRoutes';
+import { listWrites } from '../../../test/fakeServer/requests';
 import { renderSignedIn } from '../../../test/render';
 
 test('creates a tag with a trimmed name', async () => {

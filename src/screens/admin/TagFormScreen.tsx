@@ -5,10 +5,10 @@ import { z } from 'zod';
 import { deleteTag, saveTag } from '../../api/admin';
 import type { Schemas } from '../../api/types';
 import { ColorField, DEFAULT_COLOR } from '../../components/admin/ColorField';
-import { RemoveButton } from '../../components/admin/RemoveButton';
 import { TagPreview } from '../../components/admin/TagPreview';
 import { FormScreen } from '../../components/common/FormScreen';
-import { useServerForm } from '../../components/common/useServerForm';
+import { RemoveButton } from '../../components/common/RemoveButton';
+import { useServerForm } from '../../hooks/common/useServerForm';
 import { nameSchema } from '../../lib/fieldSchemas';
 import { FormTextField } from '../../ui/FormTextField';
 

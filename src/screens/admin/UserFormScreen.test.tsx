@@ -2,9 +2,10 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { UserFormScreen } from './UserFormScreen';
 import { buildUser, QUEUE_ID } from '../../../test/factories';
-import { createAdminServer, listWrites } from '../../../test/fakeServer/adminRoutes';
+import { createAdminServer } from '../../../test/fakeServer/adminRoutes';
 import type { FakeServer } from '../../../test/fakeServer/createFakeServer';
 import { buildErrorResponse } from '../../../test/fakeServer/defineRoute';
+import { listWrites } from '../../../test/fakeServer/requests';
 import { renderSignedIn } from '../../../test/render';
 
 const user = userEvent.setup();

@@ -12,7 +12,7 @@ import { UserAccessActions } from '../../components/admin/UserAccessActions';
 import { FormScreen } from '../../components/common/FormScreen';
 import { Hint } from '../../components/common/Hint';
 import { roleLabels } from '../../components/common/roles';
-import { useServerForm } from '../../components/common/useServerForm';
+import { useServerForm } from '../../hooks/common/useServerForm';
 import { useQueues } from '../../hooks/directory/useDirectory';
 import { emailSchema, nameSchema, newPasswordSchema, PASSWORD_HINT } from '../../lib/fieldSchemas';
 import { pickChangedFields } from '../../lib/pickChangedFields';

@@ -1,16 +1,16 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { AgendaScreen } from './AgendaScreen';
+import { buildAppointment, DR_YANG } from '../../../test/agendaFactories';
 import { buildCompany, buildContactSummary, buildMessage } from '../../../test/factories';
 import { pickDateOrTime } from '../../../test/fakeDateTimePicker';
 import {
   addAppointmentRoutes,
-  buildAppointment,
-  DR_YANG,
-  listAppointmentWrites,
+  APPOINTMENT_WRITE,
 } from '../../../test/fakeServer/appointmentRoutes';
 import { createFakeServer } from '../../../test/fakeServer/createFakeServer';
 import { buildErrorResponse } from '../../../test/fakeServer/defineRoute';
+import { listRequestBodies } from '../../../test/fakeServer/requests';
 import { renderSignedIn } from '../../../test/render';
 
 // New York's clocks go forward on the Sunday after this Friday.
@@ -74,7 +74,9 @@ test('keeps the local time when rescheduling across a daylight-saving change', a
   );
 
   await waitFor(() =>
-    expect(listAppointmentWrites(server)).toEqual([{ start: '2037-03-13T18:30:00.000Z' }]),
+    expect(listRequestBodies(server, APPOINTMENT_WRITE)).toEqual([
+      { start: '2037-03-13T18:30:00.000Z' },
+    ]),
   );
 });
 
@@ -117,7 +119,9 @@ test('asks the customer to confirm the day before', async () => {
 
   await userEvent.press(await screen.findByText('Thu 5 Mar, 14:30'));
 
-  await waitFor(() => expect(listAppointmentWrites(server)).toEqual([{ timing: 'day_before' }]));
+  await waitFor(() =>
+    expect(listRequestBodies(server, APPOINTMENT_WRITE)).toEqual([{ timing: 'day_before' }]),
+  );
 });
 
 test('reports a confirmation request that fails to deliver', async () => {

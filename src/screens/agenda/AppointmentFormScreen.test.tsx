@@ -1,14 +1,14 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { AppointmentFormScreen } from './AppointmentFormScreen';
+import { buildAppointment, DR_OKAFOR } from '../../../test/agendaFactories';
 import { buildContactSummary } from '../../../test/factories';
 import {
   addAppointmentRoutes,
-  buildAppointment,
-  DR_OKAFOR,
-  listAppointmentWrites,
+  APPOINTMENT_WRITE,
 } from '../../../test/fakeServer/appointmentRoutes';
 import { createFakeServer } from '../../../test/fakeServer/createFakeServer';
+import { listRequestBodies } from '../../../test/fakeServer/requests';
 import { renderSignedIn } from '../../../test/render';
 
 const appointment = buildAppointment({ start: '2037-03-06T14:30:00Z' });
@@ -42,7 +42,7 @@ test('names the overlapping appointment and saves anyway', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Save anyway' }));
 
   await waitFor(() =>
-    expect(listAppointmentWrites(server)).toMatchObject([
+    expect(listRequestBodies(server, APPOINTMENT_WRITE)).toMatchObject([
       { contact_id: contact.id, duration_min: 45 },
     ]),
   );
@@ -55,6 +55,6 @@ test('sends only the edited field', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Save changes' }));
 
   await waitFor(() =>
-    expect(listAppointmentWrites(server)).toEqual([{ notes: 'Bring the X-ray' }]),
+    expect(listRequestBodies(server, APPOINTMENT_WRITE)).toEqual([{ notes: 'Bring the X-ray' }]),
   );
 });

@@ -10,7 +10,7 @@ import { z } from 'zod';
 import { requestPasswordReset } from '../../api/account';
 import { createApiClient } from '../../api/client';
 import { SignInFrame } from '../../components/auth/SignInFrame';
-import { setServerError } from '../../components/common/formErrors';
+import { setServerError } from '../../hooks/common/formErrors';
 import { usePreference, useServices } from '../../hooks/session/useAppContext';
 import { emailSchema } from '../../lib/fieldSchemas';
 import { Button } from '../../ui/Button';

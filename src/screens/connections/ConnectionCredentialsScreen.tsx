@@ -3,7 +3,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 
 import { type Connection, reconnectAccount } from '../../api/connections';
 import { FormScreen } from '../../components/common/FormScreen';
-import { useServerForm } from '../../components/common/useServerForm';
 import { AccountFields } from '../../components/connections/AccountFields';
 import {
   buildCredentials,
@@ -11,6 +10,7 @@ import {
   getDefaultValues,
 } from '../../components/connections/connectionForm';
 import { metaGuides } from '../../components/connections/metaGuides';
+import { useServerForm } from '../../hooks/common/useServerForm';
 import { formatSentence } from '../../lib/formatSentence';
 import { Notice } from '../../ui/Notice';
 

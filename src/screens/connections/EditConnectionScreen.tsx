@@ -2,7 +2,6 @@ import type { StaticScreenProps } from '@react-navigation/native';
 
 import { type Connection, updateConnection } from '../../api/connections';
 import { FormScreen } from '../../components/common/FormScreen';
-import { useServerForm } from '../../components/common/useServerForm';
 import { channelDetails } from '../../components/connections/channelDetails';
 import {
   buildSettings,
@@ -10,6 +9,7 @@ import {
   getDefaultValues,
 } from '../../components/connections/connectionForm';
 import { SettingsFields } from '../../components/connections/SettingsFields';
+import { useServerForm } from '../../hooks/common/useServerForm';
 
 type Props = StaticScreenProps<{ connection: Connection }>;
 

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { type Channel, createConnection } from '../../api/connections';
 import { FormScreen } from '../../components/common/FormScreen';
 import { Hint } from '../../components/common/Hint';
-import { useServerForm } from '../../components/common/useServerForm';
 import { AccountFields } from '../../components/connections/AccountFields';
 import { channelDetails } from '../../components/connections/channelDetails';
 import {
@@ -18,6 +17,7 @@ import { metaGuides } from '../../components/connections/metaGuides';
 import { SettingsFields } from '../../components/connections/SettingsFields';
 import { StepLabel } from '../../components/connections/StepLabel';
 import { WebhookSetup } from '../../components/connections/WebhookSetup';
+import { useServerForm } from '../../hooks/common/useServerForm';
 import { useQueues } from '../../hooks/directory/useDirectory';
 import { Divider } from '../../ui/Divider';
 import { Notice } from '../../ui/Notice';

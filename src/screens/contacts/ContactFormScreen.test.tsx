@@ -1,8 +1,10 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { ContactFormScreen } from './ContactFormScreen';
-import { buildContact, createCrmServer } from '../../../test/fakeServer/crmRoutes';
+import { buildContact } from '../../../test/crmFactories';
+import { createCrmServer, CRM_WRITE } from '../../../test/fakeServer/crmRoutes';
 import { buildErrorResponse, defineRoute } from '../../../test/fakeServer/defineRoute';
+import { listRequestBodies } from '../../../test/fakeServer/requests';
 import { renderSignedIn } from '../../../test/render';
 import { getContactListQuery } from '../../api/contacts';
 
@@ -22,7 +24,9 @@ test('sends only the edited field', async () => {
   await userEvent.paste(screen.getByLabelText('Notes'), 'Prefers afternoons');
   await userEvent.press(screen.getByRole('button', { name: 'Save changes' }));
 
-  await waitFor(() => expect(server.getWrittenBodies()).toEqual([{ notes: 'Prefers afternoons' }]));
+  await waitFor(() =>
+    expect(listRequestBodies(server, CRM_WRITE)).toEqual([{ notes: 'Prefers afternoons' }]),
+  );
 });
 
 test('keeps the form open when the server refuses the phone', async () => {
@@ -34,7 +38,7 @@ test('keeps the form open when the server refuses the phone', async () => {
   await submitNewContact('555-0142');
 
   expect(await screen.findByText(/Enter a complete phone number/)).toBeOnTheScreen();
-  expect(server.getWrittenBodies()).toEqual([]);
+  expect(listRequestBodies(server, CRM_WRITE)).toEqual([]);
 });
 
 test('offers a stored contact with the same phone while offline', async () => {

@@ -2,9 +2,9 @@ import { StackActions, type StaticScreenProps, useNavigation } from '@react-navi
 import { useState } from 'react';
 
 import type { Contact, ContactSummary } from '../../api/contacts';
-import { setServerError } from '../../components/common/formErrors';
 import { FormScreen } from '../../components/common/FormScreen';
 import { PersonAvatar } from '../../components/common/PersonAvatar';
+import { setServerError } from '../../hooks/common/formErrors';
 import { notifyContactListener } from '../../hooks/contacts/useContactCreation';
 import { type ContactFields, useContactForm } from '../../hooks/contacts/useContactForm';
 import { usePhoneOwnerLookup } from '../../hooks/contacts/usePhoneOwnerLookup';

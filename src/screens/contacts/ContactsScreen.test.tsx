@@ -1,7 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { ContactsScreen } from './ContactsScreen';
-import { buildContact, createCrmServer } from '../../../test/fakeServer/crmRoutes';
+import { buildContact } from '../../../test/crmFactories';
+import { createCrmServer } from '../../../test/fakeServer/crmRoutes';
 import { renderSignedIn } from '../../../test/render';
 
 // FlashList renders on a timer, which must fire inside act().

@@ -8,7 +8,6 @@ import {
   createConversationServer,
   findBubble,
   listBubbleActions,
-  listRequestBodies,
   pressButton,
   publishMessage,
   renderConversation,
@@ -16,6 +15,7 @@ import {
 } from '../../../test/conversationScreen';
 import { buildUser } from '../../../test/factories';
 import { defineRoute } from '../../../test/fakeServer/defineRoute';
+import { listRequestBodies } from '../../../test/fakeServer/requests';
 import { buildMessagePreview } from '../../api/messages';
 
 const ben = buildUser({ name: 'Ben Cole' });

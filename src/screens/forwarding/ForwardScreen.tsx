@@ -12,10 +12,10 @@ import { searchResultListProps } from '../../components/common/searchResultListP
 import { ForwardFooter } from '../../components/forwarding/ForwardFooter';
 import { ForwardPreview } from '../../components/forwarding/ForwardPreview';
 import { ForwardTargetRow } from '../../components/forwarding/ForwardTargetRow';
+import { useNextPage } from '../../hooks/common/useNextPage';
 import { buildForwardedContent } from '../../hooks/forwarding/forwardedContent';
 import { useForwardSections } from '../../hooks/forwarding/useForwardSections';
 import { useForwardSelection } from '../../hooks/forwarding/useForwardSelection';
-import { useNextPage } from '../../hooks/inbox/useNextPage';
 import { spacing } from '../../theme/tokens';
 import { EmptyView } from '../../ui/EmptyView';
 import { Screen } from '../../ui/Screen';

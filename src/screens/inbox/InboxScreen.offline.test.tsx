@@ -3,7 +3,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { buildMessage } from '../../../test/factories';
 import { createFakeServer, type FakeServer } from '../../../test/fakeServer/createFakeServer';
 import { buildErrorResponse } from '../../../test/fakeServer/defineRoute';
-import { buildRow, buildWaitingRow, findRow, renderInbox } from '../../../test/renderInbox';
+import { buildRow, buildWaitingRow, findRow, renderInbox } from '../../../test/inboxScreen';
 import { enqueueMessage, openThread } from '../../../test/runtimeHelpers';
 import type { RequestedQuery } from '../../hooks/inbox/useInboxQuery';
 

@@ -5,7 +5,7 @@ import { type ComponentProps, Profiler as MockProfiler } from 'react';
 import { COMPANY_ID } from '../../../test/factories';
 import { createFakeServer } from '../../../test/fakeServer/createFakeServer';
 import { buildErrorResponse } from '../../../test/fakeServer/defineRoute';
-import { buildRow, findRow, renderInbox } from '../../../test/renderInbox';
+import { buildRow, findRow, renderInbox } from '../../../test/inboxScreen';
 import { enqueueMessage } from '../../../test/runtimeHelpers';
 import type * as RowPreviewModule from '../../components/inbox/RowPreview';
 

@@ -3,7 +3,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildUser, QUEUE_ID, USER_ID } from '../../../test/factories';
 import { createFakeServer } from '../../../test/fakeServer/createFakeServer';
 import { buildErrorResponse, defineRoute } from '../../../test/fakeServer/defineRoute';
-import { buildRow, buildWaitingRow, findRow, renderInbox } from '../../../test/renderInbox';
+import { buildRow, buildWaitingRow, findRow, renderInbox } from '../../../test/inboxScreen';
 
 test('shows no search or tabs in a company without conversations', async () => {
   await renderInbox(createFakeServer());

@@ -1,7 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { DealFormScreen } from './DealFormScreen';
-import { buildDeal, createCrmServer } from '../../../test/fakeServer/crmRoutes';
+import { buildDeal } from '../../../test/crmFactories';
+import { createCrmServer, CRM_WRITE } from '../../../test/fakeServer/crmRoutes';
+import { listRequestBodies } from '../../../test/fakeServer/requests';
 import { renderSignedIn } from '../../../test/render';
 
 async function submitValue(value) {
@@ -16,14 +18,14 @@ async function submitValue(value) {
 test.each(['1,234.50', '1.234,50'])('sends only the value, read from %p', async (value) => {
   const server = await submitValue(value);
 
-  await waitFor(() => expect(server.getWrittenBodies()).toEqual([{ value: '1234.50' }]));
+  await waitFor(() => expect(listRequestBodies(server, CRM_WRITE)).toEqual([{ value: '1234.50' }]));
 });
 
 test('refuses an ambiguous value', async () => {
   const server = await submitValue('1.234');
 
   expect(await screen.findByText(/could mean thousands or decimals/)).toBeOnTheScreen();
-  expect(server.getWrittenBodies()).toEqual([]);
+  expect(listRequestBodies(server, CRM_WRITE)).toEqual([]);
 });
 
 test('requires a contact and a title', async () => {

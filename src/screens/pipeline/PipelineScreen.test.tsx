@@ -1,12 +1,8 @@
 import { act, screen, userEvent, within } from '@testing-library/react-native';
 
 import { PipelineScreen } from './PipelineScreen';
-import {
-  buildContact,
-  buildDeal,
-  createCrmServer,
-  wonStage,
-} from '../../../test/fakeServer/crmRoutes';
+import { buildContact, buildDeal, wonStage } from '../../../test/crmFactories';
+import { createCrmServer } from '../../../test/fakeServer/crmRoutes';
 import { buildErrorResponse } from '../../../test/fakeServer/defineRoute';
 import { renderSignedIn } from '../../../test/render';
 

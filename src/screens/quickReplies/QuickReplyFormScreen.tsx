@@ -6,12 +6,12 @@ import { View } from 'react-native';
 import { z } from 'zod';
 
 import { deleteQuickReply, type QuickReply, saveQuickReply } from '../../api/quickReplies';
-import { RemoveButton } from '../../components/admin/RemoveButton';
 import { PreviewPanel } from '../../components/bubble/PreviewPanel';
 import { TextBubble } from '../../components/bubble/TextBubble';
 import { FormScreen } from '../../components/common/FormScreen';
 import { Hint } from '../../components/common/Hint';
-import { useServerForm } from '../../components/common/useServerForm';
+import { RemoveButton } from '../../components/common/RemoveButton';
+import { useServerForm } from '../../hooks/common/useServerForm';
 import { useCursorIndex } from '../../hooks/composer/useCursorIndex';
 import { useCurrentUser } from '../../hooks/session/useCurrentUser';
 import { fillQuickReply } from '../../lib/quickReplies';

@@ -3,8 +3,9 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { ReportsScreen } from './ReportsScreen';
 import { buildConversation } from '../../../test/factories';
 import type { FakeServer } from '../../../test/fakeServer/createFakeServer';
-import { buildPeriodMetrics, createReportServer } from '../../../test/fakeServer/reportRoutes';
+import { createReportServer } from '../../../test/fakeServer/reportRoutes';
 import { renderSignedIn } from '../../../test/render';
+import { buildPeriodMetrics } from '../../../test/reportFactories';
 
 async function renderReports(server: FakeServer) {
   const context = await renderSignedIn(<ReportsScreen />, server);

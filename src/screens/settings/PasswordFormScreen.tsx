@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { changePassword } from '../../api/account';
 import { FormScreen } from '../../components/common/FormScreen';
 import { Hint } from '../../components/common/Hint';
-import { useServerForm } from '../../components/common/useServerForm';
+import { useServerForm } from '../../hooks/common/useServerForm';
 import { newPasswordSchema, PASSWORD_HINT } from '../../lib/fieldSchemas';
 import { FormTextField } from '../../ui/FormTextField';
 

@@ -2,12 +2,9 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 
 import { TeamChatScreen } from './TeamChatScreen';
 import { buildQueue, buildUser, QUEUE_ID, USER_ID } from '../../../test/factories';
-import {
-  buildTeamChannel,
-  buildTeamMessage,
-  createTeamChatServer,
-} from '../../../test/fakeServer/teamChatRoutes';
+import { createTeamChatServer } from '../../../test/fakeServer/teamChatRoutes';
 import { renderSignedIn } from '../../../test/render';
+import { buildTeamChannel, buildTeamMessage } from '../../../test/teamChatFactories';
 import type { ChangeEvent } from '../../api/sync';
 import { buildQueueKey, GENERAL_KEY, type TeamMessage } from '../../api/teamChat';
 

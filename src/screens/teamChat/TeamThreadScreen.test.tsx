@@ -1,21 +1,14 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { TeamThreadScreen } from './TeamThreadScreen';
-import {
-  findBubble,
-  listRequestBodies,
-  pressButton,
-  sendText,
-} from '../../../test/conversationScreen';
+import { findBubble, pressButton, sendText } from '../../../test/conversationScreen';
 import { buildQueue, buildUser, QUEUE_ID, USER_ID } from '../../../test/factories';
 import type { FakeServer } from '../../../test/fakeServer/createFakeServer';
 import { buildErrorResponse } from '../../../test/fakeServer/defineRoute';
-import {
-  BEN,
-  buildTeamChannel,
-  createTeamChatServer,
-} from '../../../test/fakeServer/teamChatRoutes';
+import { listRequestBodies } from '../../../test/fakeServer/requests';
+import { createTeamChatServer } from '../../../test/fakeServer/teamChatRoutes';
 import { renderSignedIn } from '../../../test/render';
+import { BEN, buildTeamChannel } from '../../../test/teamChatFactories';
 import { buildDirectKey, buildQueueKey, GENERAL_KEY } from '../../api/teamChat';
 
 const SEND_REQUEST = /^POST \/team-channels/;

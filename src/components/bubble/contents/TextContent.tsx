@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { MessageContentProps } from './MessageContentProps';
 import { useThreadContext } from '../../../hooks/thread/useThreadContext';
 import { findMentions } from '../../../lib/mentions';
-import { formatMessagePreview } from '../../conversation/messagePreview';
+import { formatMessagePreview } from '../../common/messagePreview';
 import { TextBubble } from '../TextBubble';
 
 export function TextContent({ message, frame, footer }: MessageContentProps) {

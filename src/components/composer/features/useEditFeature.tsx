@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { isEditLocal } from '../../../api/messageRules';
 import { buildMessagePreview } from '../../../api/messages';
+import { useNow } from '../../../hooks/common/useNow';
 import type { Composer } from '../../../hooks/composer/useComposer';
-import { useNow } from '../../../hooks/conversation/useNow';
 import { radius, spacing } from '../../../theme/tokens';
 import { Notice } from '../../../ui/Notice';
 import type { ComposerFeature } from '../composerFeature';
@@ -12,7 +12,7 @@ import { QuoteStrip } from '../QuoteStrip';
 
 export function useEditFeature(composer: Composer): ComposerFeature {
   const { conversation, capabilities, editedMessage: message, isNote, updateDraft } = composer;
-  const now = useNow();
+  const nowMs = useNow();
 
   return {
     strip: message && (
@@ -23,7 +23,7 @@ export function useEditFeature(composer: Composer): ComposerFeature {
           closeLabel="Cancel editing"
           onClose={() => updateDraft({ edit: undefined })}
         />
-        {isEditLocal(message, capabilities, now) && (
+        {isEditLocal(message, capabilities, nowMs) && (
           <Notice
             hue="orange"
             icon={EyeOff}

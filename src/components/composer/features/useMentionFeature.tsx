@@ -1,5 +1,5 @@
 import type { User } from '../../../api/users';
-import { useShortNames } from '../../../hooks/thread/useShortNames';
+import { useShortNames } from '../../../hooks/directory/useShortNames';
 import { findMentionQuery, insertMention, matchesMentionQuery } from '../../../lib/mentions';
 import type { ComposerFeature } from '../composerFeature';
 import { MentionList } from '../MentionList';

@@ -1,5 +1,5 @@
 import type { Composer } from '../../../hooks/composer/useComposer';
-import { useSenderNames } from '../../../hooks/thread/useShortNames';
+import { useSenderNames } from '../../../hooks/directory/useShortNames';
 import type { ComposerFeature } from '../composerFeature';
 import { QuoteStrip } from '../QuoteStrip';
 

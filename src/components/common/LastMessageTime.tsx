@@ -1,18 +1,18 @@
-import { useNow } from '../../hooks/conversation/useNow';
+import { useNow } from '../../hooks/common/useNow';
 import { formatListTime } from '../../lib/formatListTime';
 import { Typography } from '../../ui/Typography';
 
 type Props = { time: string; isUnread: boolean };
 
 export function LastMessageTime({ time, isUnread }: Props) {
-  const now = useNow();
+  const nowMs = useNow();
   return (
     <Typography
       variant="footnote"
       weight={isUnread ? 'semibold' : 'regular'}
       color={isUnread ? 'blue' : 'textHint'}
     >
-      {formatListTime(time, now)}
+      {formatListTime(time, nowMs)}
     </Typography>
   );
 }

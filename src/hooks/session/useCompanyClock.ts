@@ -1,6 +1,6 @@
+import { useCompany } from './useCompany';
 import { convertToLocal } from '../../lib/timeZones';
-import { useNow } from '../conversation/useNow';
-import { useCompany } from '../session/useCompany';
+import { useNow } from '../common/useNow';
 
 export function useCompanyClock() {
   const { timezone: timeZone } = useCompany();

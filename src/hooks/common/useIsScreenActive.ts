@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 
-import { useIsForeground } from '../session/useIsForeground';
+import { useIsForeground } from './useIsForeground';
 
 /** Whether the screen is focused and the app is in the foreground. */
 export function useIsScreenActive(): boolean {

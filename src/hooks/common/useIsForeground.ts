@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from './useAppContext';
+import { useServices } from '../session/useAppContext';
 
 export function useIsForeground(): boolean {
   const services = useServices();

@@ -1,9 +1,9 @@
-import { openFromMore } from './support/accounts';
+import { openMoreCard } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(async ({ app, page, emptyCompany }) => {
   await app.signIn(emptyCompany.admin);
-  await openFromMore(page, 'Team admin');
+  await openMoreCard(page, 'Team admin');
 });
 
 test('a new stage can be moved to the front', async ({ page }) => {

@@ -6,8 +6,8 @@ import { type z } from 'zod';
 
 import { setServerError } from './formErrors';
 import type { ApiClient } from '../../api/client';
-import { useServerMutation } from '../../hooks/sync/useServerMutation';
 import { showToast } from '../../ui/toast';
+import { useServerMutation } from '../sync/useServerMutation';
 
 type Options<Values extends FieldValues, Result> = {
   schema: z.ZodType<Values, Values>;

@@ -5,7 +5,6 @@ import {
   buildOutbound,
   createConversationServer,
   getComposerInput,
-  listRequestBodies,
   pressButton,
   renderConversation,
   runBubbleAction,
@@ -14,6 +13,7 @@ import {
 } from '../../../test/conversationScreen';
 import { buildConversation, buildUser, USER_ID } from '../../../test/factories';
 import type { FakeServer } from '../../../test/fakeServer/createFakeServer';
+import { listRequestBodies } from '../../../test/fakeServer/requests';
 
 const closedWindow = { last_customer_message_at: subHours(new Date(), 25).toISOString() };
 

@@ -8,7 +8,6 @@ import {
   findBubble,
   getComposerInput,
   listBubbleActions,
-  listRequestBodies,
   pressButton,
   renderConversation,
   runBubbleAction,
@@ -16,6 +15,7 @@ import {
   typeText,
 } from '../../../test/conversationScreen';
 import { buildConnection, buildUser, USER_ID } from '../../../test/factories';
+import { listRequestBodies } from '../../../test/fakeServer/requests';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 

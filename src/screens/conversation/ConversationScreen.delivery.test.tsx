@@ -6,13 +6,13 @@ import {
   createConversationServer,
   findBubble,
   listBubbleActions,
-  listRequestBodies,
   pressButton,
   renderConversation,
   runBubbleAction,
   sendText,
 } from '../../../test/conversationScreen';
 import { buildErrorResponse, defineRoute } from '../../../test/fakeServer/defineRoute';
+import { listRequestBodies } from '../../../test/fakeServer/requests';
 
 const SEND_REQUEST = /^POST .*\/messages$/;
 

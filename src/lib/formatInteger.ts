@@ -1,0 +1,3 @@
+export function formatInteger(value: number): string {
+  return value.toLocaleString('en');
+}
