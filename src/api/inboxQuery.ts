@@ -4,7 +4,7 @@
 import type { Conversation, InboxCounts, InboxQuery } from './conversations';
 import type { User } from './users';
 
-/** Search and the status, agent and resolution filters reach past the tabs. */
+/** Search and the status, agent and resolution filters ignore `tab`. */
 export function getEffectiveTab(query: InboxQuery): InboxQuery['tab'] {
   const { q, status, assignee_id, resolved_since } = query;
   return q || status?.length || assignee_id?.length || resolved_since ? undefined : query.tab;

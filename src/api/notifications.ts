@@ -16,7 +16,7 @@ export async function unregisterDevice(client: ApiClient): Promise<undefined> {
   await client.DELETE('/me/device-token');
 }
 
-/** The conversation, connection or Team Chat channel that the notification is about. */
+/** The conversation, connection or team chat channel that the notification is about. */
 export function getThreadId(notification: AppNotification): string {
   const { conversation_id, connection_id, channel_key, id } = notification;
   return conversation_id ?? connection_id ?? channel_key ?? id;

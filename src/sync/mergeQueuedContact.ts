@@ -22,12 +22,12 @@ export async function mergeQueuedContact(
     await sender.enqueueOperation({ type: 'updateContact', payload });
   }
   for (const { id, type, payload } of laterItems) {
-    if (type === 'updateContact') await queue.removeItem(id);
-    else
-      await queue.updateItem(id, {
-        partition: contact.id,
-        payload: setContact(payload, contact),
-      } as Partial<QueueItem>);
+    if (type === 'updateContact') {
+      await queue.removeItem(id);
+    } else {
+      const update = { partition: contact.id, payload: setContact(payload, contact) };
+      await queue.updateItem(id, update as Partial<QueueItem>);
+    }
   }
   // Removing it releases its partition, so it goes last.
   await queue.removeItem(creationItem.id);

@@ -37,7 +37,7 @@ class Notification(CompanyRecord):
     title: Mapped[str | None]
     body: Mapped[str]
 
-    # What a tap opens: a conversation, a connection or a Team Chat channel.
+    # What a tap opens: a conversation, a connection or a team chat channel.
     conversation_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("conversations.id", ondelete="CASCADE"), index=True
     )

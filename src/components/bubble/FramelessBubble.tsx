@@ -7,7 +7,7 @@ import { spacing } from '../../theme/tokens';
 
 type Props = { frame: BubbleFrameProps; footer?: FooterContent; children: ReactNode };
 
-/** Large emoji and stickers stand on the wallpaper. Only their footer has the bubble's colors. */
+/** Large emoji and stickers have no background. Only their footer has the bubble's colors. */
 export function FramelessBubble({ frame: { tone, side }, footer, children }: Props) {
   return (
     <View style={styles[side]}>

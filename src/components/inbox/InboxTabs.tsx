@@ -13,7 +13,7 @@ import { Typography } from '../../ui/Typography';
 
 type Props = { query: InboxQuery; onChange: (tab: InboxTab) => void };
 
-/** A query that reaches past the tabs replaces them with a line that states its scope. */
+/** A query that ignores `tab` replaces the tabs with a line that states its scope. */
 export function InboxTabs({ query, onChange }: Props) {
   const isSupervisor = useIsSupervisor();
   const isOnline = useIsOnline();

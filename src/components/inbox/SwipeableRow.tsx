@@ -27,7 +27,8 @@ export function SwipeableRow({ actions, isOpen, onOpenChange, children }: Props)
     action.onPress();
   }
 
-  // Swipeable measures the container as the swipe starts. A closed row has no buttons to speak.
+  // Swipeable measures the container as the swipe starts. A closed row hides its buttons from
+  // screen readers.
   const renderActions = () => (
     <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
       {isOpen &&

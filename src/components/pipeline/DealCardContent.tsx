@@ -12,7 +12,7 @@ import { PersonAvatar } from '../common/PersonAvatar';
 
 type Props = { deal: Deal; action?: ReactNode };
 
-/** Only `action` receives touches. The card's own button, behind it, speaks for the text. */
+/** Only `action` receives touches. The card's button, behind it, has the accessible name. */
 export function DealCardContent({ deal, action }: Props) {
   const { currency } = useCompany();
   const dayCount = differenceInDays(useNow(), deal.stage_entered_at);

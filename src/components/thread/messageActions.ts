@@ -15,7 +15,7 @@ import { canDeleteItem } from '../../stores/outboundQueue';
 import type { ThreadMessage } from '../../sync/optimistic/optimisticMessages';
 import { copyText } from '../common/copyText';
 
-/** Whether the message can be quoted and reacted to: everyone concerned has it. */
+/** Whether the message can be quoted and reacted to: its recipients must already have it. */
 export function canReferToMessage(message: ThreadMessage): boolean {
   return ['received', 'sent', 'delivered', 'read'].includes(message.status) && !message.deleted_at;
 }

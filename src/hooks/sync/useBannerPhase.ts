@@ -4,7 +4,7 @@ import { useIsOnline } from './useIsOnline';
 
 const BACK_ONLINE_DURATION_MS = 2000;
 
-/** After a spell offline: 'syncing' while the queue drains, then 'backOnline' for a moment. */
+/** After reconnecting: 'syncing' while the queue drains, then briefly 'backOnline'. */
 export function useBannerPhase(isSending: boolean) {
   const isOnline = useIsOnline();
   const [wasOffline, setWasOffline] = useState(false);

@@ -4,7 +4,7 @@ import type { TeamChannel } from './teamChannels';
 import { useIsScreenActive } from '../common/useIsScreenActive';
 import { useEnqueueOperation } from '../sync/useOutboundQueue';
 
-/** Marks the channel as read up to `sequenceNumber` while its screen is in front of the user. */
+/** Marks the channel as read up to `sequenceNumber` while its screen is visible. */
 export function useMarkChannelRead(channel: TeamChannel, sequenceNumber: number): void {
   const enqueueOperation = useEnqueueOperation();
   const isDue = useIsScreenActive() && channel.unreadCount > 0;

@@ -5,7 +5,7 @@ import { useIsScreenActive } from '../common/useIsScreenActive';
 import { useConversationActions } from '../conversation/useConversationActions';
 import { useQueueItems } from '../sync/useOutboundQueue';
 
-/** Marks the conversation as read while its latest messages are in front of the user. */
+/** Marks the conversation as read while its latest messages are visible. */
 export function useMarkRead(conversation: Conversation, hasLatestMessages: boolean): void {
   const { isMine, markRead } = useConversationActions(conversation);
   const isVisible = useIsScreenActive() && hasLatestMessages;

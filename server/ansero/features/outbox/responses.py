@@ -21,7 +21,7 @@ async def record_response(session: AsyncSession, message: Message) -> None:
 
 
 async def retract_response(session: AsyncSession, message: Message) -> None:
-    """A failed message answered nobody."""
+    """A failed message does not count as a response."""
     if message.is_automatic:
         return
     await _update_first_response(session, message)

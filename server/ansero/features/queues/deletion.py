@@ -24,7 +24,7 @@ async def delete_queue(
     destination_id: UUID | None,
     now: datetime,
 ) -> None:
-    """Members move with the conversations, so nobody loses sight of one."""
+    """Members move with the conversations, so nobody loses access to one."""
     await lock_company(session, company_id)
     queue = await lock_record(session, Queue, company_id, queue_id)
     if destination_id is None or destination_id == queue.id:

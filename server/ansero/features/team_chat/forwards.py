@@ -1,4 +1,4 @@
-"""Copies of conversation messages in Team Chat."""
+"""Copies of conversation messages in team chat."""
 
 from uuid import UUID
 
