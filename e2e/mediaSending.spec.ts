@@ -131,6 +131,6 @@ test('fails a truncated file with the reason and keeps the caption', async ({ pa
 
   await sendText(page, 'Your estimate');
 
-  await expect(page.getByText(/file is damaged/)).toBeVisible();
+  await expect(page.getByText(/^Not sent: This file is damaged/)).toBeVisible();
   await expect(getBubble(page, /Your estimate.*Not sent/)).toBeVisible();
 });

@@ -59,7 +59,7 @@ test('contact list states', async ({ app, page, company, capture }) => {
 });
 
 test('refused contact', async ({ app, page, company, capture }) => {
-  await openContacts(app, company.agent);
+  await Promise.all([page.waitForResponse('**/pipeline-stages'), openContacts(app, company.agent)]);
   await page.getByRole('button', { name: 'Add a contact' }).click();
   await app.goOffline();
   await createContact(company.colleague, 'Marina Costa', '+14155550142');

@@ -10,7 +10,7 @@ export function Wallpaper({ style, children, ...viewProps }: ViewProps) {
 
   return (
     <View {...viewProps} style={[styles.container, { backgroundColor: colors.wallpaper }, style]}>
-      <View aria-hidden style={StyleSheet.absoluteFill}>
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.container]}>
         <Image
           source={require('../../assets/images/wallpaper.png')}
           resizeMode="repeat"

@@ -13,6 +13,8 @@ import { Input } from '../../ui/Input';
 import { Typography } from '../../ui/Typography';
 import { BubbleToneContext } from '../bubble/bubbleTones';
 
+// Longer text takes the composer's full width, above the controls.
+const MAX_INLINE_TEXT_LENGTH = 40;
 const LINE_HEIGHT = textStyles.message.lineHeight;
 
 const modes = {
@@ -54,6 +56,15 @@ export function ComposerBar({
   const isDisabledByFeature = features.some((feature) => feature.isSendDisabled);
   const isEmpty = !text.trim() && !sendFeatureContent;
   const excessCount = countExcessCharacters(text, textLimit);
+  const isExpanded = text.length > MAX_INLINE_TEXT_LENGTH;
+
+  const addButton = tiles.length > 0 && (
+    <AddButton
+      title={isNote ? 'Add to note' : 'Add to message'}
+      tiles={tiles}
+      notice={renderSlot(features, 'sheetNotice')}
+    />
+  );
 
   return (
     <>
@@ -78,14 +89,8 @@ export function ComposerBar({
             </Typography>
           )}
           {renderSlot(features, 'inputRow') ?? (
-            <View style={styles.row}>
-              {tiles.length > 0 && (
-                <AddButton
-                  title={isNote ? 'Add to note' : 'Add to message'}
-                  tiles={tiles}
-                  notice={renderSlot(features, 'sheetNotice')}
-                />
-              )}
+            <View style={[styles.row, isExpanded && styles.expandedRow]}>
+              {!isExpanded && addButton}
               <Input
                 ref={inputRef}
                 multiline
@@ -95,8 +100,13 @@ export function ComposerBar({
                 value={text}
                 onChangeText={onChangeText}
                 onSelectionChange={({ nativeEvent }) => onCursorChange?.(nativeEvent.selection.end)}
-                style={[styles.input, { color: colors[mode.text] }]}
+                style={[
+                  styles.input,
+                  isExpanded && styles.expandedInput,
+                  { color: colors[mode.text] },
+                ]}
               />
+              {isExpanded && <View style={styles.leadingControls}>{addButton}</View>}
               {renderSlot(features, 'accessory')}
               {(isEmpty && renderSlot(features, 'idleButton')) || (
                 <SendButton
@@ -118,6 +128,9 @@ export function ComposerBar({
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', borderWidth: 1, borderRadius: 26, boxShadow: shadow.floating },
   row: { flexDirection: 'row', alignItems: 'flex-end', padding: 5 },
+  expandedRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  leadingControls: { flexGrow: 1, flexDirection: 'row' },
+  expandedInput: { minWidth: '100%' },
   input: {
     minHeight: controlSize.search,
     maxHeight: 128,
