@@ -81,6 +81,23 @@ test('fails a message that exceeds the size limit of a proxy instead of retrying
   ]);
 });
 
+test.each([
+  ['does not report the removal of a deleted tag', { removed_ids: ['deleted-tag'] }, 0],
+  ['reports the addition of a deleted tag', { added_ids: ['deleted-tag'] }, 1],
+])('%s', async (_title, body, expectedRefusalCount) => {
+  const { server, runtime, getItems } = await startApp();
+  const reasons = [];
+  runtime.sender.subscribeToRefusals((_item, reason) => reasons.push(reason));
+  server.failNextRequest(/^PATCH .*\/tags$/, buildErrorResponse(404, 'not_found'));
+
+  const payload = { conversationId: conversation.id, body };
+  await runtime.sender.enqueueOperation({ type: 'updateTags', payload });
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(getItems()).toEqual([]);
+  expect(reasons).toHaveLength(expectedRefusalCount);
+});
+
 describe('after a refused message', () => {
   async function startWithRefusedMessage() {
     const app = await startApp();

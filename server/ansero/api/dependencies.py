@@ -7,9 +7,9 @@ from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer, SecurityScopes
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from ansero.api.client_address import get_client_address
 from ansero.core.context import AppContext
 from ansero.core.enums import Role
-from ansero.core.rate_limits import normalize_client_address
 from ansero.core.transactions import open_transaction
 from ansero.features.auth.roles import require_role
 from ansero.features.auth.sessions import authenticate_token
@@ -32,14 +32,7 @@ async def _get_now(context: ContextDep) -> datetime:
 
 
 NowDep = Annotated[datetime, Depends(_get_now)]
-
-
-async def _get_client_address(connection: HTTPConnection) -> str:
-    """Uvicorn takes it from X-Forwarded-For when the peer is listed in FORWARDED_ALLOW_IPS."""
-    return normalize_client_address(connection.client.host if connection.client else "")
-
-
-ClientAddressDep = Annotated[str, Depends(_get_client_address)]
+ClientAddressDep = Annotated[str, Depends(get_client_address)]
 
 
 async def _open_session(context: ContextDep) -> AsyncIterator[AsyncSession]:

@@ -5,8 +5,10 @@ from fastapi.exceptions import RequestValidationError
 from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
 
-from ansero.core.errors import DomainError, ErrorCode
+from ansero.api.client_address import count_auth_failure
+from ansero.core.errors import DomainError, ErrorCode, RateLimitedError
 from ansero.core.schemas import ErrorRead
+from ansero.features.auth.errors import UnauthenticatedError
 from ansero.features.idempotency.service import ReplayedRequestError
 
 REPLAY_HEADER = "Idempotent-Replayed"
@@ -14,6 +16,7 @@ REPLAY_HEADER = "Idempotent-Replayed"
 
 def add_error_handlers(app: FastAPI) -> None:
     app.exception_handler(DomainError)(_handle_domain_error)
+    app.exception_handler(UnauthenticatedError)(_handle_auth_failure)
     app.exception_handler(RequestValidationError)(_handle_validation_error)
     app.exception_handler(HTTPException)(_handle_http_error)
     app.exception_handler(ClientDisconnect)(_handle_client_disconnect)
@@ -27,6 +30,14 @@ def build_error_response(status_code: int, error: ErrorRead) -> Response:
 async def _handle_domain_error(request: Request, error: DomainError) -> Response:
     body = ErrorRead.model_validate(error)
     return build_error_response(error.status_code, body)
+
+
+async def _handle_auth_failure(request: Request, error: UnauthenticatedError) -> Response:
+    try:
+        await count_auth_failure(request)
+    except RateLimitedError as rate_limited_error:
+        return await _handle_domain_error(request, rate_limited_error)
+    return await _handle_domain_error(request, error)
 
 
 async def _handle_validation_error(request: Request, error: RequestValidationError) -> Response:

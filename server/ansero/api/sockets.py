@@ -7,6 +7,7 @@ from contextlib import suppress
 from fastapi import WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
 
+from ansero.api.client_address import count_auth_failure
 from ansero.core.context import AppContext
 from ansero.core.errors import RateLimitedError
 from ansero.core.local_rate_limiter import LocalRateLimiter
@@ -28,12 +29,24 @@ async def serve_socket(websocket: WebSocket, create_subscriber: SubscriberFactor
     """create_subscriber receives the token and returns a close code to refuse it."""
     await websocket.accept()
     with suppress(WebSocketDisconnect, TimeoutError):
-        subscriber = await create_subscriber(await _receive_token(websocket))
+        subscriber = await _authenticate_client(websocket, create_subscriber)
         if isinstance(subscriber, CloseCode):
             close_code = subscriber
         else:
             close_code = await _exchange_frames(websocket, subscriber)
         await asyncio.wait_for(websocket.close(close_code), CLOSE_TIMEOUT_SECONDS)
+
+
+async def _authenticate_client(
+    websocket: WebSocket, create_subscriber: SubscriberFactory
+) -> Subscriber | CloseCode:
+    subscriber = await create_subscriber(await _receive_token(websocket))
+    if subscriber == CloseCode.UNAUTHENTICATED:
+        try:
+            await count_auth_failure(websocket)
+        except RateLimitedError:
+            return CloseCode.RATE_LIMITED
+    return subscriber
 
 
 async def _receive_token(websocket: WebSocket) -> str:

@@ -17,6 +17,7 @@ from ansero.integrations.push import PushSender, create_push_sender
 HTTP_TIMEOUT = httpx.Timeout(20, connect=5)
 MAX_CONCURRENT_SEARCH_COUNT = 4
 MAX_USER_REQUESTS_PER_MINUTE = 30_000
+MAX_AUTH_FAILURES_PER_MINUTE = 3_000
 
 
 @dataclass(frozen=True)
@@ -37,6 +38,9 @@ class AppContext:
     )
     user_rate_limiter: LocalRateLimiter = field(
         default_factory=lambda: LocalRateLimiter(MAX_USER_REQUESTS_PER_MINUTE)
+    )
+    auth_failure_rate_limiter: LocalRateLimiter = field(
+        default_factory=lambda: LocalRateLimiter(MAX_AUTH_FAILURES_PER_MINUTE)
     )
 
 

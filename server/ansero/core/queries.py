@@ -39,6 +39,16 @@ async def get_record(
     return record
 
 
+async def find_record_by_client_id(
+    session: AsyncSession, model: type[RecordT], company_id: UUID, client_id: UUID
+) -> RecordT | None:
+    """Return the record that an earlier request created with this id, or None for an unused id."""
+    record = await session.get(model, client_id)
+    if record and record.company_id != company_id:
+        raise NotFoundError(f"{model.__name__} {client_id} not found")
+    return record
+
+
 async def lock_record(
     session: AsyncSession, model: type[RecordT], company_id: UUID, record_id: UUID
 ) -> RecordT:

@@ -3,7 +3,6 @@
 from dataclasses import dataclass
 from datetime import timedelta
 from hashlib import sha256
-from ipaddress import IPv6Address, IPv6Network
 
 from sqlalchemy import case, select
 from sqlalchemy.dialects.postgresql import insert
@@ -59,15 +58,6 @@ async def require_remaining_quota(context: AppContext, rate_limit: RateLimit, su
         request_count = await session.scalar(statement) or 0
     if request_count >= rate_limit.max_request_count:
         raise _build_error(rate_limit)
-
-
-def normalize_client_address(host: str) -> str:
-    """One IPv6 subscriber holds a whole /64, so the network is the subject of a limit."""
-    try:
-        address = IPv6Address(host)
-    except ValueError:
-        return host
-    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
 
 
 def _build_key(rate_limit: RateLimit, subject: str) -> str:

@@ -1,23 +1,11 @@
 import asyncio
 
-import httpx
-import pytest
-
 from ansero.features.auth.credentials import ACCOUNT_FAILURE_LIMIT, ADDRESS_FAILURE_LIMIT
 from tests.support.accounts import sign_in
 
 MAX_FAILURE_COUNT = ACCOUNT_FAILURE_LIMIT.max_request_count
 # Refused without hashing, which keeps 100 attempts quick.
 OVERSIZED_PASSWORD = "x" * 73
-
-
-@pytest.fixture
-def create_client_at(app):
-    def create_client_at(address):
-        transport = httpx.ASGITransport(app, client=(address, 1))
-        return httpx.AsyncClient(transport=transport, base_url="https://ansero.test")
-
-    return create_client_at
 
 
 async def exhaust_attempts(client, email):

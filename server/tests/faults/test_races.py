@@ -2,10 +2,12 @@
 
 import asyncio
 from contextlib import asynccontextmanager
+from datetime import timedelta
+from itertools import count
 
 import pytest
 
-from ansero.core.enums import MessageStatus
+from ansero.core.enums import ConversationStatus, MessageStatus
 from ansero.core.transactions import open_transaction
 from ansero.features.conversations.queries import lock_conversation
 from ansero.features.conversations.schemas import AssignRequest
@@ -14,7 +16,7 @@ from ansero.features.outbox.dispatch import LEASE_DURATION, RECEIPT_TIMEOUT, dis
 from ansero.features.queues.deletion import delete_queue
 from ansero.features.tags.service import delete_tag
 from tests.support.api import get_conversation, list_conversations, list_messages
-from tests.support.factories import create_reply, create_tag
+from tests.support.factories import create_connection, create_conversation, create_reply, create_tag
 from tests.support.locks import wait_for_blocked_queries
 
 
@@ -25,15 +27,37 @@ def open_race(context, database_url):
     @asynccontextmanager
     async def open_race():
         async with asyncio.TaskGroup() as group, open_transaction(context) as transaction:
+            request_counts = count(1)
 
             async def start_blocked_request(request):
                 task = group.create_task(request)
-                await wait_for_blocked_queries(database_url)
+                await wait_for_blocked_queries(database_url, next(request_counts))
                 return task
 
             yield transaction, start_blocked_request
 
     return open_race
+
+
+@pytest.fixture
+async def tag(session, company):
+    return await create_tag(session, company, "VIP")
+
+
+@pytest.fixture
+async def conversation_pair(session, settings, company, queue, agent, tag):
+    """One contact's conversations in the order of a table scan, the reverse of their id order."""
+    conversations = []
+    for _ in range(2):
+        connection = await create_connection(session, settings, company)
+        conversations.append(await create_conversation(session, connection, phone="+14155550142"))
+    conversations.sort(key=lambda conversation: conversation.id, reverse=True)
+    for index, conversation in enumerate(conversations):
+        conversation.queue_id, conversation.tag_ids = queue.id, [tag.id]
+        conversation.assignee_id, conversation.status = agent.id, ConversationStatus.OPEN
+        conversation.last_message_at += timedelta(seconds=index)
+        await session.flush()
+    return conversations
 
 
 async def test_first_message_during_queue_deletion_reaches_destination(
@@ -86,14 +110,47 @@ async def test_queue_deletion_does_not_deadlock_with_assignment(
     assert deletion.result().is_success
 
 
-async def test_tagging_during_tag_deletion_is_refused(
-    open_race, agent_client, session, company, conversation
+async def test_user_creation_during_queue_deletion_is_refused(open_race, admin_client, queue, now):
+    body = {
+        "name": "Iris",
+        "email": "iris@example.com",
+        "role": "agent",
+        "queue_ids": [str(queue.id)],
+    }
+
+    async with open_race() as (transaction, start_blocked_request):
+        await delete_queue(transaction, queue.company_id, queue.id, None, now)
+        creation = await start_blocked_request(admin_client.post("/users", json=body))
+
+    assert creation.result().status_code == 404
+
+
+@pytest.mark.parametrize("bulk_change", ["queue deletion", "tag deletion", "user deactivation"])
+async def test_contact_deletion_does_not_deadlock_with_bulk_change(
+    open_race, admin_client, admin, agent, tag, queue, other_queue, conversation_pair, bulk_change
 ):
-    tag = await create_tag(session, company, "VIP")
+    first, second = conversation_pair
+    method, path, body = {
+        "queue deletion": ("DELETE", f"/queues/{queue.id}?destination_id={other_queue.id}", None),
+        "tag deletion": ("DELETE", f"/tags/{tag.id}", None),
+        "user deactivation": ("PATCH", f"/users/{agent.id}", {"active": False}),
+    }[bulk_change]
+
+    async with open_race() as (transaction, start_blocked_request):
+        await lock_conversation(transaction, admin, first.id)
+        requests = [
+            await start_blocked_request(admin_client.request(method, path, json=body)),
+            await start_blocked_request(admin_client.delete(f"/contacts/{second.contact_id}")),
+        ]
+
+    assert all(request.result().is_success for request in requests)
+
+
+async def test_tagging_during_tag_deletion_is_refused(open_race, agent_client, tag, conversation):
     path = f"/conversations/{conversation.id}/tags"
 
     async with open_race() as (transaction, start_blocked_request):
-        await delete_tag(transaction, company.id, tag.id)
+        await delete_tag(transaction, tag.company_id, tag.id)
         request = agent_client.patch(path, json={"added_ids": [str(tag.id)]})
         tagging = await start_blocked_request(request)
 

@@ -63,7 +63,7 @@ async def test_new_record_cannot_take_id_from_other_company(
         own_factory.client, values | {field.name: str(other_id)}
     )
 
-    assert response.json()["code"] in ("conflict", "not_found")
+    assert response.status_code == 404
 
 
 @cases.parametrize_fields(key for key in cases.REFERENCES if key.endswith(" channel_key"))

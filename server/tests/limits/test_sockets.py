@@ -3,7 +3,6 @@ import json
 from uuid import uuid4
 
 import pytest
-import websockets
 from fastapi import status
 
 from ansero.api.sockets import MAX_FRAME_SIZE_BYTES, MAX_FRAMES_PER_MINUTE
@@ -13,7 +12,8 @@ from ansero.realtime.feed import BATCH_SIZE
 from ansero.realtime.frames import REMOVAL_EVENT_TYPE, CloseCode
 from ansero.realtime.hub import MAX_SOCKETS_PER_OWNER
 from ansero.realtime.subscriber import MAX_PENDING_FRAME_COUNT
-from tests.support.sockets import TIMEOUT_SECONDS, SocketClient
+from dev.faults.polling import TIMEOUT_SECONDS
+from tests.support.sockets import connect_socket
 
 
 @pytest.fixture
@@ -84,8 +84,8 @@ async def test_frame_above_size_limit_closes_socket(process_client):
     close_codes = []
     for size_bytes in (MAX_FRAME_SIZE_BYTES, MAX_FRAME_SIZE_BYTES + 1):
         url = str(process_client.base_url.copy_with(scheme="ws", path="/ws"))
-        async with websockets.connect(url, proxy=None, open_timeout=TIMEOUT_SECONDS) as websocket:
-            await websocket.send("a" * size_bytes)
-            close_codes.append(await SocketClient(websocket).wait_for_close_code())
+        async with connect_socket(url) as socket:
+            await socket.websocket.send("a" * size_bytes)
+            close_codes.append(await socket.wait_for_close_code())
 
     assert close_codes == [CloseCode.UNAUTHENTICATED, status.WS_1009_MESSAGE_TOO_BIG]

@@ -1,7 +1,10 @@
 import asyncio
 import json
+from contextlib import asynccontextmanager
 
-TIMEOUT_SECONDS = 20
+import websockets
+
+from dev.faults.polling import TIMEOUT_SECONDS
 
 
 class SocketClient:
@@ -24,3 +27,12 @@ class SocketClient:
     async def wait_for_close_code(self):
         await asyncio.wait_for(self.websocket.wait_closed(), TIMEOUT_SECONDS)
         return self.websocket.close_code
+
+
+@asynccontextmanager
+async def connect_socket(url, **options):
+    # A bounded queue of unread frames would stop the client from reading the close frame.
+    async with websockets.connect(
+        url, proxy=None, open_timeout=TIMEOUT_SECONDS, max_queue=None, **options
+    ) as websocket:
+        yield SocketClient(websocket)

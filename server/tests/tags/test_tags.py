@@ -1,5 +1,5 @@
 from tests.support.api import get_conversation, get_sync_cursor, list_changes
-from tests.support.factories import create_conversation, create_tag
+from tests.support.factories import create_company, create_conversation, create_tag
 
 
 async def test_duplicate_name_is_field_error(admin_client, session, company):
@@ -37,3 +37,29 @@ async def test_deletion_is_published(admin_client, session, company, connection)
 
     changes = await list_changes(admin_client, cursor)
     assert [change["data"]["id"] for change in changes] == [str(conversation.id), str(tag.id)]
+
+
+async def test_removal_answers_alike_for_deleted_tag_and_tag_of_other_company(
+    agent_client, session, conversation
+):
+    tag = await create_tag(session, await create_company(session), name="Urgent")
+    path = f"/conversations/{conversation.id}/tags"
+    body = {"removed_ids": [str(tag.id)]}
+
+    other_company_response = await agent_client.patch(path, json=body)
+    await session.delete(tag)
+    await session.flush()
+    deleted_response = await agent_client.patch(path, json=body)
+
+    assert other_company_response.json() == deleted_response.json()
+
+
+async def test_removal_of_tag_that_is_not_applied_changes_nothing(
+    agent_client, session, company, conversation
+):
+    tag = await create_tag(session, company, name="Urgent")
+    body = {"removed_ids": [str(tag.id)]}
+
+    response = await agent_client.patch(f"/conversations/{conversation.id}/tags", json=body)
+
+    assert response.json()["version"] == conversation.version

@@ -1,5 +1,6 @@
 import { defineOperation } from './defineOperation';
 import { getConversationParams } from '../../api/conversations';
+import { hasErrorCode } from '../../api/errors';
 import type { Schemas } from '../../api/types';
 
 export type ConversationPayload<Body> = { conversationId: string; body: Body };
@@ -44,7 +45,13 @@ export const conversationOperations = {
     actionLabel: 'change the tags',
     getPartition: getConversationPartition,
     send: async (client, payload) => {
-      await client.PATCH('/conversations/{conversation_id}/tags', buildRequest(payload));
+      try {
+        await client.PATCH('/conversations/{conversation_id}/tags', buildRequest(payload));
+      } catch (error) {
+        // Deleting a tag detaches it, so a removal has nothing left to do.
+        const isRemoval = !payload.body.added_ids?.length;
+        if (!(isRemoval && hasErrorCode(error, 'not_found'))) throw error;
+      }
     },
   }),
 

@@ -4,7 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.core.enums import AppointmentStatus, EventType
 from ansero.core.errors import ConflictError
-from ansero.core.queries import get_record, select_records
+from ansero.core.queries import find_record_by_client_id, get_record
 from ansero.core.transactions import flush_unique
 from ansero.features.appointments.confirmation import CLOSED_STATUSES, void_confirmation_requests
 from ansero.features.appointments.queries import find_overlapping_appointments, lock_appointment
@@ -23,8 +23,8 @@ async def create_appointment(
     session: AsyncSession, company_id: UUID, request: AppointmentCreate
 ) -> SavedAppointment:
     appointment_id = request.id or uuid4()
-    statement = select_records(Appointment, company_id).where(Appointment.id == appointment_id)
-    if duplicate := await session.scalar(statement):
+    duplicate = await find_record_by_client_id(session, Appointment, company_id, appointment_id)
+    if duplicate:
         return await _attach_overlaps(session, duplicate)
 
     appointment = Appointment(

@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.core.enums import EventType
 from ansero.core.queries import get_record
+from ansero.features.companies.queries import lock_company
 from ansero.features.contacts.errors import SupervisorRequiredError
 from ansero.features.contacts.schemas import ContactDeletionPreview
 from ansero.features.conversations.visibility import VIEWER_IDS, build_visibility_condition
@@ -39,6 +40,8 @@ async def preview_deletion(
 
 async def delete_contact(session: AsyncSession, user: User, contact_id: UUID) -> None:
     """Foreign keys cascade to everything but the conversation cycles, which reports read."""
+    # Deleting a queue, tag or stage and disabling a user lock the same rows, in no fixed order.
+    await lock_company(session, user.company_id)
     contact = await get_record(session, Contact, user.company_id, contact_id)
     await _lock_for_deletion(session, contact)
     await _require_visible_conversations(session, user, contact)

@@ -5,10 +5,9 @@ from sqlalchemy import func, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.core.enums import EventType, MessageType
-from ansero.core.errors import ConflictError
 from ansero.core.pagination import CursorCodec
 from ansero.core.phones import get_phone_variants, parse_phone
-from ansero.core.queries import lock_record, select_records
+from ansero.core.queries import find_record_by_client_id, lock_record, select_records
 from ansero.core.schemas import Page
 from ansero.core.transactions import flush_unique
 from ansero.features.contacts.errors import DuplicatePhoneError
@@ -56,9 +55,7 @@ async def count_contacts(session: AsyncSession, company_id: UUID) -> int:
 async def create_contact(
     session: AsyncSession, company_id: UUID, request: ContactCreate, now: datetime
 ) -> Contact:
-    if stored_contact := await session.get(Contact, request.id):
-        if stored_contact.company_id != company_id:
-            raise ConflictError(f"id {request.id} is already in use")
+    if stored_contact := await find_record_by_client_id(session, Contact, company_id, request.id):
         return stored_contact
     contact = Contact(
         id=request.id,

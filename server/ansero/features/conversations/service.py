@@ -84,17 +84,19 @@ async def resolve_conversation(
 async def update_tags(
     session: AsyncSession, user: User, conversation_id: UUID, request: TagsUpdate, now: datetime
 ) -> Conversation:
-    await prevent_deletion(session, Tag, user.company_id, request.added_ids)
+    tag_ids = request.added_ids | request.removed_ids
+    await prevent_deletion(session, Tag, user.company_id, tag_ids)
     conversation = await lock_conversation(session, user, conversation_id)
-    current_ids = set(conversation.tag_ids)
-    changed_ids = (request.added_ids - current_ids) | (request.removed_ids & current_ids)
-    for tag in await get_records(session, Tag, user.company_id, changed_ids):
-        if tag.id in current_ids:
+    for tag in await get_records(session, Tag, user.company_id, tag_ids):
+        is_applied = tag.id in conversation.tag_ids
+        if is_applied and tag.id in request.removed_ids:
             conversation.tag_ids = [tag_id for tag_id in conversation.tag_ids if tag_id != tag.id]
             event_type = ConversationEventType.UNTAGGED
-        else:
+        elif not is_applied and tag.id in request.added_ids:
             conversation.tag_ids = [*conversation.tag_ids, tag.id]
             event_type = ConversationEventType.TAGGED
+        else:
+            continue
         add_event(session, conversation, event_type, user, now, subject_name=tag.name)
     await session.flush()
     return conversation

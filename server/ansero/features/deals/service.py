@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.core.enums import EventType
 from ansero.core.errors import ConflictError
-from ansero.core.queries import get_record, lock_record
+from ansero.core.queries import find_record_by_client_id, get_record, lock_record
 from ansero.core.transactions import flush_unique
 from ansero.features.deals.moves import enter_stage, move_deal
 from ansero.features.deals.queries import get_deal_with_history, lock_target_stage
@@ -21,7 +21,7 @@ async def create_deal(
     session: AsyncSession, user: User, request: DealCreate, now: datetime
 ) -> Deal:
     company_id = user.company_id
-    if await session.get(Deal, request.id):
+    if await find_record_by_client_id(session, Deal, company_id, request.id):
         return await get_deal_with_history(session, company_id, request.id)
     stage = await lock_target_stage(session, company_id, request.stage_id)
     owner = await get_active_user(session, company_id, request.owner_id or user.id)

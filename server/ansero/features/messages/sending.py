@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from ansero.channels.registry import get_capabilities
 from ansero.core.enums import ConversationStatus, Direction, EventType, MessageStatus, MessageType
 from ansero.core.errors import ConflictError, InvalidRequestError, NotFoundError
+from ansero.core.queries import find_record_by_client_id
 from ansero.core.transactions import flush_unique, run_after_commit
 from ansero.features.conversations.ownership import require_unclaimed
 from ansero.features.conversations.queries import lock_conversation
@@ -110,7 +111,7 @@ def add_to_outbox(session: AsyncSession, message: Message, now: datetime) -> Non
 async def _find_duplicate(
     session: AsyncSession, user: User, conversation_id: UUID, client_id: UUID
 ) -> Message | None:
-    message = await session.get(Message, client_id)
+    message = await find_record_by_client_id(session, Message, user.company_id, client_id)
     if message and (message.author_id, message.conversation_id) != (user.id, conversation_id):
         raise ConflictError(f"client_id {client_id} belongs to another message")
     return message

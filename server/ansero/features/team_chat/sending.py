@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.core.enums import EventType
 from ansero.core.errors import ConflictError
-from ansero.core.queries import get_records
+from ansero.core.queries import find_record_by_client_id, get_records
 from ansero.core.transactions import flush_unique
 from ansero.features.media.access import get_attachable_media
 from ansero.features.team_chat.errors import TeamChannelClosedError
@@ -27,7 +27,10 @@ async def create_message(
     """Repeating a client_id returns the stored message, even after the user has lost access."""
     channel = await _lock_or_create_channel(session, user.company_id, channel_key)
     conflict = ConflictError(f"client_id {request.client_id} belongs to another message")
-    if duplicate := await session.get(TeamMessage, request.client_id):
+    duplicate = await find_record_by_client_id(
+        session, TeamMessage, user.company_id, request.client_id
+    )
+    if duplicate:
         if (duplicate.author_id, duplicate.channel_key) != (user.id, channel_key):
             raise conflict
         return duplicate

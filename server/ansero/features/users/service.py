@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.core.enums import Availability, EventType, MessageType
 from ansero.core.jobs import enqueue_job
-from ansero.core.queries import get_records
+from ansero.core.queries import get_records, prevent_deletion
 from ansero.core.transactions import flush_unique
 from ansero.features.auth.passwords import hash_password
 from ansero.features.media.access import get_attachable_media
@@ -20,6 +20,7 @@ from ansero.realtime.change_log import record_change
 
 
 async def create_user(session: AsyncSession, company_id: UUID, request: UserCreate) -> User:
+    await prevent_deletion(session, Queue, company_id, request.queue_ids)
     queues = await get_records(session, Queue, company_id, request.queue_ids)
     user = User(
         company_id=company_id,
