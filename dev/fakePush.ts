@@ -1,3 +1,4 @@
+import { type AppNotification, getNotificationTag } from '../src/api/notifications';
 import type { PushMessage, PushService } from '../src/services/PushService';
 
 type Listener = (message: PushMessage) => void;
@@ -61,9 +62,12 @@ export function createFakePush({ token, isForeground, onDeliveredChange }: Optio
       return () => void tapListeners.delete(listener);
     },
     presentNotification: async (_tag, message) => setDelivered([message, ...state.delivered]),
-    dismissNotifications: async (threadId) =>
+    dismissNotifications: async (tagPrefixes = ['']) =>
       setDelivered(
-        state.delivered.filter(({ data }) => threadId && !Object.values(data).includes(threadId)),
+        state.delivered.filter(({ data }) => {
+          const tag = getNotificationTag(data as AppNotification);
+          return !tagPrefixes.some((prefix) => tag.startsWith(prefix));
+        }),
       ),
     setBadgeCount: async (count) => {
       state.badgeCount = count;

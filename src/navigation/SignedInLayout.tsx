@@ -5,10 +5,5 @@ import { NotificationHost } from '../components/notifications/NotificationHost';
 type Props = { children: ReactNode };
 
 export function SignedInLayout({ children }: Props): ReactElement {
-  return (
-    <>
-      {children}
-      <NotificationHost />
-    </>
-  );
+  return <NotificationHost>{children}</NotificationHost>;
 }

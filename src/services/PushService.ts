@@ -17,7 +17,7 @@ export type PushService = {
   onTap(listener: (message: PushMessage) => void): Unsubscribe;
   /** Shows a system notification that replaces any with the same tag. */
   presentNotification(tag: string, message: PushMessage): Promise<void>;
-  /** Removes the delivered notifications of a thread, or all of them without threadId. */
-  dismissNotifications(threadId?: string): Promise<void>;
+  /** A tag is "<thread id>/<kind>". Without tagPrefixes, removes every delivered notification. */
+  dismissNotifications(tagPrefixes?: readonly string[]): Promise<void>;
   setBadgeCount(count: number): Promise<void>;
 };

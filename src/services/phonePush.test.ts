@@ -18,18 +18,22 @@ jest.mock('expo-notifications', () => ({
 }));
 
 test.each([
-  { source: 'an iOS push', identifier: 'a1', content: { threadIdentifier: 'queue:7' } },
+  {
+    source: 'an iOS push',
+    identifier: 'a1',
+    content: { threadIdentifier: 'queue:7', data: { kind: 'team_message' } },
+  },
   {
     source: 'an Android push',
     identifier: 'expo-notifications://foreign_notifications?tag=queue%3A7%2Fteam_message&id=0',
     content: {},
   },
   { source: 'a local notification', identifier: 'queue:7/team_message', content: {} },
-])('dismisses $source of one thread', async ({ identifier, content }) => {
+])('dismisses $source by its tag', async ({ identifier, content }) => {
   const otherRequest = { identifier: 'b2', content: { threadIdentifier: 'general' } };
   mockSystem.requests = [{ identifier, content }, otherRequest];
 
-  await phonePush.dismissNotifications('queue:7');
+  await phonePush.dismissNotifications(['queue:7/team_message']);
 
   expect(mockSystem.requests).toEqual([otherRequest]);
 });

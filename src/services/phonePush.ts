@@ -63,10 +63,11 @@ export const phonePush: PushService = {
     });
   },
 
-  async dismissNotifications(threadId) {
-    if (!threadId) return Notifications.dismissAllNotificationsAsync();
+  async dismissNotifications(tagPrefixes) {
+    if (!tagPrefixes) return Notifications.dismissAllNotificationsAsync();
     for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
-      if (isInThread(request, threadId)) {
+      const tag = getTag(request);
+      if (tagPrefixes.some((prefix) => tag.startsWith(prefix))) {
         await Notifications.dismissNotificationAsync(request.identifier);
       }
     }
@@ -91,11 +92,11 @@ function convertNotification({ request: { content } }: Notifications.Notificatio
   return { title: content.title ?? '', body: content.body ?? '', data: content.data ?? {} };
 }
 
-/** A push that Android itself displayed has no data, but its identifier is a URL with the tag. */
-function isInThread(request: Notifications.NotificationRequest, threadId: string): boolean {
-  const { identifier, content } = request;
-  const hasThreadId = 'threadIdentifier' in content && content.threadIdentifier === threadId;
-  return (
-    hasThreadId || [threadId, encodeURIComponent(threadId)].some((id) => identifier.includes(id))
-  );
+function getTag({ identifier, content }: Notifications.NotificationRequest): string {
+  if ('threadIdentifier' in content && content.threadIdentifier) {
+    return `${content.threadIdentifier}/${String(content.data?.kind)}`;
+  }
+  // A push that Android itself displayed has no data, but its identifier is a URL with the tag.
+  const encodedTag = /\?tag=([^&]+)/.exec(identifier)?.[1];
+  return encodedTag ? decodeURIComponent(encodedTag) : identifier;
 }

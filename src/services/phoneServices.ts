@@ -12,6 +12,9 @@ import { phonePush } from './phonePush';
 import type { Services } from './Services';
 import { openWebSocket } from './webSocket';
 
+// The default would restore the session token from an iOS backup onto another phone.
+const keychainAccessible = SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
+
 export const phoneServices: Services = {
   defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '',
   fetch: (url, init) => fetch(url, init),
@@ -19,7 +22,7 @@ export const phoneServices: Services = {
   storage: AsyncStorage,
   secureStorage: {
     getItem: (key) => SecureStore.getItemAsync(key),
-    setItem: (key, value) => SecureStore.setItemAsync(key, value),
+    setItem: (key, value) => SecureStore.setItemAsync(key, value, { keychainAccessible }),
     removeItem: (key) => SecureStore.deleteItemAsync(key),
   },
   dateTimePicker: createDateTimePickerService(),

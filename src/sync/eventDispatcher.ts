@@ -10,7 +10,11 @@ export type EventDispatcher = ReturnType<typeof createEventDispatcher>;
  * Applies events to the cache. A response can be older than an event that arrived while it was in
  * flight, so such events are applied again after the response.
  */
-export function createEventDispatcher(queryClient: QueryClient, cache: CacheWriter) {
+export function createEventDispatcher(
+  queryClient: QueryClient,
+  cache: CacheWriter,
+  onApplied: (events: ChangeEvent[]) => void,
+) {
   const eventsByRequest = new Map<object, ChangeEvent[]>();
 
   function runHandlers(events: ChangeEvent[]): void {
@@ -24,6 +28,7 @@ export function createEventDispatcher(queryClient: QueryClient, cache: CacheWrit
   function applyEvents(events: ChangeEvent[]): void {
     for (const recordedEvents of eventsByRequest.values()) recordedEvents.push(...events);
     runHandlers(events);
+    onApplied(events);
   }
 
   function takeRecordedEvents(request: object): ChangeEvent[] {

@@ -6,6 +6,7 @@ import { type Checkpoint, loadCatchUp } from './catchUp';
 import { createEventDispatcher } from './eventDispatcher';
 import { startLiveUpdates } from './liveUpdates';
 import { createMediaLibrary, type MediaLibrary } from './media/mediaLibrary';
+import { dismissObsoleteNotifications } from './notificationCleanup';
 import { type ApiClient, createApiClient } from '../api/client';
 import type { Company } from '../api/company';
 import { type ApiError, isSessionError, NetworkError } from '../api/errors';
@@ -71,6 +72,7 @@ export async function startRuntime(options: Options): Promise<Runtime> {
   const dispatcher = createEventDispatcher(
     queryClient,
     createCacheWriter(queryClient, user.id, signal),
+    (events) => dismissObsoleteNotifications(services.push, queryClient, events),
   );
 
   const { freeSpace } = cache;

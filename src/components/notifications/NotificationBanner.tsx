@@ -1,22 +1,17 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NotificationAvatar } from './NotificationAvatar';
 import type { AppNotification } from '../../api/notifications';
-import { triggerHaptic } from '../../lib/haptics';
 import { useColors } from '../../theme/ThemeProvider';
 import { durationMs, radius, shadow, spacing } from '../../theme/tokens';
 import { BackgroundContext } from '../../ui/BackgroundContext';
 import { IconButton } from '../../ui/IconButton';
 import { Touchable } from '../../ui/Touchable';
 import { Typography } from '../../ui/Typography';
-import { WindowOverlay } from '../../ui/WindowOverlay';
-
-const DURATION_MS = 6000;
 
 const entering = FadeInUp.duration(durationMs.fade);
 
@@ -25,52 +20,45 @@ type Props = { notification: AppNotification; onPress: () => void; onDismiss: ()
 export function NotificationBanner({ notification, onPress, onDismiss }: Props) {
   const { card: backgroundColor, fieldOutline: borderColor } = useColors();
   const top = useSafeAreaInsets().top + spacing.xs;
-  const { id, kind, title, body } = notification;
-  const label = `${title}: ${body}`;
-  const dismissBanner = useEffectEvent(onDismiss);
+  const { kind, title, body } = notification;
   const swipe = Gesture.Fling().direction(Directions.UP).runOnJS(true).onStart(onDismiss);
 
-  useEffect(() => {
-    triggerHaptic('light');
-    AccessibilityInfo.announceForAccessibility(label);
-    const timeout = setTimeout(() => dismissBanner(), DURATION_MS);
-    return () => clearTimeout(timeout);
-  }, [id, label]);
-
   return (
-    <WindowOverlay>
-      <GestureDetector gesture={swipe}>
-        <Animated.View
-          entering={entering}
-          style={[styles.banner, { top, backgroundColor, borderColor }]}
+    <GestureDetector gesture={swipe}>
+      <Animated.View
+        entering={entering}
+        style={[styles.banner, { top, backgroundColor, borderColor }]}
+      >
+        <Touchable
+          aria-label={`Notification, ${title}: ${body}`}
+          onPress={onPress}
+          style={styles.content}
         >
-          <Touchable aria-label={`Notification, ${label}`} onPress={onPress} style={styles.content}>
-            <BackgroundContext value="card">
-              <NotificationAvatar notification={notification} />
-            </BackgroundContext>
-            <View style={styles.text}>
-              <Typography variant="label" numberOfLines={1}>
-                {title}
-              </Typography>
-              <Typography
-                variant="secondary"
-                color={kind === 'failed_send' ? 'red' : 'textSecondary'}
-                numberOfLines={2}
-              >
-                {body}
-              </Typography>
-            </View>
-          </Touchable>
-          <IconButton
-            icon={X}
-            label="Dismiss notification"
-            variant="plain"
-            iconColor="textHint"
-            onPress={onDismiss}
-          />
-        </Animated.View>
-      </GestureDetector>
-    </WindowOverlay>
+          <BackgroundContext value="card">
+            <NotificationAvatar notification={notification} />
+          </BackgroundContext>
+          <View style={styles.text}>
+            <Typography variant="label" numberOfLines={1}>
+              {title}
+            </Typography>
+            <Typography
+              variant="secondary"
+              color={kind === 'failed_send' ? 'red' : 'textSecondary'}
+              numberOfLines={2}
+            >
+              {body}
+            </Typography>
+          </View>
+        </Touchable>
+        <IconButton
+          icon={X}
+          label="Dismiss notification"
+          variant="plain"
+          iconColor="textHint"
+          onPress={onDismiss}
+        />
+      </Animated.View>
+    </GestureDetector>
   );
 }
 

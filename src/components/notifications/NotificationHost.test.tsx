@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { NotificationHost } from './NotificationHost';
 import { defineRoute } from '../../../test/fakeServer/defineRoute';
@@ -14,6 +15,7 @@ import {
 import { renderSignedIn } from '../../../test/render';
 import { buildTeamChannel } from '../../../test/teamChatFactories';
 import { buildPushMessage } from '../../api/notifications';
+import { OptionSheet } from '../../ui/OptionSheet';
 
 async function renderHost({ server, phone } = createDevices()) {
   return { server, ...(await renderSignedIn(<NotificationHost />, server, phone)) };
@@ -27,6 +29,20 @@ test('a push and its socket event show one banner', async () => {
   await emitNotification(server);
 
   expect(screen.queryByLabelText(BANNER_LABEL)).not.toBeOnTheScreen();
+});
+
+test('on Android, an open sheet shows a copy of the banner that it covers', async () => {
+  const { server } = createDevices();
+  await renderSignedIn(
+    <NotificationHost>
+      <OptionSheet isOpen title="Tags" options={[]} onClose={() => undefined} />
+    </NotificationHost>,
+    server,
+  );
+
+  await emitNotification(server);
+
+  expect(screen.getAllByLabelText(BANNER_LABEL)).toHaveLength(Platform.OS === 'android' ? 2 : 1);
 });
 
 test('no banner appears with notifications switched off', async () => {

@@ -1,23 +1,27 @@
-import { useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 
 import { NotificationBanner } from './NotificationBanner';
-import { type AppNotification, getThreadId } from '../../api/notifications';
 import { useIsForeground } from '../../hooks/common/useIsForeground';
 import { useAppIconBadge } from '../../hooks/notifications/useAppIconBadge';
+import { useBannerNotification } from '../../hooks/notifications/useBannerNotification';
 import { useDeviceRegistration } from '../../hooks/notifications/useDeviceRegistration';
 import { useIncomingNotifications } from '../../hooks/notifications/useIncomingNotifications';
 import { useOpenNotification } from '../../hooks/notifications/useOpenNotification';
 import { usePushPermissionRequest } from '../../hooks/notifications/usePushPermission';
 import { useVisibleThreadId } from '../../hooks/notifications/useVisibleThreadId';
 import { useServices } from '../../hooks/session/useAppContext';
+import { OverlayBannerContext } from '../../ui/OverlayBannerContext';
+import { WindowOverlay } from '../../ui/WindowOverlay';
 
-/** Mount once, in the signed-in stack's layout, after its screens. */
-export function NotificationHost() {
+type Props = { children?: ReactNode };
+
+/** Mount once, around the screens of the signed-in stack. */
+export function NotificationHost({ children }: Props): ReactElement {
   const { push } = useServices();
   const isForeground = useIsForeground();
   const visibleThreadId = useVisibleThreadId();
   const openNotification = useOpenNotification();
-  const [notification, setNotification] = useState<AppNotification>();
+  const { notification, showBanner, dismissBanner } = useBannerNotification(visibleThreadId);
 
   usePushPermissionRequest();
   const isPushActive = useDeviceRegistration();
@@ -25,20 +29,21 @@ export function NotificationHost() {
   useAppIconBadge();
 
   useEffect(() => {
-    if (visibleThreadId && isForeground) void push.dismissNotifications(visibleThreadId);
+    if (visibleThreadId && isForeground) void push.dismissNotifications([`${visibleThreadId}/`]);
   }, [push, visibleThreadId, isForeground]);
 
-  function showBanner(newNotification: AppNotification): void {
-    if (getThreadId(newNotification) !== visibleThreadId) setNotification(newNotification);
-  }
-
-  if (notification && getThreadId(notification) === visibleThreadId) setNotification(undefined);
-  if (!notification) return null;
-  return (
+  const banner = notification && (
     <NotificationBanner
       notification={notification}
       onPress={() => openNotification(notification)}
-      onDismiss={() => setNotification(undefined)}
+      onDismiss={dismissBanner}
     />
+  );
+
+  return (
+    <OverlayBannerContext value={banner}>
+      {children}
+      {banner && <WindowOverlay>{banner}</WindowOverlay>}
+    </OverlayBannerContext>
   );
 }
