@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '../theme/ThemeProvider';
 import { COMPACT_FONT_SCALE, controlSize, iconSize, spacing } from '../theme/tokens';
 import { CountBadge } from '../ui/CountBadge';
+import { tabRoleProps } from '../ui/tabRoleProps';
 import { Touchable } from '../ui/Touchable';
 import { Typography } from '../ui/Typography';
 
@@ -21,7 +22,7 @@ export function TabBarButton({ label, icon: Glyph, isSelected, unreadCount = 0, 
 
   return (
     <Touchable
-      role="tab"
+      {...tabRoleProps}
       aria-label={unreadCount > 0 ? `${label}, ${unreadCount} unread` : label}
       aria-selected={isSelected}
       onPress={onPress}

@@ -46,6 +46,8 @@ export const shadow = {
   floating: '0 6px 20px rgba(15, 23, 42, 0.1)',
 } as const;
 
+export const MAX_FONT_SCALE = 2;
+
 /** `maxFontSizeMultiplier` for text in bars and badges, which cannot grow without limit. */
 export const COMPACT_FONT_SCALE = 1.3;
 

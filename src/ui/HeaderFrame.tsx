@@ -5,8 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackgroundContext } from './BackgroundContext';
 import { Divider } from './Divider';
 import { HeaderBannerContext } from './HeaderBannerContext';
+import { MaxFontScaleContext } from './MaxFontScaleContext';
 import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/ThemeProvider';
+import { COMPACT_FONT_SCALE } from '../theme/tokens';
 
 export type HeaderFrameProps = {
   /** Transparent by default, which shows the screen's color. */
@@ -23,9 +25,11 @@ export function HeaderFrame({ background, hasDivider, children }: HeaderFramePro
 
   return (
     <View style={{ paddingTop: insets.top, backgroundColor: background && colors[background] }}>
-      <BackgroundContext value={background ?? screenBackground}>{children}</BackgroundContext>
-      {hasDivider && <Divider />}
-      {banner}
+      <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+        <BackgroundContext value={background ?? screenBackground}>{children}</BackgroundContext>
+        {hasDivider && <Divider />}
+        {banner}
+      </MaxFontScaleContext>
     </View>
   );
 }

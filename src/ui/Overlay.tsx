@@ -18,12 +18,13 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { BackgroundContext } from './BackgroundContext';
+import { MaxFontScaleContext } from './MaxFontScaleContext';
 import { OverlayBannerContext } from './OverlayBannerContext';
 import { OverlayToast } from './OverlayToast';
 import { useCloseOnBlur } from './useCloseOnBlur';
 import { useOverlayQueue } from './useOverlayQueue';
 import { useColors } from '../theme/ThemeProvider';
-import { durationMs } from '../theme/tokens';
+import { durationMs, MAX_FONT_SCALE } from '../theme/tokens';
 
 type Phase = 'initial' | 'presented' | 'dismissing' | 'dismissed';
 
@@ -89,25 +90,30 @@ export function Overlay({ isOpen, onClose, onClosed, hasContentFade = true, chil
       onDismiss={() => setPhase('dismissed')}
     >
       {isOpen && <StatusBar style="light" />}
-      <GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.root}>
-        <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={() => onClose()}
-            style={[styles.root, { backgroundColor: colors.scrim }]}
-          />
-        </Animated.View>
-        <Animated.View pointerEvents="box-none" style={[styles.root, hasContentFade && fadeStyle]}>
-          <DepthContext value={depth + 1}>
-            <BackgroundContext value="card">{children}</BackgroundContext>
-          </DepthContext>
-        </Animated.View>
-        {Platform.OS === 'android' && banner}
-        {Platform.OS === 'android' && <OverlayToast />}
-        {/* Absorbs a second tap during the exit animation. */}
-        {!isOpen && <View style={StyleSheet.absoluteFill} />}
-      </GestureHandlerRootView>
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        <GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.root}>
+          <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={() => onClose()}
+              style={[styles.root, { backgroundColor: colors.scrim }]}
+            />
+          </Animated.View>
+          <Animated.View
+            pointerEvents="box-none"
+            style={[styles.root, hasContentFade && fadeStyle]}
+          >
+            <DepthContext value={depth + 1}>
+              <BackgroundContext value="card">{children}</BackgroundContext>
+            </DepthContext>
+          </Animated.View>
+          {Platform.OS === 'android' && banner}
+          {Platform.OS === 'android' && <OverlayToast />}
+          {/* Absorbs a second tap during the exit animation. */}
+          {!isOpen && <View style={StyleSheet.absoluteFill} />}
+        </GestureHandlerRootView>
+      </MaxFontScaleContext>
     </Modal>
   );
 }

@@ -7,7 +7,7 @@ import { HeaderFrame, type HeaderFrameProps } from './HeaderFrame';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
-import { COMPACT_FONT_SCALE, controlSize, iconSize, spacing } from '../theme/tokens';
+import { controlSize, iconSize, spacing } from '../theme/tokens';
 
 const backButtons = {
   back: { icon: ChevronLeft, label: 'Back', iconSize: iconSize.xxxl },
@@ -35,18 +35,17 @@ export function StackHeader({
   children,
   ...frameProps
 }: StackHeaderProps) {
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
   const heading = (
     <>
       {leading}
       <View style={styles.text}>
         {title ? (
-          <Typography role="heading" variant="header" {...textProps}>
+          <Typography role="heading" variant="header" numberOfLines={1}>
             {title}
           </Typography>
         ) : null}
         {subtitle ? (
-          <Typography variant="footnote" color="textHint" {...textProps}>
+          <Typography variant="footnote" color="textHint" numberOfLines={1}>
             {subtitle}
           </Typography>
         ) : null}

@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { Typography } from './Typography';
 import type { Hue } from '../theme/colors';
 import { useColors } from '../theme/ThemeProvider';
-import { iconSize, radius, spacing } from '../theme/tokens';
+import { COMPACT_FONT_SCALE, iconSize, radius, spacing } from '../theme/tokens';
 
 type Props = {
   label: string;
@@ -29,7 +29,13 @@ export function StatusLabel({ label, hue, icon, dotColor, isPill, style }: Props
     >
       {icon && <Icon icon={icon} size={iconSize.sm} color={hue} strokeWidth={2.2} />}
       {dotColor ? <Dot color={dotColor} size={7} /> : null}
-      <Typography variant="footnote" weight="semibold" color={hue} style={styles.label}>
+      <Typography
+        variant="footnote"
+        weight="semibold"
+        color={hue}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Typography>
     </View>

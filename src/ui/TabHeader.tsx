@@ -6,7 +6,7 @@ import { HeaderFrame, type HeaderFrameProps } from './HeaderFrame';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
-import { COMPACT_FONT_SCALE, controlSize, spacing } from '../theme/tokens';
+import { controlSize, spacing } from '../theme/tokens';
 
 type TabHeaderProps = HeaderFrameProps & {
   title: string;
@@ -27,7 +27,6 @@ export function TabHeader({
       variant="title"
       numberOfLines={1}
       adjustsFontSizeToFit
-      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       style={styles.title}
     >
       {title}

@@ -24,7 +24,7 @@ export function SetupChecklist() {
   return (
     <Card isFlush style={styles.card}>
       <View style={styles.header}>
-        <Typography role="heading" variant="name" numberOfLines={1} style={styles.title}>
+        <Typography role="heading" variant="name" numberOfLines={2} style={styles.title}>
           Set up {company.name}
         </Typography>
         <Typography variant="caption" color="textHint">

@@ -4,6 +4,7 @@ import { formatLocalDate, type LocalDate } from '../../lib/localDates';
 import { useColors } from '../../theme/ThemeProvider';
 import { COMPACT_FONT_SCALE, controlSize, radius, spacing } from '../../theme/tokens';
 import { Dot } from '../../ui/Dot';
+import { tabRoleProps } from '../../ui/tabRoleProps';
 import { Touchable } from '../../ui/Touchable';
 import { Typography } from '../../ui/Typography';
 
@@ -28,7 +29,7 @@ export function DateCell({ date, isSelected, isToday, isBooked, onPress }: Props
 
   return (
     <Touchable
-      role="tab"
+      {...tabRoleProps}
       aria-label={labelParts.filter(Boolean).join(', ')}
       aria-selected={isSelected}
       onPress={onPress}

@@ -4,7 +4,7 @@ import type { FilterGroupProps } from './FilterGroup';
 import { isOptionSelected } from './filters';
 import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { useColors } from '../../theme/ThemeProvider';
-import { radius, spacing } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE, radius, spacing } from '../../theme/tokens';
 import { ChannelIcon } from '../../ui/ChannelIcon';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Touchable } from '../../ui/Touchable';
@@ -38,6 +38,7 @@ export function ChannelFilterGroup({ title, options, filters, onToggle }: Filter
                 color={isSelected ? 'blue' : 'textSecondary'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               >
                 {option.label}
               </Typography>

@@ -24,7 +24,7 @@ async function pressFirstPlayButton() {
 test('starts at the position and speed chosen before playing', async () => {
   const { speaker } = await renderPlayers();
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
   await userEvent.press(screen.getByRole('button', { name: 'Playback speed 1×' }));

@@ -34,7 +34,8 @@ export function SeekBar({ positionMs, durationMs, onSeek, children }: Props) {
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // role="slider" does not give iOS the trait that lets VoiceOver adjust the value.
+        accessibilityRole="adjustable"
         aria-label="Playback position"
         aria-valuetext={`${formatPlaybackTime(positionMs)} of ${formatPlaybackTime(durationMs)}`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
