@@ -24,3 +24,11 @@ async def test_refused_request_does_not_consume_its_key(agent_client, conversati
     response = await agent_client.post(path, json={}, headers=HEADERS)
 
     assert response.json()["status"] == "resolved"
+
+
+async def test_refused_upload_does_not_consume_its_key(agent_client):
+    await agent_client.post("/media", files={"file": b""}, headers=HEADERS)
+
+    response = await agent_client.post("/media", files={"file": b"text"}, headers=HEADERS)
+
+    assert response.status_code == 201

@@ -1,9 +1,19 @@
 import httpx
 import pytest
 
-from tests.support.api import get_conversation, list_messages, send_message
+from ansero.core.enums import FailureCode, MessageStatus
+from tests.support.api import get_conversation, list_conversations, list_messages, send_message
 from tests.support.factories import create_reply
 from tests.support.whatsapp import WhatsAppWebhooks
+
+
+@pytest.fixture
+async def deleted_reply(agent_client, session, conversation, agent):
+    """Deleted after it failed as unconfirmed."""
+    fields = {"status": MessageStatus.FAILED, "failure_code": FailureCode.DELIVERY_UNCONFIRMED}
+    reply = await create_reply(session, conversation, agent, "Price list", **fields)
+    (await agent_client.delete(f"/messages/{reply.id}")).raise_for_status()
+    return reply
 
 
 async def test_status_never_moves_backwards(agent_client, session, conversation, agent, whatsapp):
@@ -70,3 +80,30 @@ async def test_reply_that_fails_later_is_no_response(agent_client, conversation,
     updated_conversation = await get_conversation(agent_client, conversation)
     assert updated_conversation["first_response_at"] is None
     assert updated_conversation["is_unanswered"] is True
+
+
+async def test_deleted_reply_is_no_response(agent_client, conversation, whatsapp, network):
+    await whatsapp.post_text("Hello", phone=conversation.contact.phone)
+
+    for _ in range(2):
+        network.answer_next_request(400, {"error": {"code": 131026}})
+        reply = (await send_message(agent_client, conversation)).json()
+        await agent_client.delete(f"/messages/{reply['id']}")
+
+    assert (await get_conversation(agent_client, conversation))["is_unanswered"] is True
+
+
+async def test_receipt_restores_deleted_reply_in_inbox(agent_client, deleted_reply, whatsapp):
+    await whatsapp.post_status(deleted_reply.external_id, "delivered")
+
+    [conversation] = await list_conversations(agent_client, q="price")
+    assert conversation["last_message"]["status"] == "delivered"
+
+
+async def test_failure_does_not_restore_deleted_reply(
+    agent_client, conversation, deleted_reply, whatsapp
+):
+    await whatsapp.post_status(deleted_reply.external_id, "failed")
+
+    [message] = await list_messages(agent_client, conversation)
+    assert message["status"] == "cancelled"

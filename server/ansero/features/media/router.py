@@ -52,7 +52,7 @@ async def upload_media(
     context: ContextDep,
 ) -> Media:
     # Returns the authentication query's connection to the pool for the length of the upload.
-    await session.commit()
+    await session.close()
     async with request.form(max_files=1, max_fields=10) as form:
         file = form.get("file")
         if file is None or isinstance(file, str):

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from ansero.core.enums import EventType, MessageStatus
 from ansero.core.errors import ConflictError
 from ansero.features.messages.queries import lock_message
+from ansero.features.messages.store import set_body
 from ansero.models.conversations import Conversation
 from ansero.models.messages import Message
 from ansero.models.users import User
@@ -23,6 +24,12 @@ async def delete_failed_message(session: AsyncSession, user: User, message_id: U
     message.search_text = ""
     record_change(session, EventType.MESSAGE_STATUS, message)
     await session.flush()
+    await _refresh_last_message(session, message.conversation)
+
+
+async def restore_deleted_message(session: AsyncSession, message: Message) -> None:
+    """For an unconfirmed message that was deleted, once a receipt has replaced its status."""
+    set_body(message, message.body)
     await _refresh_last_message(session, message.conversation)
 
 

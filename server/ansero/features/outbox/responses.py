@@ -30,7 +30,7 @@ async def retract_response(session: AsyncSession, message: Message) -> None:
         has_reply = exists().where(
             Message.conversation_id == conversation.id,
             Message.sequence_number > conversation.last_inbound_sequence_number,
-            Message.status != MessageStatus.FAILED,
+            Message.status.not_in([MessageStatus.FAILED, MessageStatus.CANCELLED]),
             IS_HUMAN_REPLY,
         )
         conversation.is_unanswered = not await session.scalar(select(has_reply))

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from ansero.channels.errors import ChannelFailure, FailureKind
 from ansero.core.enums import ConnectionStatus, EventType, FailureCode, MessageStatus
 from ansero.features.connections.status import set_connection_status
+from ansero.features.messages.deletion import restore_deleted_message
 from ansero.features.messages.store import record_message_change
 from ansero.features.notifications.triggers import notify_failed_send
 from ansero.features.outbox.responses import record_response, retract_response
@@ -37,17 +38,21 @@ async def advance_status(
 ) -> None:
     if STATUS_RANKS[status] <= _get_rank(message):
         return
+    was_deleted = message.status == MessageStatus.CANCELLED
     message.status = status
     message.failure_code = None
     message.failure_reason = None
     record_message_change(session, message, EventType.MESSAGE_STATUS)
+    if was_deleted:
+        await restore_deleted_message(session, message)
     if message.sent_at is None:
         message.sent_at = now
         await record_response(session, message)
 
 
 async def fail_message(session: AsyncSession, message: Message, failure: ChannelFailure) -> None:
-    if STATUS_RANKS[MessageStatus.FAILED] <= _get_rank(message):
+    is_deleted = message.status == MessageStatus.CANCELLED
+    if is_deleted or STATUS_RANKS[MessageStatus.FAILED] <= _get_rank(message):
         return
     message.status = MessageStatus.FAILED
     message.failure_code = FAILURE_CODES[failure.kind]
