@@ -3,6 +3,7 @@
 import asyncio
 from threading import Thread
 
+import structlog
 from anyio.from_thread import BlockingPortal, start_blocking_portal
 from celery import Celery
 from celery.beat import Scheduler, Service
@@ -14,9 +15,12 @@ from ansero.core.periodic import PeriodicTask
 from ansero.core.settings import Settings
 from ansero.schedule import PERIODIC_TASKS
 
+logger = structlog.get_logger()
+
 
 def run_worker(settings: Settings) -> None:
     configure_logging()
+    logger.info("worker_started")
     with (
         start_blocking_portal() as portal,
         portal.wrap_async_context_manager(open_context(settings)) as context,

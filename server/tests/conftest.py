@@ -1,3 +1,4 @@
+import structlog
 from hypothesis import settings
 
 pytest_plugins = [
@@ -9,6 +10,10 @@ pytest_plugins = [
     "tests.fixtures.processes",
     "tests.fixtures.record_factories",
 ]
+
+# The default renderer formats each frame's variables, which blocks the event loop for seconds.
+renderer = structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback)
+structlog.configure(processors=[renderer])
 
 settings.register_profile("seeded", derandomize=True, deadline=None, max_examples=50, database=None)
 settings.load_profile("seeded")

@@ -18,6 +18,9 @@ class ChannelFailure(BaseModel):
     reason: str
 
 
+WINDOW_CLOSED = ChannelFailure(kind=FailureKind.WINDOW_CLOSED, reason="window closed")
+
+
 class ChannelError(Exception):
     def __init__(self, kind: FailureKind, reason: str) -> None:
         super().__init__(f"{kind}: {reason}")

@@ -20,6 +20,9 @@ class InteractiveOption(BaseModel):
     title: TrimmedText = Field(max_length=24)
     description: TrimmedText | None = Field(default=None, max_length=72)
 
+    def format_line(self) -> str:
+        return f"{self.title} – {self.description}" if self.description else self.title
+
 
 class Interactive(BaseModel):
     kind: Literal["buttons", "list"]

@@ -1,6 +1,7 @@
 """JSON logs. An exception's message can quote user data, so only its type and stack are logged."""
 
 import logging
+import sys
 import traceback
 
 import structlog
@@ -15,7 +16,12 @@ def configure_logging() -> None:
         structlog.processors.ExceptionRenderer(_format_exception),
     ]
     renderer = structlog.processors.JSONRenderer()
-    structlog.configure(processors=[*processors, renderer], cache_logger_on_first_use=True)
+    structlog.configure(
+        processors=[*processors, renderer],
+        # The default writes a long line and its newline separately, so concurrent lines can merge.
+        logger_factory=structlog.WriteLoggerFactory(sys.stdout),
+        cache_logger_on_first_use=True,
+    )
 
     handler = logging.StreamHandler()
     handler.setFormatter(

@@ -17,6 +17,7 @@ from ansero.core.sanitize import sanitize_json
 MAX_PAGE_SIZE = 100
 
 ItemT = TypeVar("ItemT")
+JsonObject = dict[str, Any]
 
 Name = Annotated[
     str,

@@ -4,6 +4,7 @@ import asyncio
 import logging
 import os
 import sys
+from contextlib import redirect_stdout
 from multiprocessing import Process
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -27,12 +28,9 @@ WEB_BUILD_DIRECTORY = REPOSITORY_DIRECTORY / "dev/dist"
 
 
 async def main() -> int:
+    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING))
     # Playwright shows this process's standard error.
-    structlog.configure(
-        wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING),
-        logger_factory=structlog.PrintLoggerFactory(sys.stderr),
-    )
-    with TemporaryDirectory() as data_directory:
+    with redirect_stdout(sys.stderr), TemporaryDirectory() as data_directory:
         async with open_scratch_database("ansero_e2e") as database_url:
             return await run_servers(database_url, Path(data_directory))
 
@@ -57,7 +55,8 @@ async def run_servers(database_url: str, data_directory: Path) -> int:
         async with open_simulator_app(Settings(), state, api_url) as simulator_app:
             simulator_app.include_router(router)
             web_url = get_listener_url(web_listener)
-            print(f"app={web_url} api={api_url} simulator={state.base_url}", flush=True)
+            addresses = f"app={web_url} api={api_url} simulator={state.base_url}"
+            print(addresses, file=sys.__stdout__, flush=True)
             return await run_until_stopped(
                 serve_app(create_app(), api_listener),
                 serve_app(simulator_app, simulator_listener),

@@ -11,7 +11,7 @@ from uuid import uuid4
 
 from pydantic import BaseModel, Field
 
-from ansero.core.clock import get_utc_now
+from ansero.core.clock import Clock, get_utc_now
 
 TEMPLATES_PATH = Path(__file__).parent / "whatsapp" / "templates.toml"
 
@@ -75,8 +75,9 @@ def load_templates() -> list[dict[str, Any]]:
 
 
 class FakeState:
-    def __init__(self, base_url: str = "https://fakes.test") -> None:
+    def __init__(self, base_url: str = "https://fakes.test", clock: Clock = get_utc_now) -> None:
         self.base_url = base_url
+        self.clock = clock
         self.chats: defaultdict[ChatKey, list[ChatMessage]] = defaultdict(list)
         self.messages: dict[str, ChatMessage] = {}
         self.files: dict[str, FakeFile] = {}

@@ -7,9 +7,9 @@ from typing import Any
 import httpx
 
 from ansero.channels.meta.signature import compute_signature
-from ansero.core.schemas import MAX_PAGE_SIZE
+from ansero.core.schemas import MAX_PAGE_SIZE, JsonObject
 from dev.fakes.meta import APP_SECRET
-from dev.fakes.whatsapp.webhooks import JsonObject, build_webhook
+from dev.fakes.whatsapp.webhooks import build_webhook
 from dev.faults.cluster import Cluster
 from dev.faults.company import PHONE_NUMBER_ID
 from dev.faults.polling import POLL_INTERVAL_SECONDS, TIMEOUT_SECONDS

@@ -12,10 +12,11 @@ from fastapi.responses import JSONResponse
 from starlette.types import Receive, Scope, Send
 
 from ansero.core.clock import get_utc_now
+from ansero.core.schemas import JsonObject
 from dev.fakes.app import create_fakes_app
 from dev.fakes.state import ChatKey, FakeState
 from dev.fakes.whatsapp.delivery import deliver_request
-from dev.fakes.whatsapp.webhooks import JsonObject, build_status
+from dev.fakes.whatsapp.webhooks import build_status
 from dev.faults.api_client import ApiClient
 from dev.faults.company import PHONE_NUMBER_ID
 from dev.faults.polling import wait_until

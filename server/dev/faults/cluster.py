@@ -20,14 +20,13 @@ class Cluster:
         return [address for api in self.apis if (address := api.find_address())]
 
     def read_log_lines(self) -> list[str]:
-        logs = [process.log_path.read_text(encoding="utf-8") for process in self.processes]
-        return [line for log in logs for line in log.splitlines()]
+        return [line for process in self.processes for line in process.read_log_lines()]
 
     def require_no_crash(self) -> None:
         for process in self.processes:
             if process.has_crashed():
-                last_lines = process.log_path.read_text(encoding="utf-8").splitlines()[-3:]
-                raise ChildProcessError("\n".join([f"{process.log_path.stem} exited", *last_lines]))
+                last_lines = process.read_log_lines()[-3:]
+                raise ChildProcessError("\n".join([f"{process.name} exited", *last_lines]))
 
 
 @asynccontextmanager
@@ -37,7 +36,7 @@ async def open_cluster(
     async with AsyncExitStack() as stack:
 
         def start_process(arguments: list[str], name: str) -> ServerProcess:
-            process = ServerProcess(arguments, environment, log_directory / f"{name}.log")
+            process = ServerProcess(name, arguments, environment, log_directory)
             stack.push_async_callback(process.kill_process)
             return process
 

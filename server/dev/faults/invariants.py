@@ -5,7 +5,7 @@ from collections import Counter
 from collections.abc import Iterator, Sequence
 
 from ansero.core.enums import Direction, FailureCode, MessageStatus
-from dev.fakes.whatsapp.webhooks import JsonObject
+from ansero.core.schemas import JsonObject
 
 SENT_STATUSES = {MessageStatus.SENT, MessageStatus.DELIVERED, MessageStatus.READ}
 

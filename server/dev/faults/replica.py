@@ -9,8 +9,8 @@ import httpx
 import websockets
 
 from ansero.core.enums import ConversationStatus, EventType
+from ansero.core.schemas import JsonObject
 from ansero.realtime.frames import REMOVAL_EVENT_TYPE
-from dev.fakes.whatsapp.webhooks import JsonObject
 from dev.faults.api_client import ApiClient
 from dev.faults.polling import POLL_INTERVAL_SECONDS
 

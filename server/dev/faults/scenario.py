@@ -41,6 +41,8 @@ class Scenario:
     async def send_traffic_with_faults(self, random: Random, repetition_count: int) -> None:
         """Each kind of fault occurs repetition_count times, evenly spread over the messages."""
         await wait_until(self._are_sockets_connected, "every socket is connected")
+        # Its first cursor must precede the traffic.
+        await self.polling_replica.fetch_changes()
         faults = [*Fault] * repetition_count
         random.shuffle(faults)
         messages_per_fault = len(self.customers) * MESSAGES_PER_CUSTOMER // (len(faults) + 1)
@@ -89,6 +91,7 @@ class Scenario:
     async def _inject_fault(self, fault: Fault) -> None:
         self.fault_counts[fault] += 1
         if fault == Fault.TERMINATE_CONNECTIONS:
+            await wait_until(self._have_processes_started, "every process has started")
             await database.run_query(self.cluster.database_url, database.TERMINATE_CONNECTIONS)
             return
         processes = self.cluster.apis if fault == Fault.KILL_API else self.cluster.workers
@@ -105,6 +108,10 @@ class Scenario:
     async def _has_acknowledged_messages(self, min_count: int) -> bool:
         self.cluster.require_no_crash()
         return sum(len(customer.acknowledged_texts) for customer in self.customers) >= min_count
+
+    async def _have_processes_started(self) -> bool:
+        self.cluster.require_no_crash()
+        return all(process.has_started() for process in self.cluster.processes)
 
     async def _are_sockets_connected(self) -> bool:
         self.cluster.require_no_crash()

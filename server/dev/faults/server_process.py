@@ -19,21 +19,30 @@ WORKER_ARGUMENTS = ["worker"]
 
 
 class ServerProcess:
-    """Runs an `ansero` command. Its standard output and error are appended to log_path."""
+    """Runs an `ansero` command. Each run writes its output to a new file in log_directory."""
 
     def __init__(
-        self, arguments: Sequence[str], environment: Mapping[str, str], log_path: Path
+        self,
+        name: str,
+        arguments: Sequence[str],
+        environment: Mapping[str, str],
+        log_directory: Path,
     ) -> None:
-        self.log_path = log_path
+        self.name = name
+        self._log_directory = log_directory
+        self._log_paths: list[Path] = []
         self._arguments = arguments
         self._environment = environment
         self.start_process()
 
     def start_process(self) -> None:
+        log_path = self._log_directory / f"{self.name}.{len(self._log_paths)}.log"
+        log_path.touch()
+        self._log_paths.append(log_path)
         self._port: int | None = None
         self._is_killed = False
         self._process = FORK_SERVER.Process(
-            target=_run_command, args=(self._arguments, self._environment, self.log_path)
+            target=_run_command, args=(self._arguments, self._environment, log_path)
         )
         self._process.start()
 
@@ -44,6 +53,15 @@ class ServerProcess:
 
     def has_crashed(self) -> bool:
         return not self._is_killed and not self._process.is_alive()
+
+    def has_started(self) -> bool:
+        """Until then it checks the schema, and exits if it loses its database connection."""
+        return bool(self.find_address()) or b"worker_started" in self._log_paths[-1].read_bytes()
+
+    def read_log_lines(self) -> list[str]:
+        """Leaves out a last line that is still being written, or that SIGKILL has truncated."""
+        logs = [path.read_text(encoding="utf-8") for path in self._log_paths]
+        return [line for log in logs for line in log.split("\n")[:-1]]
 
     def find_address(self) -> str | None:
         """Return host:port, or None while the process is not listening."""

@@ -47,6 +47,8 @@ def build_video(
         video = output.add_stream(codec, FRAME_RATE)
         assert isinstance(video, av.VideoStream)
         video.cctx.width, video.cctx.height = size
+        # The encoded bytes would otherwise depend on the number of cores.
+        video.cctx.thread_count = 1
         video.set_display_rotation(rotation)
         audio_codec: AudioCodec = "libopus" if container_format == "webm" else "aac"
         audio = output.add_stream(audio_codec, SAMPLE_RATE, layout="mono")

@@ -4,10 +4,9 @@ from uuid import UUID
 
 import httpx
 
-from ansero.channels.adapter import ChannelAccount
 from ansero.core.context import AppContext
-from ansero.core.encryption import decrypt_credentials
 from ansero.core.transactions import open_transaction
+from ansero.features.connections.adapters import build_account
 from ansero.models.connections import Connection
 from dev.fakes.state import ChatKey, ChatMessage, FakeState
 from dev.simulator import queries
@@ -25,8 +24,7 @@ class Simulator:
     async def get_channel(self, connection_id: UUID) -> ChannelSimulator:
         async with open_transaction(self.context) as session:
             connection = await session.get_one(Connection, connection_id)
-        credentials = decrypt_credentials(self.context.settings, connection.encrypted_credentials)
-        account = ChannelAccount(connection.id, connection.external_id, credentials)
+        account = build_account(self.context.settings, connection)
         return SIMULATORS[connection.channel](
             account, self.api_client, self.state, self.context.settings
         )

@@ -146,7 +146,7 @@ async def test_customer_receipt_is_received(
 ):
     await account.simulator.send_receipts(account.customer_id, (await get_last_chat_message()).id)
 
-    assert (await get_last_thread_message())["status"] in ("delivered", "read")
+    assert (await get_last_thread_message())["status"] == "read"
 
 
 async def test_agent_receipt_is_delivered(

@@ -24,7 +24,12 @@ async def test_phone_matches_as_people_type_it(agent_client, session, connection
 
 @pytest.mark.parametrize(
     ("body", "query"),
-    [("Order AB-20417", "2041"), ("我想预约明天", "预约"), ("50% off", "50%"), ("I’m late", "i'm")],
+    [
+        ("Order AB-9204173", "920417"),
+        ("我想预约明天", "预约"),
+        ("50% off", "50%"),
+        ("I’m late", "i'm"),
+    ],
 )
 async def test_message_text_matches(agent_client, session, conversation, body, query):
     await create_message(session, conversation, body)

@@ -3,11 +3,12 @@ from contextlib import AsyncExitStack
 
 from ansero.core.context import MAX_CONCURRENT_SEARCH_COUNT
 from ansero.core.database import POOL_SIZE
+from dev.faults.polling import TIMEOUT_SECONDS
 from tests.support.api import get_json
 
 
 async def test_inbox_loads_while_searches_wait(agent_client, context, conversation):
-    async with AsyncExitStack() as stack, asyncio.timeout(20):
+    async with AsyncExitStack() as stack, asyncio.timeout(TIMEOUT_SECONDS):
         for _ in range(MAX_CONCURRENT_SEARCH_COUNT):
             await stack.enter_async_context(context.search_semaphore)
         searches = [

@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import pytest
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -9,6 +11,7 @@ from ansero.models.companies import Company
 from ansero.models.messages import Message
 from dev.databases import open_scratch_database
 from dev.demo.seed import seed_empty_database
+from tests.support.clock import FakeClock
 
 
 @pytest.fixture(scope="module")
@@ -20,7 +23,8 @@ async def demo_context(tmp_path_factory):
             public_url="https://ansero.test",
             media_directory=tmp_path_factory.mktemp("media"),
         )
-        async with open_context(settings) as context:
+        async with open_context(settings) as real_time_context:
+            context = replace(real_time_context, clock=FakeClock())
             await seed_empty_database(context)
             yield context
 

@@ -4,6 +4,7 @@ import httpx
 import pytest
 
 from ansero.core.enums import Channel
+from ansero.features.inbound.tasks import retry_inbound_events
 from dev.simulator.app import create_simulator_app
 from dev.simulator.service import Simulator
 from tests.support.api import get_json, list_messages, list_only_thread_messages, send_message
@@ -30,8 +31,11 @@ def chat_path(conversation):
 
 
 @pytest.mark.usefixtures("simulator_client")
-async def test_reply_is_answered_with_receipts(agent_client, conversation):
+async def test_reply_is_answered_with_receipts(agent_client, conversation, context, clock):
     await send_message(agent_client, conversation)
+    # A receipt that arrives while the send commits is left to the worker.
+    clock.advance_time(seconds=5)
+    await retry_inbound_events(context)
 
     [message] = await list_messages(agent_client, conversation)
     assert message["status"] == "read"

@@ -4,11 +4,12 @@ import pytest
 from sqlalchemy import func, select, update
 
 from ansero.features.auth.sessions import SESSION_LIFETIME
+from ansero.features.password_resets.links import INVITATION_LIFETIME
 from ansero.features.retention import tasks
 from ansero.models.changes import ChangeLogEntry
 from ansero.models.jobs import InboundEvent
 from ansero.models.requests import IdempotencyKey
-from ansero.models.users import UserSession
+from ansero.models.users import PasswordLink, UserSession
 from tests.support.api import get_sync_cursor, list_changes
 from tests.support.factories import save_record
 
@@ -77,3 +78,9 @@ async def test_expired_session_is_pruned(count_rows_around, create_token, agent)
     await create_token(agent)
 
     assert await count_rows_around(SESSION_LIFETIME, UserSession.user_id == agent.id) == [1, 0]
+
+
+async def test_expired_password_link_is_pruned(count_rows_around, admin_client, agent):
+    await admin_client.post(f"/users/{agent.id}/password-links", json={})
+
+    assert await count_rows_around(INVITATION_LIFETIME, PasswordLink.user_id == agent.id) == [1, 0]

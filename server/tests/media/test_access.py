@@ -43,10 +43,10 @@ async def test_user_photo_is_visible_within_company_only(
 ):
     agent.photo_media_id = media.id
     await save_record(session, agent)
-    outsider_client = await create_client(await create_user(session, await create_company(session)))
+    foreign_client = await create_client(await create_user(session, await create_company(session)))
 
     assert (await colleague_client.get(media.url)).status_code == 200
-    assert (await outsider_client.get(media.url)).status_code == 404
+    assert (await foreign_client.get(media.url)).status_code == 404
 
 
 async def test_range_request_returns_partial_content(agent_client, media):

@@ -32,7 +32,7 @@ async def test_concurrent_sends_reach_channel_in_thread_order(agent_client, conv
     assert network.get_sent_texts() == [message["body"] for message in messages]
 
 
-async def test_rate_limited_message_holds_back_later_ones_until_its_retry(
+async def test_rate_limited_message_blocks_later_messages_until_its_retry(
     agent_client, conversation, network, run_sweep
 ):
     refuse_next_request(network, 130429)

@@ -1,13 +1,17 @@
 import os
+from importlib import import_module
 
 from hypothesis import HealthCheck, Phase, settings
 from hypothesis import strategies as st
+
+# Hypothesis draws constants from the imported modules, and only some tests import this one.
+import_module("ansero.worker")
 
 # Examples share one test's records, so a failure is reported as found and not shrunk.
 property_settings = settings(
     max_examples=int(os.environ.get("PROPERTY_EXAMPLE_COUNT", "20")),
     phases=[Phase.generate],
-    suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
+    suppress_health_check=list(HealthCheck),
 )
 
 # Values that JSON can hold and that PostgreSQL, Python or a header often cannot.

@@ -23,10 +23,9 @@ from ansero.models.companies import Queue, Tag
 from ansero.models.connections import Connection
 from ansero.models.users import User
 from ansero.realtime.change_log import write_changes
+from dev.fakes.meta import ACCESS_TOKEN, APP_SECRET
 from dev.fakes.whatsapp.graph import get_business_account_id
 from tests.support.clock import START_TIME
-
-APP_SECRET = "app-secret"
 
 serial_numbers = count(1)
 
@@ -65,7 +64,7 @@ async def create_connection(session, settings, company, credentials=None, **fiel
     external_id = fields.pop("external_id", f"10{next(serial_numbers):08}")
     business_account_id = get_business_account_id(external_id)
     credentials = credentials or {
-        "access_token": "access-token",
+        "access_token": ACCESS_TOKEN,
         "app_secret": APP_SECRET,
         "business_account_id": business_account_id,
     }

@@ -1,8 +1,8 @@
 import json
 
 from ansero.channels.meta.signature import compute_signature
+from dev.fakes.meta import APP_SECRET
 from dev.fakes.whatsapp.webhooks import build_contact, build_message, build_status, build_webhook
-from tests.support.factories import APP_SECRET
 
 CUSTOMER_PHONE = "+14155550142"
 

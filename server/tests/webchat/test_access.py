@@ -1,13 +1,12 @@
 from dataclasses import replace
 
 import pytest
-import websockets
 
 from ansero.core.enums import Channel
 from ansero.features.webchat import limits
 from ansero.realtime.frames import CloseCode
 from tests.support.media import build_pdf
-from tests.support.sockets import SocketClient
+from tests.support.sockets import connect_socket
 from tests.support.visitors import ORIGIN, get_chat_path
 
 
@@ -38,8 +37,7 @@ async def test_other_origin_is_refused(visitor, origin):
 
 async def test_socket_refuses_other_origin(visitor, socket_base_url):
     url = f"{socket_base_url}{visitor.chat_path}/ws"
-    async with websockets.connect(url, origin="https://other.test", proxy=None) as websocket:
-        socket = SocketClient(websocket)
+    async with connect_socket(url, origin="https://other.test") as socket:
         await socket.send_frame({"type": "auth", "token": visitor.token})
 
         assert await socket.wait_for_close_code() == CloseCode.UNAUTHENTICATED

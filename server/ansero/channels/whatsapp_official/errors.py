@@ -1,4 +1,4 @@
-from ansero.channels.errors import ChannelFailure, FailureKind
+from ansero.channels.errors import WINDOW_CLOSED, ChannelFailure, FailureKind
 from ansero.channels.meta.graph import GraphError
 
 WINDOW_CLOSED_CODE = 131047
@@ -29,7 +29,7 @@ MESSAGE_REASONS = {
 
 def classify_error(error: GraphError) -> ChannelFailure:
     if error.code == WINDOW_CLOSED_CODE:
-        return ChannelFailure(kind=FailureKind.WINDOW_CLOSED, reason="window closed")
+        return WINDOW_CLOSED
     if error.code in RETRYABLE_CODES:
         return ChannelFailure(kind=FailureKind.RETRYABLE, reason="WhatsApp is busy")
     if error.code in CONNECTION_REASONS:

@@ -1,13 +1,10 @@
 """Bodies for POST /{phone_number_id}/messages."""
 
-from typing import Any
-
 from ansero.channels.outbound import MessageReference, OutboundMessage, Recipient
 from ansero.channels.whatsapp_official.media import build_media_content
 from ansero.channels.whatsapp_official.template_requests import build_template_content
 from ansero.core.content import Interactive
-
-JsonObject = dict[str, Any]
+from ansero.core.schemas import JsonObject
 
 
 def build_message_body(

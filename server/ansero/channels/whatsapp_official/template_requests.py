@@ -1,13 +1,11 @@
 """The template object of POST /{phone_number_id}/messages."""
 
-from typing import Any
 from urllib.parse import quote
 
 from ansero.channels.outbound import OutboundMedia, OutboundMessage
 from ansero.core.enums import MessageType
+from ansero.core.schemas import JsonObject
 from ansero.core.template_content import FilledTemplate, TemplateComponent, TemplateVariable
-
-JsonObject = dict[str, Any]
 
 URL_SAFE_CHARACTERS = "/?&=#%+:@,"
 

@@ -48,7 +48,7 @@ async def build_outbound_message(
 
 def _format_numbered_options(body: str, interactive: Interactive) -> str:
     lines = [
-        f"{number}. " + " – ".join(filter(None, [option.title, option.description]))
+        f"{number}. {option.format_line()}"
         for number, option in enumerate(interactive.options, start=1)
     ]
     return "\n".join([body, "", *lines])

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ansero.channels.errors import ChannelError, ChannelFailure, FailureKind
+from ansero.channels.errors import WINDOW_CLOSED, ChannelError, ChannelFailure, FailureKind
 from ansero.core.backoff import get_retry_delay
 from ansero.core.context import AppContext
 from ansero.core.enums import EventType, MessageStatus
@@ -33,7 +33,6 @@ IS_IN_OUTBOX = Message.status.in_([MessageStatus.QUEUED, MessageStatus.SENDING])
 UNCONFIRMED = ChannelFailure(
     kind=FailureKind.UNKNOWN_OUTCOME, reason="the channel did not confirm delivery"
 )
-WINDOW_CLOSED = ChannelFailure(kind=FailureKind.WINDOW_CLOSED, reason="window closed")
 ARCHIVED = ChannelFailure(kind=FailureKind.MESSAGE, reason="this connection was archived")
 
 

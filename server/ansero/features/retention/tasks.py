@@ -9,7 +9,7 @@ from ansero.features.auth.sessions import SESSION_LIFETIME
 from ansero.models.changes import ChangeLogEntry, CompanyCounter
 from ansero.models.jobs import InboundEvent
 from ansero.models.requests import IdempotencyKey, RateLimitCounter
-from ansero.models.users import UserSession
+from ansero.models.users import PasswordLink, UserSession
 
 CHANGE_LOG_RETENTION = timedelta(days=7)
 # WhatsApp retries a message for 7 days, so an update's target can arrive that late.
@@ -36,6 +36,7 @@ async def prune_expired_rows(context: AppContext) -> None:
             InboundEvent.received_at < now - RETAINED_UPDATE_RETENTION,
         ),
         delete(IdempotencyKey).where(IdempotencyKey.created_at < now - IDEMPOTENCY_KEY_RETENTION),
+        delete(PasswordLink).where(PasswordLink.expires_at < now),
         delete(RateLimitCounter).where(RateLimitCounter.expires_at < now),
         delete(UserSession).where(UserSession.last_used_at < now - SESSION_LIFETIME),
     ]

@@ -2,15 +2,14 @@
 
 import base64
 from http import HTTPStatus
-from typing import Annotated, Any
+from typing import Annotated
 from uuid import uuid4
 
 from fastapi import APIRouter, Depends, Header, HTTPException, Query, Response
 
+from ansero.core.schemas import JsonObject
 from dev.fakes.gateway.sessions import create_sessions_router
 from dev.fakes.state import ChatKey, ChatMessage, FakeFile, FakeState
-
-JsonObject = dict[str, Any]
 
 
 def create_message_id() -> str:
@@ -100,6 +99,7 @@ def _parse_message(state: FakeState, content_type: str, body: JsonObject) -> Cha
         type={"Voice": "audio", "File": "document"}.get(content_type, content_type.lower()),
         body=body.get("text", body.get("caption")),
         reply_to_id=_get_raw_id(body["reply_to"]) if "reply_to" in body else None,
+        sent_at=state.clock(),
     )
     if file := body.get("file"):
         content = base64.b64decode(file["data"])

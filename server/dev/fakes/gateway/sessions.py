@@ -4,14 +4,12 @@ import base64
 import io
 import os
 from http import HTTPStatus
-from typing import Any
 
 from fastapi import APIRouter, HTTPException
 from PIL import Image, ImageDraw
 
+from ansero.core.schemas import JsonObject
 from dev.fakes.state import FakeState
-
-JsonObject = dict[str, Any]
 
 QR_REQUESTS_UNTIL_LINKED = 5
 QR_MODULE_COUNT = 45

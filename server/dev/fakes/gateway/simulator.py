@@ -2,7 +2,8 @@ import json
 from typing import Any
 
 from ansero.channels.whatsapp_direct.signature import compute_signature
-from dev.fakes.gateway.api import JsonObject, build_message_payload, create_message_id
+from ansero.core.schemas import JsonObject
+from dev.fakes.gateway.api import build_message_payload, create_message_id
 from dev.fakes.state import ChatMessage
 from dev.simulator.channel import ChannelSimulator, Draft
 

@@ -1,16 +1,15 @@
 """The Messenger and Instagram APIs. An access token ends with its account's id."""
 
 from http import HTTPStatus
-from typing import Annotated, Any
+from typing import Annotated
 from uuid import uuid4
 
 from fastapi import APIRouter, Depends, Header
 from fastapi.responses import JSONResponse
 
+from ansero.core.schemas import JsonObject
 from dev.fakes.meta import ACCESS_TOKEN, require_access_token
 from dev.fakes.state import ChatKey, ChatMessage, ChatOption, FakeState
-
-JsonObject = dict[str, Any]
 
 
 def build_access_token(account_id: str) -> str:

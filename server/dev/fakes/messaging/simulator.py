@@ -1,7 +1,6 @@
 from datetime import datetime
 from typing import Any, ClassVar
 
-from ansero.core.clock import get_utc_now
 from dev.fakes.messaging.graph import build_access_token, create_message_id
 from dev.fakes.meta import APP_SECRET, post_meta_webhook
 from dev.simulator.channel import ChannelSimulator, Draft, UnsupportedActionError
@@ -25,7 +24,7 @@ class MessengerSimulator(ChannelSimulator):
         return message_id
 
     async def send_receipts(self, customer_id: str, message_id: str) -> None:
-        watermark = get_timestamp_ms(get_utc_now())
+        watermark = get_timestamp_ms(self.state.clock())
         await self.post_event(customer_id, delivery={"mids": [message_id], "watermark": watermark})
         await self.post_event(customer_id, read={"watermark": watermark})
 
@@ -48,7 +47,7 @@ class MessengerSimulator(ChannelSimulator):
         event = {
             "sender": {"id": sender_id},
             "recipient": {"id": self.account.external_id},
-            "timestamp": get_timestamp_ms(sent_at or get_utc_now()),
+            "timestamp": get_timestamp_ms(sent_at or self.state.clock()),
         }
         await self.post_entry(messaging=[event | fields])
 

@@ -1,12 +1,10 @@
 """Turns the body of a send request into what the customer's WhatsApp shows."""
 
-from typing import Any
 from uuid import uuid4
 
+from ansero.core.schemas import JsonObject
 from dev.fakes.state import ChatKey, ChatMessage, ChatOption, FakeState
 from dev.fakes.whatsapp.templates import render_template
-
-JsonObject = dict[str, Any]
 
 
 def create_message_id() -> str:

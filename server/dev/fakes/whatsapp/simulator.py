@@ -1,6 +1,5 @@
 from typing import Any
 
-from ansero.core.clock import get_utc_now
 from dev.fakes.meta import ACCESS_TOKEN, APP_SECRET, post_meta_webhook
 from dev.fakes.whatsapp.graph import get_business_account_id
 from dev.fakes.whatsapp.webhooks import build_contact, build_message, build_status, build_webhook
@@ -31,7 +30,7 @@ class WhatsAppSimulator(ChannelSimulator):
 
     async def send_receipts(self, customer_id: str, message_id: str) -> None:
         for status in ("sent", "delivered", "read"):
-            await self._post_value(statuses=[build_status(message_id, status, get_utc_now())])
+            await self._post_value(statuses=[build_status(message_id, status, self.state.clock())])
 
     async def send_edit(self, customer_id: str, message_id: str, body: str) -> None:
         message = {"type": "text", "text": {"body": body}}
@@ -69,7 +68,7 @@ class WhatsAppSimulator(ChannelSimulator):
         return draft.type, {"body": draft.body}
 
     async def _post_update(self, customer_id: str, message_type: str, content: Any) -> None:
-        message = build_message(customer_id, message_type, content, get_utc_now())
+        message = build_message(customer_id, message_type, content, self.state.clock())
         await self._post_value(messages=[message])
 
     async def _post_value(self, **value: Any) -> None:

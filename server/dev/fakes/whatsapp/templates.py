@@ -1,14 +1,11 @@
 """Message templates: their paged list, and what a sent one shows."""
 
-from typing import Any
-
 from fastapi import APIRouter, Depends, Request
 
+from ansero.core.schemas import JsonObject
 from ansero.core.template_content import PLACEHOLDER
 from dev.fakes.meta import require_access_token
 from dev.fakes.state import ChatMessage, ChatOption, FakeState
-
-JsonObject = dict[str, Any]
 
 
 def create_whatsapp_template_router(state: FakeState) -> APIRouter:

@@ -3,10 +3,9 @@
 from datetime import datetime
 from typing import Any
 
+from ansero.core.schemas import JsonObject
 from dev.fakes.whatsapp.delivery import create_message_id
 from dev.fakes.whatsapp.graph import get_business_account_id
-
-JsonObject = dict[str, Any]
 
 
 def build_webhook(phone_number_id: str, *, field: str = "messages", **value: Any) -> JsonObject:

@@ -1,7 +1,6 @@
-from ansero.channels.errors import ChannelFailure, FailureKind
+from ansero.channels.errors import WINDOW_CLOSED, ChannelFailure, FailureKind
 from ansero.channels.meta.graph import GraphError
 
-WINDOW_CLOSED = ChannelFailure(kind=FailureKind.WINDOW_CLOSED, reason="window closed")
 RATE_LIMITED = ChannelFailure(kind=FailureKind.RETRYABLE, reason="Meta is busy")
 INVALID_TOKEN = ChannelFailure(
     kind=FailureKind.CONNECTION, reason="the access token is invalid or has expired"

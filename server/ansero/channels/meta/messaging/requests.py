@@ -1,13 +1,10 @@
 """Bodies for POST /me/messages."""
 
-from typing import Any
-
 from ansero.channels.events import PART_SEPARATOR
 from ansero.channels.outbound import MessageReference, OutboundMessage, Recipient
 from ansero.core.content import Interactive
 from ansero.core.enums import MessageType
-
-JsonObject = dict[str, Any]
+from ansero.core.schemas import JsonObject
 
 MAX_BUTTON_TEMPLATE_TEXT_LENGTH = 640
 MAX_QUICK_REPLY_TITLE_LENGTH = 20
@@ -80,7 +77,7 @@ def _build_quick_replies(message: OutboundMessage, interactive: Interactive) -> 
         for index, option in enumerate(interactive.options)
     ]
     lines = [
-        f"{option.title} – {option.description}" if option.description else option.title
+        option.format_line()
         for option in interactive.options
         if option.description or len(option.title) > MAX_QUICK_REPLY_TITLE_LENGTH
     ]
