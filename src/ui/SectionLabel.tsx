@@ -40,10 +40,11 @@ export function SectionLabel({ title, detail, action, accessory, isHeading = tru
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.xxs,
     paddingBottom: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -9,9 +9,10 @@ import { fieldStyles } from './fieldStyles';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
+import { MaxFontScaleContext } from './MaxFontScaleContext';
 import { SectionLabel } from './SectionLabel';
 import { useColors } from '../theme/ThemeProvider';
-import { spacing } from '../theme/tokens';
+import { COMPACT_FONT_SCALE, spacing } from '../theme/tokens';
 import { textStyles } from '../theme/typography';
 
 export type TextFieldProps = Omit<InputProps, 'style' | 'secureTextEntry'> & {
@@ -95,7 +96,7 @@ export function TextField({
             style={styles.visibilityButton}
           />
         )}
-        {trailing}
+        <MaxFontScaleContext value={COMPACT_FONT_SCALE}>{trailing}</MaxFontScaleContext>
       </View>
       <FieldError message={error} />
     </View>

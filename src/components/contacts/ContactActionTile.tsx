@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Typography } from '../../ui/Typography';
@@ -12,7 +12,13 @@ export function ContactActionTile({ icon, label, onPress }: Props) {
   return (
     <Card isFlush aria-label={label} onPress={onPress} style={styles.tile}>
       <Icon icon={icon} color="blue" />
-      <Typography variant="caption" weight="semibold" color="blue" align="center">
+      <Typography
+        variant="caption"
+        weight="semibold"
+        color="blue"
+        align="center"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
         {label}
       </Typography>
     </Card>

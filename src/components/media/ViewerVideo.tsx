@@ -54,7 +54,7 @@ function VideoLoader({ media, onRetry }: Props & { onRetry: () => void }) {
 
 function VideoPlayer({ uri }: { uri: string }) {
   const player = useVideoPlayer(uri);
-  useEffect(() => player.play(), [player]);
+  useEffect(() => void player.play(), [player]);
   return <VideoView aria-label="Video" player={player} contentFit="contain" style={styles.video} />;
 }
 

@@ -1,11 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Hue } from '../../theme/colors';
-import { controlSize, spacing } from '../../theme/tokens';
+import { controlSize, MAX_FONT_SCALE, spacing } from '../../theme/tokens';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { Typography } from '../../ui/Typography';
+
+// Fits the longest word of a title. With large text, each card takes a row.
+const MIN_WIDTH = 112;
 
 type Props = {
   icon: LucideIcon;
@@ -18,8 +21,13 @@ type Props = {
 };
 
 export function MoreCard({ icon, hue, title, figure, isAlert, onPress }: Props) {
+  const minWidth = MIN_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
-    <Card aria-label={figure ? `${title}, ${figure}` : title} onPress={onPress} style={styles.card}>
+    <Card
+      aria-label={figure ? `${title}, ${figure}` : title}
+      onPress={onPress}
+      style={[styles.card, { minWidth }]}
+    >
       <IconTile icon={icon} hue={hue} size={controlSize.touchTarget} />
       <View>
         <Typography variant="name">{title}</Typography>

@@ -6,7 +6,8 @@ import type { Deal } from '../../api/deals';
 import { useNow } from '../../hooks/common/useNow';
 import { useCompany } from '../../hooks/session/useCompany';
 import { formatMoney } from '../../lib/money';
-import { spacing } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
+import { MaxFontScaleContext } from '../../ui/MaxFontScaleContext';
 import { Typography } from '../../ui/Typography';
 import { PersonAvatar } from '../common/PersonAvatar';
 
@@ -27,16 +28,23 @@ export function DealCardContent({ deal, action }: Props) {
         </Typography>
       </View>
       <View style={styles.footer}>
-        <View aria-hidden style={styles.contact}>
-          <PersonAvatar person={deal.contact} size={28} />
-          <Typography variant="caption" color="textSecondary" numberOfLines={1} style={styles.name}>
-            {deal.contact.name}
-          </Typography>
-          <Typography variant="caption" color="textHint" style={styles.age}>
-            {`· ${dayCount > 0 ? `${dayCount}d` : '<1d'}`}
-          </Typography>
-        </View>
-        {action}
+        <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+          <View aria-hidden style={styles.contact}>
+            <PersonAvatar person={deal.contact} size={28} />
+            <Typography
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              style={styles.name}
+            >
+              {deal.contact.name}
+            </Typography>
+            <Typography variant="caption" color="textHint" style={styles.age}>
+              {`· ${dayCount > 0 ? `${dayCount}d` : '<1d'}`}
+            </Typography>
+          </View>
+          {action}
+        </MaxFontScaleContext>
       </View>
     </View>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { isOpenStage, type Stage } from '../../api/stages';
 import { useStages } from '../../hooks/pipeline/useStages';
 import { useColors } from '../../theme/ThemeProvider';
-import { radius, spacing } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE, radius, spacing } from '../../theme/tokens';
 import { Typography } from '../../ui/Typography';
 
 const MAX_LABELLED_STEP_COUNT = 5;
@@ -40,6 +40,7 @@ export function StageProgress({ stage }: Props) {
               weight={index === currentIndex ? 'semibold' : 'regular'}
               color={index === currentIndex ? 'text' : 'textHint'}
               numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             >
               {step.name}
             </Typography>

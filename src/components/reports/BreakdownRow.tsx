@@ -7,7 +7,7 @@ import type { Metrics } from '../../api/reports';
 import { useOpenInbox } from '../../hooks/reports/useOpenInbox';
 import { formatInteger } from '../../lib/formatInteger';
 import { formatAverageDuration, formatRating } from '../../lib/reports/figures';
-import { iconSize, spacing } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE, iconSize, spacing } from '../../theme/tokens';
 import { CardRow } from '../../ui/CardRow';
 import { Icon } from '../../ui/Icon';
 import type { ListRowProps } from '../../ui/ListRow';
@@ -41,7 +41,12 @@ export function BreakdownRow({ metrics, periodStart, filters, ...rowProps }: Pro
     <CardRow
       {...rowProps}
       titleAccessory={
-        <Typography variant="caption" color="textSecondary" style={styles.count}>
+        <Typography
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.count}
+        >
           {metrics.resolved_count === 0 && metrics.opened_count > 0
             ? `${formatInteger(metrics.opened_count)} opened`
             : `${formatInteger(metrics.resolved_count)} resolved`}

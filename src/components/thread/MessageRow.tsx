@@ -58,7 +58,7 @@ export const MessageRow = memo(function MessageRow({ isHighlighted, ...displayed
               label={formatSpokenLabel(message, delivery, thread)}
               text={message.body}
               actions={accessibilityActions}
-              hasControls={message.type !== 'text'}
+              hasControls={message.type !== 'text' || Boolean(message.details?.referral)}
               onActivate={() => openMenu()}
             >
               {canRescheduleMessage(message) ? (

@@ -3,6 +3,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useMemo, useState } from 'react';
 import { Platform, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DaySeparator } from './DaySeparator';
@@ -21,7 +22,6 @@ import {
 } from '../../lib/threadRows';
 
 const fixedPosition = { startRenderingFromBottom: true };
-const followingPosition = { ...fixedPosition, autoscrollToBottomThreshold: 0.15 };
 
 type Props<Item> = {
   /** Oldest first. */
@@ -51,6 +51,15 @@ export function ThreadList<Item>(props: Props<Item>) {
     entries,
     rows,
     target,
+  );
+  const isMotionReduced = useReducedMotion();
+  const followingPosition = useMemo(
+    () => ({
+      ...fixedPosition,
+      autoscrollToBottomThreshold: 0.15,
+      animateAutoScrollToBottom: !isMotionReduced,
+    }),
+    [isMotionReduced],
   );
   const requestOlderPage = useNextPage(query, rows.length);
   const [initialIds] = useState(() => new Set(entries.map(({ id }) => id)));
