@@ -61,6 +61,8 @@ async def _exchange_frames(websocket: WebSocket, subscriber: Subscriber) -> Clos
     hub: Hub = websocket.app.state.hub
     async with hub.add_subscriber(subscriber):
         subscriber.queue_frame(READY_FRAME)
+        # No event reports a revocation between authentication and subscription.
+        await subscriber.verify_session()
         futures = [
             asyncio.ensure_future(_send_frames(websocket, subscriber)),
             asyncio.ensure_future(_receive_frames(websocket, subscriber)),

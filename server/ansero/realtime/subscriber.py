@@ -26,6 +26,10 @@ class Subscriber(ABC):
     async def handle_frame(self, text: str) -> None:
         """Called for every frame from the client. Raises ValidationError for an invalid one."""
 
+    async def verify_session(self) -> None:
+        """Request a close if the client's token has been revoked. A visitor's cannot be."""
+        return
+
     def queue_frame(self, frame: str) -> None:
         if self.close_code.done():
             return

@@ -6,15 +6,18 @@ from datetime import timedelta
 from itertools import count
 
 import pytest
+from sqlalchemy import text
 
 from ansero.core.enums import ConversationStatus, MessageStatus
 from ansero.core.transactions import open_transaction
+from ansero.features.auth.sessions import revoke_sessions
 from ansero.features.conversations.queries import lock_conversation
 from ansero.features.conversations.schemas import AssignRequest
 from ansero.features.conversations.service import assign_conversation, transfer_conversation
 from ansero.features.outbox.dispatch import LEASE_DURATION, RECEIPT_TIMEOUT, dispatch_conversation
 from ansero.features.queues.deletion import delete_queue
 from ansero.features.tags.service import delete_tag
+from ansero.realtime.frames import CloseCode
 from tests.support.api import get_conversation, list_conversations, list_messages
 from tests.support.factories import create_connection, create_conversation, create_reply, create_tag
 from tests.support.locks import wait_for_blocked_queries
@@ -155,6 +158,19 @@ async def test_tagging_during_tag_deletion_is_refused(open_race, agent_client, t
         tagging = await start_blocked_request(request)
 
     assert tagging.result().status_code == 404
+
+
+async def test_revocation_during_subscription_closes_socket(
+    open_race, open_socket, create_token, agent
+):
+    token = await create_token(agent)
+
+    async with open_race() as (transaction, start_blocked_request):
+        await transaction.execute(text("LOCK TABLE change_log"))
+        connection = await start_blocked_request(open_socket(token))
+        await revoke_sessions(transaction, agent)
+
+    assert await connection.result().wait_for_close_code() == CloseCode.UNAUTHENTICATED
 
 
 async def test_send_is_abandoned_before_its_lease_expires(
