@@ -25,6 +25,14 @@ async def open_transaction(context: AppContext) -> AsyncIterator[AsyncSession]:
         context.background.start_task(function(context, *args, **kwargs))
 
 
+@asynccontextmanager
+async def open_read_session(context: AppContext) -> AsyncIterator[AsyncSession]:
+    """For reads without locks. It saves the round trips of BEGIN and COMMIT."""
+    async with AsyncSession(context.engine) as session:
+        await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+        yield session
+
+
 def run_after_commit(
     session: AsyncSession,
     function: Callable[Concatenate[AppContext, P], Coroutine[Any, Any, None]],

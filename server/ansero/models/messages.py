@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from ansero.core.content import Interactive, MessageDetails, MessagePreview, Reaction
 from ansero.core.enums import Direction, FailureCode, MessageStatus, MessageType
@@ -79,9 +79,15 @@ class Message(CompanyRecord, Versioned):
 
     conversation: Mapped[Conversation] = relationship(lazy="raise_on_sql")
     media: Mapped[Media | None] = relationship(lazy="joined")
+    # A writable self-reference would make every flush of a message sort its rows one by one.
     quoted_message: Mapped["Message | None"] = relationship(
-        remote_side="Message.id", lazy="joined", join_depth=1
+        remote_side="Message.id", lazy="joined", join_depth=1, viewonly=True
     )
+
+    @validates("quoted_message")
+    def _set_reply_to_id(self, key: str, quoted_message: "Message | None") -> "Message | None":
+        self.reply_to_id = quoted_message.id if quoted_message else None
+        return quoted_message
 
     @property
     def client_id(self) -> UUID:

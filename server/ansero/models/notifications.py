@@ -27,6 +27,8 @@ class Notification(CompanyRecord):
     __table_args__ = (
         Index("ix_notifications_pending", "created_at", postgresql_where="is_pending"),
     )
+    # Nothing reads created_at after the insert.
+    __mapper_args__ = {"eager_defaults": False}
 
     kind: Mapped[NotificationKind]
     # Null selects the recipients by the conversation's assignee and queue at the time of sending.

@@ -39,6 +39,18 @@ async def test_concurrent_first_messages_share_one_contact_and_conversation(
     assert await session.scalar(select(func.count()).where(Contact.company_id == company.id)) == 1
 
 
+async def test_customers_who_write_in_one_second_are_queued_in_arrival_order(
+    whatsapp, agent_client
+):
+    phones = [f"+1415555010{index}" for index in range(8)]
+    for phone in phones:
+        await whatsapp.post_text("Hello", phone=phone)
+
+    conversations = await list_conversations(agent_client, tab="queue")
+
+    assert [conversation["contact"]["phone"] for conversation in conversations] == phones
+
+
 async def test_simultaneous_redelivery_stores_one_message(whatsapp, agent_client):
     await asyncio.gather(*(whatsapp.post_text("Hello", id="wamid.1") for _ in range(2)))
 

@@ -10,7 +10,7 @@ from ansero.core.enums import ConnectionStatus
 from ansero.core.transactions import open_transaction
 from ansero.features.connections.adapters import create_gateway_adapter
 from ansero.features.connections.queries import lock_connection_unscoped
-from ansero.features.inbound.service import commit_events, process_events
+from ansero.features.inbound.service import apply_or_store_event
 from ansero.models.connections import Connection
 
 GATEWAY_CHECK_INTERVAL = timedelta(minutes=1)
@@ -30,7 +30,8 @@ async def backfill_after_downtime(context: AppContext, connection_id: UUID) -> N
     if started_at - backfilled_until > MIN_DOWNTIME or not await _is_api_available(context):
         chats = create_gateway_adapter(context, connection).chats
         async for events in chats.fetch_message_pages(backfilled_until - BACKFILL_OVERLAP):
-            await process_events(context, await commit_events(context, connection_id, events))
+            for event in events:
+                await apply_or_store_event(context, connection_id, event)
     async with open_transaction(context) as session:
         connection = await lock_connection_unscoped(session, connection_id)
         connection.backfilled_until = started_at

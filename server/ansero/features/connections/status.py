@@ -1,9 +1,12 @@
-from datetime import datetime, timedelta
+from datetime import timedelta
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.channels.adapter import AccountState
+from ansero.core.context import AppContext
 from ansero.core.enums import ConnectionStatus, EventType
+from ansero.core.transactions import open_transaction
+from ansero.features.connections.queries import lock_connection_unscoped
 from ansero.features.notifications.triggers import notify_broken_connection
 from ansero.models.connections import Connection
 from ansero.realtime.change_log import record_change
@@ -25,8 +28,12 @@ def set_connection_status(
             notify_broken_connection(session, connection)
 
 
-def record_event_time(session: AsyncSession, connection: Connection, now: datetime) -> None:
-    if connection.last_event_at is None or now - connection.last_event_at > LAST_EVENT_RESOLUTION:
+async def record_event_time(context: AppContext, connection: Connection) -> None:
+    now = context.clock()
+    if connection.last_event_at and now - connection.last_event_at <= LAST_EVENT_RESOLUTION:
+        return
+    async with open_transaction(context) as session:
+        connection = await lock_connection_unscoped(session, connection.id)
         connection.last_event_at = now
         record_change(session, EventType.CONNECTION_STATUS, connection)
 

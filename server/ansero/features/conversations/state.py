@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
+from uuid_utils.compat import uuid7
 
 from ansero.core.enums import ConversationEventType, ConversationStatus, EventType
 from ansero.core.queries import prevent_deletion
@@ -28,7 +29,8 @@ async def create_conversation(
 ) -> Conversation:
     queue_id = await _lock_default_queue(session, connection)
     conversation = Conversation(
-        id=uuid4(),
+        # Channels report whole seconds. A time-ordered id keeps ties in their order of arrival.
+        id=uuid7(),
         company_id=connection.company_id,
         contact=contact,
         identity=identity,

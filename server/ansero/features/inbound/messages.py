@@ -14,7 +14,7 @@ from ansero.features.inbound.profiles import enqueue_profile_fetch, get_profile_
 from ansero.features.inbound.queries import (
     build_external_id_condition,
     find_quoted_message,
-    is_message_stored,
+    get_storage_state,
 )
 from ansero.features.inbound.updates import apply_retained_updates
 from ansero.features.media.inbound import attach_inbound_media
@@ -35,7 +35,10 @@ CHOICE_HANDLERS: list[ChoiceHandler] = [handle_confirmation_choice, handle_ratin
 async def store_inbound_message(
     session: AsyncSession, connection_id: UUID, event: MessageReceived, now: datetime
 ) -> None:
-    if await _handle_redelivery(session, connection_id, event, now):
+    # Concurrent deliveries both pass this check; the unique constraint then makes one retry.
+    storage_state = await get_storage_state(session, connection_id, event.external_id)
+    if storage_state.is_stored:
+        await _replace_placeholder(session, connection_id, event, now)
         return
     sent_at = min(event.timestamp, now)
     conversation = await lock_or_create_conversation(
@@ -67,7 +70,8 @@ async def store_inbound_message(
         await _mark_unanswered(session, conversation, sent_at)
         profile_deadline = get_profile_deadline(conversation, previous_message_at, now)
         notify_inbound_message(session, message, deferred_until=profile_deadline)
-    await apply_retained_updates(session, message, now)
+    if storage_state.has_retained_updates:
+        await apply_retained_updates(session, message, now)
 
 
 def set_inbound_content(
@@ -80,22 +84,17 @@ def set_inbound_content(
         attach_inbound_media(session, message, content.media, now)
 
 
-async def _handle_redelivery(
+async def _replace_placeholder(
     session: AsyncSession, connection_id: UUID, event: MessageReceived, now: datetime
-) -> bool:
-    """Return whether the message is already stored. Real content replaces a placeholder.
-
-    Concurrent deliveries both pass this check; the unique constraint then makes one of them retry.
-    """
-    if not await is_message_stored(session, connection_id, event.external_id):
-        return False
-    if event.content.type != MessageType.UNSUPPORTED:
-        is_same = build_external_id_condition(connection_id, event.external_id)
-        is_placeholder = Message.type == MessageType.UNSUPPORTED
-        if message := await lock_message_unscoped(session, is_same & is_placeholder):
-            set_inbound_content(session, message, event.content, now)
-            store.record_message_change(session, message)
-    return True
+) -> None:
+    """A redelivery can hold the content that the first delivery reported as unsupported."""
+    if event.content.type == MessageType.UNSUPPORTED:
+        return
+    is_same = build_external_id_condition(connection_id, event.external_id)
+    is_placeholder = Message.type == MessageType.UNSUPPORTED
+    if message := await lock_message_unscoped(session, is_same & is_placeholder):
+        set_inbound_content(session, message, event.content, now)
+        store.record_message_change(session, message)
 
 
 async def _handle_choice(

@@ -1,12 +1,19 @@
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, exists, select
+from sqlalchemy import ColumnElement, Text, Uuid, and_, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.channels.events import NewMessage
 from ansero.features.messages.queries import find_message
 from ansero.models.conversations import Conversation
+from ansero.models.jobs import InboundEvent
 from ansero.models.messages import Message
+
+
+class StorageState(NamedTuple):
+    is_stored: bool
+    has_retained_updates: bool
 
 
 def build_external_id_condition(
@@ -15,16 +22,28 @@ def build_external_id_condition(
     return (Message.connection_id == connection_id) & (Message.external_id == external_id)
 
 
-SELECT_IS_STORED = select(
-    exists().where(
-        build_external_id_condition(bindparam("connection_id"), bindparam("external_id"))
-    )
+CONNECTION_ID, EXTERNAL_ID = (
+    bindparam("connection_id", type_=Uuid),
+    bindparam("external_id", type_=Text),
+)
+IS_RETAINED_UPDATE = and_(
+    InboundEvent.connection_id == CONNECTION_ID, InboundEvent.target_external_id == EXTERNAL_ID
+)
+SELECT_STORAGE_STATE = select(
+    exists().where(build_external_id_condition(CONNECTION_ID, EXTERNAL_ID)),
+    exists().where(IS_RETAINED_UPDATE),
 )
 
 
-async def is_message_stored(session: AsyncSession, connection_id: UUID, external_id: str) -> bool:
+async def get_storage_state(
+    session: AsyncSession, connection_id: UUID, external_id: str
+) -> StorageState:
     parameters = {"connection_id": connection_id, "external_id": external_id}
-    return bool(await session.scalar(SELECT_IS_STORED, parameters))
+    return StorageState(*(await session.execute(SELECT_STORAGE_STATE, parameters)).one())
+
+
+async def is_message_stored(session: AsyncSession, connection_id: UUID, external_id: str) -> bool:
+    return (await get_storage_state(session, connection_id, external_id)).is_stored
 
 
 async def find_quoted_message(

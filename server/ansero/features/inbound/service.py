@@ -1,8 +1,8 @@
-"""Channel events are stored first and applied afterwards, each in its own transaction."""
+"""Each channel event is applied in its own transaction, or stored for a later attempt."""
 
-import asyncio
-from collections.abc import Sequence
+from collections.abc import Awaitable, Callable, Sequence
 from datetime import datetime, timedelta
+from functools import partial
 from uuid import UUID
 
 import structlog
@@ -36,9 +36,10 @@ from ansero.models.jobs import InboundEvent
 
 logger = structlog.get_logger()
 
-# The worker takes over an event that the API process has not applied within this time.
+# The worker takes over a stored event that the API process has not applied within this time.
 FIRST_RETRY_DELAY = timedelta(seconds=5)
-MAX_RESPONSE_DELAY_SECONDS = 2
+# The rest of a larger batch is applied after the response, for which Meta waits only seconds.
+MAX_IMMEDIATE_EVENT_COUNT = 50
 MAX_CONFLICT_RETRY_COUNT = 3
 
 # Deleting the row claims the event. A rollback restores it for the worker.
@@ -50,12 +51,35 @@ CLAIM_EVENT = (
 )
 
 
+async def receive_events(
+    context: AppContext, connection: Connection, events: Sequence[ChannelEvent]
+) -> None:
+    """Every event is durable when this returns, so the caller may acknowledge them."""
+    await record_event_time(context, connection)
+    for event in events[:MAX_IMMEDIATE_EVENT_COUNT]:
+        await apply_or_store_event(context, connection.id, event)
+    if remaining_events := events[MAX_IMMEDIATE_EVENT_COUNT:]:
+        event_ids = await store_events(context, connection.id, remaining_events)
+        context.background.start_task(apply_stored_events(context, event_ids))
+
+
+async def apply_or_store_event(
+    context: AppContext, connection_id: UUID, event: ChannelEvent
+) -> None:
+    apply = partial(apply_event, connection_id=connection_id, event=event, now=context.clock())
+    if not await _try_transaction(context, apply):
+        event_ids = await store_events(context, connection_id, [event])
+        # Its target can have committed since the attempt, without finding the stored event.
+        await apply_stored_events(context, event_ids)
+
+
 async def store_events(
-    session: AsyncSession, connection: Connection, events: Sequence[ChannelEvent], now: datetime
+    context: AppContext, connection_id: UUID, events: Sequence[ChannelEvent]
 ) -> list[int]:
+    now = context.clock()
     rows = [
         InboundEvent(
-            connection_id=connection.id,
+            connection_id=connection_id,
             payload=event.model_dump(mode="json"),
             target_external_id=event.target_external_id
             if isinstance(event, MessageUpdate)
@@ -65,47 +89,41 @@ async def store_events(
         )
         for event in events
     ]
-    session.add_all(rows)
-    record_event_time(session, connection, now)
-    await session.flush()
+    async with open_transaction(context) as session:
+        session.add_all(rows)
     return [row.id for row in rows]
 
 
-async def commit_events(
-    context: AppContext, connection_id: UUID, events: Sequence[ChannelEvent]
-) -> list[int]:
-    async with open_transaction(context) as session:
-        connection = await session.get_one(Connection, connection_id)
-        return await store_events(session, connection, events, context.clock())
-
-
-async def process_events_with_timeout(context: AppContext, event_ids: Sequence[int]) -> None:
-    """Waiting keeps consecutive webhooks in order. A large batch continues after the response."""
-    task = context.background.start_task(process_events(context, event_ids))
-    await asyncio.wait([task], timeout=MAX_RESPONSE_DELAY_SECONDS)
-
-
-async def process_events(context: AppContext, event_ids: Sequence[int]) -> None:
+async def apply_stored_events(context: AppContext, event_ids: Sequence[int]) -> None:
     for event_id in event_ids:
-        try:
-            await _process_event(context, event_id, MAX_CONFLICT_RETRY_COUNT)
-        except TargetNotStoredError:
-            continue
-        except Exception:
-            logger.exception("inbound_event_failed", event_id=event_id)
+        apply = partial(_apply_stored_event, event_id=event_id, now=context.clock())
+        await _try_transaction(context, apply)
 
 
-async def _process_event(context: AppContext, event_id: int, retry_count: int) -> None:
+async def _apply_stored_event(session: AsyncSession, event_id: int, now: datetime) -> None:
+    if row := (await session.execute(CLAIM_EVENT, {"event_id": event_id})).one_or_none():
+        event = EVENT_ADAPTER.validate_python(row.payload)
+        await apply_event(session, row.connection_id, event, now)
+
+
+async def _try_transaction(
+    context: AppContext,
+    function: Callable[[AsyncSession], Awaitable[None]],
+    retry_count: int = MAX_CONFLICT_RETRY_COUNT,
+) -> bool:
+    """Return whether the transaction has committed."""
     try:
         async with open_transaction(context) as session:
-            if row := (await session.execute(CLAIM_EVENT, {"event_id": event_id})).one_or_none():
-                event = EVENT_ADAPTER.validate_python(row.payload)
-                await apply_event(session, row.connection_id, event, context.clock())
-    except IntegrityError:
-        # A concurrent event has created the same contact or message, which a new attempt finds.
-        if retry_count == 0:
-            raise
-        await _process_event(context, event_id, retry_count - 1)
+            await function(session)
+    except TargetNotStoredError:
+        return False
+    except Exception as error:
+        if isinstance(error, IntegrityError) and retry_count > 0:
+            # A concurrent event has created the same contact or message, which a retry finds.
+            return await _try_transaction(context, function, retry_count - 1)
+        logger.exception("inbound_event_failed")
+        return False
+    return True
 
 
 async def apply_event(

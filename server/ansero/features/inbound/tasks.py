@@ -8,7 +8,7 @@ from ansero.core.jobs import run_due_jobs
 from ansero.core.periodic import PeriodicTask
 from ansero.core.transactions import open_transaction
 from ansero.features.inbound.profiles import FETCH_PROFILE
-from ansero.features.inbound.service import process_events
+from ansero.features.inbound.service import apply_stored_events
 from ansero.models.jobs import InboundEvent
 
 RETRY_BATCH_SIZE = 500
@@ -28,7 +28,7 @@ async def retry_inbound_events(context: AppContext) -> None:
         for event in events:
             event.attempt_count += 1
             event.next_attempt_at = now + get_retry_delay(event.attempt_count)
-    await process_events(context, [event.id for event in events])
+    await apply_stored_events(context, [event.id for event in events])
 
 
 async def retry_profile_fetches(context: AppContext) -> None:

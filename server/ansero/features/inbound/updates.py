@@ -4,7 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.channels.errors import ChannelFailure, FailureKind
@@ -18,6 +18,7 @@ from ansero.channels.events import (
     StatusChanged,
 )
 from ansero.core.enums import Direction, MessageStatus
+from ansero.features.inbound.queries import IS_RETAINED_UPDATE
 from ansero.features.media.erasure import release_media
 from ansero.features.messages.queries import lock_message_unscoped
 from ansero.features.messages.quotes import record_quote_changes
@@ -32,12 +33,7 @@ EVENT_ADAPTER: TypeAdapter[ChannelEvent] = TypeAdapter(ChannelEvent)
 UNSPECIFIED_FAILURE = ChannelFailure(kind=FailureKind.MESSAGE, reason="the channel refused it")
 
 # A locked row is skipped: its holder is applying it and may be waiting for our conversation lock.
-RETAINED_IDS = (
-    select(InboundEvent.id)
-    .where(InboundEvent.connection_id == bindparam("connection_id"))
-    .where(InboundEvent.target_external_id == bindparam("external_id"))
-    .with_for_update(skip_locked=True)
-)
+RETAINED_IDS = select(InboundEvent.id).where(IS_RETAINED_UPDATE).with_for_update(skip_locked=True)
 CLAIM_RETAINED_EVENTS = (
     delete(InboundEvent)
     .where(InboundEvent.id.in_(RETAINED_IDS))

@@ -2,9 +2,10 @@
 
 from datetime import datetime
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
+from uuid_utils.compat import uuid7
 
 from ansero.core.content import Reaction
 from ansero.core.enums import EventType
@@ -17,7 +18,7 @@ from ansero.realtime.change_log import record_change
 
 def build_message(conversation: Conversation, *, body: str | None, **fields: Any) -> Message:
     # Relationships need a value: loading an unset one later would query outside an await.
-    defaults = {"id": uuid4(), "media": None, "quoted_message": None}
+    defaults = {"id": uuid7(), "media": None, "quoted_message": None}
     message = Message(
         company_id=conversation.company_id,
         conversation=conversation,

@@ -7,7 +7,7 @@ from typing import Any
 from uuid import UUID
 
 import structlog
-from sqlalchemy import bindparam, delete, or_, update
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, literal, or_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.core.backoff import get_retry_delay
@@ -112,5 +112,7 @@ async def _schedule_retries(context: AppContext, rows: Sequence[Any]) -> None:
 async def _update_rows(
     session: AsyncSession, notification_ids: Collection[UUID], **values: Any
 ) -> None:
-    statement = update(Notification).where(Notification.id.in_(notification_ids)).values(values)
+    # Unlike IN, one array parameter lets batches of every size share a prepared statement.
+    is_selected = Notification.id == any_(literal(list(notification_ids), ARRAY(Uuid)))
+    statement = update(Notification).where(is_selected).values(values)
     await session.execute(statement.execution_options(synchronize_session=False))

@@ -1,9 +1,8 @@
 """Turns a visitor's actions into channel events, which features/inbound applies."""
 
-from collections.abc import AsyncIterable, Sequence
+from collections.abc import AsyncIterable
 
 from ansero.channels.events import (
-    ChannelEvent,
     Customer,
     InboundContent,
     MessageEdited,
@@ -16,7 +15,7 @@ from ansero.core.enums import Direction, MessageStatus, MessageType
 from ansero.core.errors import InvalidRequestError
 from ansero.core.rate_limits import enforce_rate_limit
 from ansero.core.transactions import open_transaction
-from ansero.features.inbound.service import commit_events, process_events
+from ansero.features.inbound.service import receive_events
 from ansero.features.media.service import store_media
 from ansero.features.messages.errors import MessageNotEditableError
 from ansero.features.webchat import history, limits, queries, schemas
@@ -57,7 +56,7 @@ async def edit_message(
     if message.direction != Direction.IN or message.type != MessageType.TEXT:
         raise MessageNotEditableError(f"Message {external_id} is not a text by the visitor")
     event = MessageEdited(target_external_id=external_id, body=body, timestamp=context.clock())
-    await _apply_events(context, visitor, [event])
+    await receive_events(context, visitor.connection, [event])
     return await history.get_message(context, visitor, external_id)
 
 
@@ -66,7 +65,7 @@ async def react_to_message(
 ) -> VisitorMessage:
     await _get_target(context, visitor, external_id)
     event = ReactionChanged(target_external_id=external_id, emoji=emoji, timestamp=context.clock())
-    await _apply_events(context, visitor, [event])
+    await receive_events(context, visitor.connection, [event])
     return await history.get_message(context, visitor, external_id)
 
 
@@ -85,7 +84,7 @@ async def record_receipt(
         StatusChanged(target_external_id=external_id, status=receipt.status, timestamp=now)
         for external_id in external_ids
     ]
-    await _apply_events(context, visitor, events)
+    await receive_events(context, visitor.connection, events)
 
 
 async def _enforce_message_limits(context: AppContext, visitor: Visitor) -> None:
@@ -123,11 +122,5 @@ async def _store_message(
         reply_to_external_id=submission.reply_to_id,
         timestamp=context.clock(),
     )
-    await _apply_events(context, visitor, [event])
+    await receive_events(context, visitor.connection, [event])
     return await history.get_message(context, visitor, event.external_id)
-
-
-async def _apply_events(
-    context: AppContext, visitor: Visitor, events: Sequence[ChannelEvent]
-) -> None:
-    await process_events(context, await commit_events(context, visitor.connection.id, events))

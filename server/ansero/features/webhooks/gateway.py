@@ -9,10 +9,10 @@ from ansero.core.encryption import decrypt_credentials
 from ansero.core.enums import Channel
 from ansero.core.errors import ForbiddenError
 from ansero.core.settings import Settings
-from ansero.core.transactions import open_transaction
+from ansero.core.transactions import open_read_session
 from ansero.features.connections.adapters import create_gateway_adapter
 from ansero.features.connections.queries import select_active_connections
-from ansero.features.inbound.service import commit_events, process_events_with_timeout
+from ansero.features.inbound.service import receive_events
 from ansero.models.connections import Connection
 
 
@@ -20,7 +20,7 @@ async def receive_webhook(
     context: AppContext, connection_id: UUID, body: bytes, signature: str
 ) -> None:
     statement = select_active_connections(Channel.WHATSAPP_DIRECT)
-    async with open_transaction(context) as session:
+    async with open_read_session(context) as session:
         connection = await session.scalar(statement.where(Connection.id == connection_id))
     if connection is None:
         return
@@ -30,8 +30,7 @@ async def receive_webhook(
         return
     if isinstance(event, NewMessage):
         await create_gateway_adapter(context, connection).chats.add_missing_phone(event.customer)
-    event_ids = await commit_events(context, connection_id, [event])
-    await process_events_with_timeout(context, event_ids)
+    await receive_events(context, connection, [event])
 
 
 def _verify_signature(

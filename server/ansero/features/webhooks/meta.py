@@ -9,8 +9,8 @@ from ansero.core.context import AppContext
 from ansero.core.encryption import decrypt_credentials, derive_key
 from ansero.core.errors import ForbiddenError
 from ansero.core.settings import Settings
-from ansero.core.transactions import open_transaction
-from ansero.features.inbound.service import process_events_with_timeout, store_events
+from ansero.core.transactions import open_read_session
+from ansero.features.inbound.service import receive_events
 from ansero.models.connections import Connection
 
 VERIFY_TOKEN_LENGTH = 32
@@ -48,20 +48,17 @@ async def receive_webhook(context: AppContext, body: bytes, signature: str) -> N
         return
     channel, batches = webhook
     parameters = {"channel": channel, "account_ids": list({batch.account_id for batch in batches})}
-    event_ids = []
-    async with open_transaction(context) as session:
+    async with open_read_session(context) as session:
         connections = (await session.scalars(SELECT_ADDRESSED_CONNECTIONS, parameters)).all()
-        verified_connections = [
-            connection
-            for connection in connections
-            if _is_signed_for(context.settings, connection, body, signature)
-        ]
-        if connections and not verified_connections:
-            raise ForbiddenError("X-Hub-Signature-256 does not match the body")
-        for connection in verified_connections:
-            events = _select_events(connection, batches)
-            event_ids += await store_events(session, connection, events, context.clock())
-    await process_events_with_timeout(context, event_ids)
+    verified_connections = [
+        connection
+        for connection in connections
+        if _is_signed_for(context.settings, connection, body, signature)
+    ]
+    if connections and not verified_connections:
+        raise ForbiddenError("X-Hub-Signature-256 does not match the body")
+    for connection in verified_connections:
+        await receive_events(context, connection, _select_events(connection, batches))
 
 
 def _is_signed_for(settings: Settings, connection: Connection, body: bytes, signature: str) -> bool:
