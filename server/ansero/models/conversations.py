@@ -17,14 +17,14 @@ class Conversation(CompanyRecord, Versioned):
     __tablename__ = "conversations"
     __table_args__ = (
         Index(None, "company_id", "last_message_at", "id"),
+        # One index per inbox tab. With the included columns, its counts do not read the table.
         Index(
             "ix_conversations_unresolved",
             "company_id",
             "last_message_at",
             "id",
             postgresql_where="status <> 'resolved'",
-            # With these columns, the tab counts do not read the table.
-            postgresql_include=["status", "queue_id", "assignee_id", "unread"],
+            postgresql_include=["status", "queue_id", "assignee_id"],
         ),
         Index(
             "ix_conversations_open",
@@ -32,6 +32,7 @@ class Conversation(CompanyRecord, Versioned):
             "last_message_at",
             "id",
             postgresql_where="status = 'open'",
+            postgresql_include=["company_id", "queue_id", "unread"],
         ),
         Index(
             "ix_conversations_waiting",
@@ -39,6 +40,7 @@ class Conversation(CompanyRecord, Versioned):
             "waiting_since",
             "id",
             postgresql_where="status = 'waiting'",
+            postgresql_include=["queue_id", "assignee_id"],
         ),
         Index(None, "company_id", "resolved_at", postgresql_where="resolved_at IS NOT NULL"),
         Index(None, "tag_ids", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),

@@ -22,12 +22,9 @@ class PipelineStage(CompanyRecord, Archivable):
 
 class Deal(CompanyRecord, Versioned):
     __tablename__ = "deals"
-    # Each index serves a column's pages and, without reading the table, the board's totals.
     __table_args__ = (
-        Index(
-            None, "company_id", "stage_id", "stage_entered_at", "id", postgresql_include=["value"]
-        ),
-        Index(None, "owner_id", "stage_id", "stage_entered_at", "id", postgresql_include=["value"]),
+        Index(None, "company_id", "stage_id", "stage_entered_at", "id"),
+        Index(None, "owner_id", "stage_id", "stage_entered_at", "id"),
     )
 
     contact_id: Mapped[UUID] = mapped_column(
@@ -46,6 +43,24 @@ class Deal(CompanyRecord, Versioned):
     history: Mapped[list["DealEvent"]] = relationship(
         lazy="raise", viewonly=True, order_by="DealEvent.sequence_number.desc()"
     )
+
+
+class DealSubtotal(Record):
+    """The rows of a stage and owner add up to their deals' exact count and value.
+
+    Only the trigger update_deal_subtotals writes them, in the transaction that changes a deal. It
+    merges the rows that no other transaction has locked, so writers never wait for each other.
+    """
+
+    __tablename__ = "deal_subtotals"
+    __table_args__ = (Index(None, "company_id", "stage_id", "owner_id"),)
+
+    # Copies from deals. Foreign keys would lock the referenced rows.
+    company_id: Mapped[UUID]
+    stage_id: Mapped[UUID]
+    owner_id: Mapped[UUID]
+    deal_count: Mapped[int]
+    total_value: Mapped[Decimal]
 
 
 class DealEvent(Record):

@@ -10,7 +10,7 @@ from ansero.core.pagination import CursorCodec
 from ansero.core.queries import select_records
 from ansero.core.schemas import Page
 from ansero.features.deals.schemas import DealQuery, DealRead, StageTotal
-from ansero.models.deals import Deal, PipelineStage
+from ansero.models.deals import Deal, DealSubtotal, PipelineStage
 
 CURSOR_CODEC = CursorCodec(tuple[datetime, UUID])
 
@@ -38,17 +38,16 @@ async def list_stage_totals(
     session: AsyncSession, company_id: UUID, *, owner_id: UUID | None
 ) -> Page[StageTotal]:
     """A stage without deals is left out."""
+    deal_count = func.sum(DealSubtotal.deal_count).label("deal_count")
+    total_value = func.sum(DealSubtotal.total_value).label("total_value")
     statement = (
-        select(
-            Deal.stage_id,
-            func.count().label("deal_count"),
-            func.sum(Deal.value).label("total_value"),
-        )
-        .where(Deal.company_id == company_id)
-        .group_by(Deal.stage_id)
+        select(DealSubtotal.stage_id, deal_count, total_value)
+        .where(DealSubtotal.company_id == company_id)
+        .group_by(DealSubtotal.stage_id)
+        .having(deal_count > 0)
     )
     if owner_id:
-        statement = statement.where(Deal.owner_id == owner_id)
+        statement = statement.where(DealSubtotal.owner_id == owner_id)
     return Page[StageTotal](items=(await session.execute(statement)).all())
 
 

@@ -7,6 +7,40 @@ from sqlalchemy.dialects import postgresql
 revision = "0001"
 down_revision = None
 
+CREATE_ADD_DEAL_SUBTOTAL = """
+    CREATE FUNCTION add_deal_subtotal(deal deals, count_delta integer) RETURNS void
+    LANGUAGE sql AS $$
+        WITH merged AS (
+            DELETE FROM deal_subtotals WHERE id IN (
+                SELECT id FROM deal_subtotals
+                WHERE company_id = deal.company_id
+                    AND stage_id = deal.stage_id AND owner_id = deal.owner_id
+                FOR UPDATE SKIP LOCKED
+            )
+            RETURNING deal_count, total_value
+        )
+        INSERT INTO deal_subtotals (id, company_id, stage_id, owner_id, deal_count, total_value)
+        SELECT gen_random_uuid(), deal.company_id, deal.stage_id, deal.owner_id,
+            coalesce(sum(deal_count), 0) + count_delta,
+            coalesce(sum(total_value), 0) + count_delta * deal.value
+        FROM merged
+    $$
+"""
+CREATE_UPDATE_DEAL_SUBTOTALS = """
+    CREATE FUNCTION update_deal_subtotals() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+        IF TG_OP <> 'INSERT' THEN PERFORM add_deal_subtotal(OLD, -1); END IF;
+        IF TG_OP <> 'DELETE' THEN PERFORM add_deal_subtotal(NEW, 1); END IF;
+        RETURN NULL;
+    END
+    $$
+"""
+CREATE_DEAL_TRIGGER = """
+    CREATE TRIGGER update_deal_subtotals
+    AFTER INSERT OR DELETE OR UPDATE OF stage_id, owner_id, value ON deals
+    FOR EACH ROW EXECUTE FUNCTION update_deal_subtotals()
+"""
+
 
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
@@ -375,7 +409,6 @@ def upgrade() -> None:
         "deals",
         ["company_id", "stage_id", "stage_entered_at", "id"],
         unique=False,
-        postgresql_include=["value"],
     )
     op.create_index(op.f("ix_deals_contact_id"), "deals", ["contact_id"], unique=False)
     op.create_index(
@@ -383,8 +416,26 @@ def upgrade() -> None:
         "deals",
         ["owner_id", "stage_id", "stage_entered_at", "id"],
         unique=False,
-        postgresql_include=["value"],
     )
+    op.create_table(
+        "deal_subtotals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("stage_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("deal_count", sa.Integer(), nullable=False),
+        sa.Column("total_value", sa.Numeric(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deal_subtotals")),
+    )
+    op.create_index(
+        op.f("ix_deal_subtotals_company_id_stage_id_owner_id"),
+        "deal_subtotals",
+        ["company_id", "stage_id", "owner_id"],
+        unique=False,
+    )
+    op.execute(CREATE_ADD_DEAL_SUBTOTAL)
+    op.execute(CREATE_UPDATE_DEAL_SUBTOTALS)
+    op.execute(CREATE_DEAL_TRIGGER)
     op.create_table(
         "idempotency_keys",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -584,6 +635,7 @@ def upgrade() -> None:
         ["assignee_id", "last_message_at", "id"],
         unique=False,
         postgresql_where="status = 'open'",
+        postgresql_include=["company_id", "queue_id", "unread"],
     )
     op.create_index(op.f("ix_conversations_queue_id"), "conversations", ["queue_id"], unique=False)
     op.create_index(
@@ -600,7 +652,7 @@ def upgrade() -> None:
         ["company_id", "last_message_at", "id"],
         unique=False,
         postgresql_where="status <> 'resolved'",
-        postgresql_include=["status", "queue_id", "assignee_id", "unread"],
+        postgresql_include=["status", "queue_id", "assignee_id"],
     )
     op.create_index(
         "ix_conversations_waiting",
@@ -608,6 +660,7 @@ def upgrade() -> None:
         ["company_id", "waiting_since", "id"],
         unique=False,
         postgresql_where="status = 'waiting'",
+        postgresql_include=["queue_id", "assignee_id"],
     )
     op.create_table(
         "deal_events",
