@@ -1,4 +1,4 @@
-import { matchesInboxQuery } from './inboxQuery';
+import { adjustInboxCounts, matchesInboxQuery } from './inboxQuery';
 import { buildConversation, USER_ID } from '../../test/factories';
 
 test.each([
@@ -18,4 +18,14 @@ test.each([
   const conversation = buildConversation({ queue_id: queueId });
 
   expect(matchesInboxQuery(conversation, { without_queue: true }, USER_ID)).toBe(expected);
+});
+
+test.each([
+  [999, 998],
+  [1000, 1000],
+])('a removal changes a queue count of %d to %d', (count, expectedCount) => {
+  const counts = { mine: 0, queue: count, all: count, unread: 0, has_conversations: true };
+  const previous = buildConversation({ status: 'waiting' });
+
+  expect(adjustInboxCounts(counts, { previous }, USER_ID).queue).toBe(expectedCount);
 });

@@ -1,8 +1,11 @@
 // The server's rules for GET /conversations, so that a changed conversation moves between cached
 // lists without a request.
 
-import type { Conversation, InboxCounts, InboxQuery } from './conversations';
+import type { Conversation, InboxCounts, InboxQuery, InboxTab } from './conversations';
 import type { User } from './users';
+
+/** The server stops counting a tab's conversations at one more than this. */
+export const MAX_EXACT_TAB_COUNT = 999;
 
 /** Search and the status, agent and resolution filters ignore `tab`. */
 export function getEffectiveTab(query: InboxQuery): InboxQuery['tab'] {
@@ -55,11 +58,15 @@ export function adjustInboxCounts(
     return Math.max(0, count - countMatch(change.previous) + countMatch(change.current));
   }
 
+  function adjustTabCount(tab: InboxTab): number {
+    return counts[tab] > MAX_EXACT_TAB_COUNT ? counts[tab] : adjustCount(counts[tab], { tab });
+  }
+
   return {
     ...counts,
-    mine: adjustCount(counts.mine, { tab: 'mine' }),
-    queue: adjustCount(counts.queue, { tab: 'queue' }),
-    all: adjustCount(counts.all, { tab: 'all' }),
+    mine: adjustTabCount('mine'),
+    queue: adjustTabCount('queue'),
+    all: adjustTabCount('all'),
     unread: adjustCount(counts.unread, { tab: 'mine', unread: true }),
   };
 }

@@ -1,5 +1,10 @@
 import { formatInteger } from './formatInteger';
 
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+export function formatCount(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+  maxCount?: number,
+): string {
+  return `${formatInteger(count, maxCount)} ${count === 1 ? singular : plural}`;
 }

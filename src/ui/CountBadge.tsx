@@ -1,6 +1,7 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Typography } from './Typography';
+import { formatInteger } from '../lib/formatInteger';
 import { useColors } from '../theme/ThemeProvider';
 import { COMPACT_FONT_SCALE, controlSize, radius } from '../theme/tokens';
 
@@ -21,7 +22,7 @@ export function CountBadge({ count, 'aria-label': ariaLabel, style }: Props) {
         color="onPrimary"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
-        {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
+        {formatInteger(count, MAX_COUNT)}
       </Typography>
     </View>
   );

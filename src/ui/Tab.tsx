@@ -10,7 +10,7 @@ const UNDERLINE_HEIGHT = 3;
 
 type Props = Pick<TouchableProps, 'onPress' | 'onLayout' | 'style'> & {
   label: string;
-  count?: number;
+  count?: number | string;
   isSelected: boolean;
 };
 

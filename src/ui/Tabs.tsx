@@ -13,7 +13,7 @@ import { Tab } from './Tab';
 import { spacing } from '../theme/tokens';
 
 type Props<Value extends string> = {
-  options: readonly { value: Value; label: string; count?: number }[];
+  options: readonly { value: Value; label: string; count?: number | string }[];
   value: Value;
   onChange: (value: Value) => void;
   isScrollable?: boolean;

@@ -27,16 +27,18 @@ async def get_context(connection: HTTPConnection) -> AppContext:
 ContextDep = Annotated[AppContext, Depends(get_context)]
 
 
-async def _get_now(context: ContextDep) -> datetime:
-    return context.clock()
+# The dependencies below call get_context themselves. FastAPI resolves a nested dependency again at
+# each use, which would take as long as the authentication query.
+async def _get_now(connection: HTTPConnection) -> datetime:
+    return (await get_context(connection)).clock()
 
 
 NowDep = Annotated[datetime, Depends(_get_now)]
 ClientAddressDep = Annotated[str, Depends(get_client_address)]
 
 
-async def _open_session(context: ContextDep) -> AsyncIterator[AsyncSession]:
-    async with open_transaction(context) as session:
+async def _open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    async with open_transaction(await get_context(connection)) as session:
         yield session
 
 
@@ -52,14 +54,11 @@ TokenDep = Annotated[str, Depends(_get_token)]
 
 
 async def _authorize_request(
-    request: Request,
-    security_scopes: SecurityScopes,
-    token: TokenDep,
-    session: SessionDep,
-    context: ContextDep,
+    request: Request, security_scopes: SecurityScopes, credentials: BearerDep, session: SessionDep
 ) -> User:
+    context = await get_context(request)
     now = context.clock()
-    user = await authenticate_token(session, context.settings, token, now)
+    user = await authenticate_token(session, context.settings, await _get_token(credentials), now)
     context.user_rate_limiter.count_request(user.id, now)
     [min_role] = security_scopes.scopes
     require_role(user, Role(min_role))

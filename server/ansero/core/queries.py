@@ -1,10 +1,10 @@
 """Look-ups scoped to a company. Another company's record and an archived one are not found."""
 
 from collections.abc import Collection
-from typing import TypeVar
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.core.errors import NotFoundError
@@ -18,6 +18,11 @@ def select_records(model: type[RecordT], company_id: UUID) -> Select[RecordT]:
     if issubclass(model, Archivable):
         return statement.where(model.archived_at.is_(None))
     return statement
+
+
+def select_capped_count(statement: Select[*tuple[Any, ...]], max_count: int) -> Select[int]:
+    """Count the statement's rows, and stop reading at max_count."""
+    return select(func.count()).select_from(statement.limit(max_count).subquery())
 
 
 async def get_records(

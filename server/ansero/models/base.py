@@ -88,10 +88,10 @@ class PydanticJson(TypeDecorator[Any]):
     def __init__(self, value_type: Any) -> None:
         super().__init__(none_as_null=True)
         self.value_type = value_type
-        self._adapter = TypeAdapter(value_type | None)
+        self._adapter = TypeAdapter(value_type)
 
     def process_result_value(self, value: Any, dialect: Dialect) -> Any:
-        return self._adapter.validate_python(value)
+        return None if value is None else self._adapter.validate_python(value)
 
 
 def create_search_index(table_name: str) -> Index:

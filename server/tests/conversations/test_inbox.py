@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from ansero.core.enums import ConversationStatus
-from tests.support.api import get_json, list_conversation_ids, list_conversations
+from tests.support.api import get_conversation, get_json, list_conversation_ids, list_conversations
 from tests.support.clock import START_TIME
 from tests.support.factories import create_conversation, create_tag
 from tests.support.statements import record_statements
@@ -96,6 +96,12 @@ async def test_pages_cover_conversations_with_equal_timestamps(
     second = await get_json(admin_client, "/conversations", tab=tab, cursor=first["next_cursor"])
 
     assert sorted(item["id"] for item in first["items"] + second["items"]) == sorted(expected_ids)
+
+
+async def test_listed_conversation_equals_fetched_conversation(agent_client, conversation):
+    [item] = await list_conversations(agent_client)
+
+    assert item == await get_conversation(agent_client, conversation)
 
 
 @pytest.mark.usefixtures("conversation", "waiting_conversation", "hidden_conversation")

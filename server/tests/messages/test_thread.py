@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.api import get_thread
 from tests.support.factories import create_message
+from tests.support.media import send_media, upload_media
 from tests.support.statements import record_statements
 
 
@@ -65,6 +66,21 @@ async def test_statement_count_does_not_depend_on_page_size(agent_client, conver
         await get_thread(agent_client, conversation, limit=100)
 
     assert len(large_page_statements) == len(small_page_statements)
+
+
+async def test_page_embeds_same_media_and_quote_as_send_response(
+    agent_client, session, conversation
+):
+    quoted_message = await create_message(session, conversation)
+    media = await upload_media(agent_client)
+    response = await send_media(
+        agent_client, conversation, media, direction="note", reply_to_id=str(quoted_message.id)
+    )
+
+    note, _ = (await get_thread(agent_client, conversation))["items"]
+
+    assert note == response.json()
+    assert (note["media_url"], note["reply_to"]["body"]) == (media["url"], "Hello")
 
 
 async def test_malformed_cursor_is_refused(agent_client, conversation):

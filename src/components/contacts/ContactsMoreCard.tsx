@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ContactRound from 'lucide-react-native/icons/contact-round';
 
 import { useContactCount } from '../../hooks/contacts/useContactCount';
-import { formatCount } from '../../lib/formatCount';
+import { formatContactCount } from '../../lib/formatContactCount';
 import { MoreCard } from '../more/MoreCard';
 
 export function ContactsMoreCard() {
@@ -13,9 +13,7 @@ export function ContactsMoreCard() {
       icon={ContactRound}
       hue="cyan"
       title="Contacts"
-      figure={
-        contactCount === undefined ? undefined : formatCount(contactCount, 'person', 'people')
-      }
+      figure={contactCount === undefined ? undefined : formatContactCount(contactCount)}
       onPress={() => navigation.navigate('Contacts')}
     />
   );

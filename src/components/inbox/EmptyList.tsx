@@ -3,6 +3,7 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import SearchX from 'lucide-react-native/icons/search-x';
 
 import { hasFilters } from './filters';
+import { MAX_EXACT_TAB_COUNT } from '../../api/inboxQuery';
 import { useInboxCounts } from '../../hooks/inbox/useInboxCounts';
 import type { InboxQueryState } from '../../hooks/inbox/useInboxQuery';
 import { formatCount } from '../../lib/formatCount';
@@ -50,7 +51,7 @@ export function EmptyList({ inbox }: Props) {
     return (
       <EmptyView
         title="Nothing assigned to you"
-        message={`${formatCount(waitingCount, 'customer is', 'customers are')} waiting in the queue.`}
+        message={`${formatCount(waitingCount, 'customer is', 'customers are', MAX_EXACT_TAB_COUNT)} waiting in the queue.`}
         action={{ label: 'Open the queue', onPress: () => inbox.setTab('queue') }}
       />
     );

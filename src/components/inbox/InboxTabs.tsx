@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { InboxQuery, InboxTab } from '../../api/conversations';
-import { getEffectiveTab } from '../../api/inboxQuery';
+import { getEffectiveTab, MAX_EXACT_TAB_COUNT } from '../../api/inboxQuery';
 import { useInboxCounts } from '../../hooks/inbox/useInboxCounts';
 import { useIsSupervisor } from '../../hooks/session/useCurrentUser';
 import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { capitalizeText } from '../../lib/capitalizeText';
+import { formatInteger } from '../../lib/formatInteger';
 import { controlSize, spacing } from '../../theme/tokens';
 import { Divider } from '../../ui/Divider';
 import { Tabs } from '../../ui/Tabs';
@@ -22,9 +23,11 @@ export function InboxTabs({ query, onChange }: Props) {
 
   if (tab) {
     const tabs: InboxTab[] = isSupervisor ? ['mine', 'queue', 'all'] : ['mine', 'queue'];
-    const options = tabs.map((value) => {
-      return { value, label: capitalizeText(value), count: counts?.[value] };
-    });
+    const options = tabs.map((value) => ({
+      value,
+      label: capitalizeText(value),
+      count: counts && formatInteger(counts[value], MAX_EXACT_TAB_COUNT),
+    }));
     return <Tabs options={options} value={tab} onChange={onChange} />;
   }
 

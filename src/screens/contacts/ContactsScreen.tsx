@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 import type { Contact } from '../../api/contacts';
 import { ContactDirectory } from '../../components/contacts/ContactDirectory';
 import { useContactCount } from '../../hooks/contacts/useContactCount';
-import { formatCount } from '../../lib/formatCount';
+import { formatContactCount } from '../../lib/formatContactCount';
 
 export function ContactsScreen() {
   const navigation = useNavigation();
@@ -17,7 +17,7 @@ export function ContactsScreen() {
   return (
     <ContactDirectory
       title="Contacts"
-      subtitle={contactCount ? formatCount(contactCount, 'person', 'people') : undefined}
+      subtitle={contactCount ? formatContactCount(contactCount) : undefined}
       onSelect={openContact}
     />
   );

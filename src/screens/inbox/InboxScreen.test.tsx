@@ -23,6 +23,17 @@ test.each([
   expect(screen.getAllByRole('tab')).toHaveLength(tabCount);
 });
 
+test('shows 999+ for a tab count that has reached its maximum', async () => {
+  const server = createFakeServer({ conversations: [buildRow('Marina')] });
+  const counts = { mine: 999, queue: 1000, all: 1000, unread: 0, has_conversations: true };
+  server.addRoutes([defineRoute('get', '/conversations/counts', () => counts)]);
+  await renderInbox(server);
+  await findRow('Marina');
+
+  expect(await screen.findByRole('tab', { name: 'Queue 999+' })).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'Mine 999' })).toBeOnTheScreen();
+});
+
 test('lists the queue by longest wait', async () => {
   const conversations = [buildWaitingRow('Omar', 3), buildWaitingRow('Priya', 18)];
   await renderInbox(createFakeServer({ conversations }));

@@ -1,6 +1,7 @@
 """A token names a session row, so deleting the row revokes the token."""
 
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 from jose import JWTError, jwt
@@ -20,6 +21,7 @@ from ansero.realtime.change_log import record_change
 SESSION_LIFETIME = timedelta(days=30)
 LAST_USED_RESOLUTION = timedelta(minutes=2)
 ALGORITHM = "HS256"
+MAX_CACHED_TOKEN_COUNT = 1024
 
 SELECT_SESSION_USER = (
     select(User, UserSession.last_used_at)
@@ -28,7 +30,7 @@ SELECT_SESSION_USER = (
 )
 
 
-class TokenClaims(BaseModel):
+class TokenClaims(BaseModel, frozen=True):
     user_id: UUID
     session_id: UUID
 
@@ -43,8 +45,14 @@ def create_session_token(
 
 
 def decode_token(settings: Settings, token: str) -> TokenClaims:
+    return _verify_signature(token, derive_key(settings, "session"))
+
+
+@lru_cache(MAX_CACHED_TOKEN_COUNT)
+def _verify_signature(token: str, key: str) -> TokenClaims:
+    """The result cannot become stale: a token holds only ids, with no expiry or permissions."""
     try:
-        claims = jwt.decode(token, derive_key(settings, "session"), algorithms=[ALGORITHM])
+        claims = jwt.decode(token, key, algorithms=[ALGORITHM])
     except JWTError as error:
         raise UnauthenticatedError("bearer token is missing or invalid") from error
     return TokenClaims.model_validate(claims)

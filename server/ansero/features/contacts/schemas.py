@@ -7,6 +7,8 @@ from pydantic import Field, StringConstraints
 from ansero.core.enums import Channel
 from ansero.core.schemas import Name, PageQuery, RequestModel, ResponseModel
 
+MAX_TOTAL_COUNT = 10_000
+
 Notes = Annotated[str, StringConstraints(strip_whitespace=True, max_length=5000)]
 TypedPhone = Annotated[
     str,
@@ -59,7 +61,7 @@ class ContactRead(ContactSummary):
 
 
 class ContactCount(ResponseModel):
-    total_count: int
+    total_count: int = Field(le=MAX_TOTAL_COUNT, description="Counting stops at the maximum.")
 
 
 class ContactDeletionPreview(ResponseModel):

@@ -1,19 +1,30 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, tuple_
+from sqlalchemy import tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.core.enums import EventType, MessageType
 from ansero.core.pagination import CursorCodec
 from ansero.core.phones import get_phone_variants, parse_phone
-from ansero.core.queries import find_record_by_client_id, lock_record, select_records
+from ansero.core.queries import (
+    find_record_by_client_id,
+    lock_record,
+    select_capped_count,
+    select_records,
+)
 from ansero.core.schemas import Page
 from ansero.core.transactions import flush_unique
 from ansero.features.contacts.errors import DuplicatePhoneError
 from ansero.features.contacts.fields import set_contact_name, set_contact_phone
 from ansero.features.contacts.identities import find_contact_by_phone
-from ansero.features.contacts.schemas import ContactCreate, ContactQuery, ContactRead, ContactUpdate
+from ansero.features.contacts.schemas import (
+    MAX_TOTAL_COUNT,
+    ContactCreate,
+    ContactQuery,
+    ContactRead,
+    ContactUpdate,
+)
 from ansero.features.contacts.search import build_contact_search_condition
 from ansero.features.media.access import get_attachable_media
 from ansero.features.media.erasure import release_media
@@ -48,8 +59,8 @@ async def list_contacts(
 
 
 async def count_contacts(session: AsyncSession, company_id: UUID) -> int:
-    statement = select_records(Contact, company_id).with_only_columns(func.count())
-    return (await session.scalars(statement)).one()
+    contacts = select_records(Contact, company_id).with_only_columns(Contact.company_id)
+    return (await session.scalars(select_capped_count(contacts, MAX_TOTAL_COUNT))).one()
 
 
 async def create_contact(

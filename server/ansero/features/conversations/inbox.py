@@ -1,37 +1,82 @@
+"""Inbox pages and tab counts. Statements are built once: building costs as much as running."""
+
 from datetime import datetime
+from itertools import chain
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, func, select, tuple_
+from sqlalchemy import JSON, ColumnElement, Select, bindparam, exists, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import Bundle
+from sqlalchemy.orm import InstrumentedAttribute
 
 from ansero.core.enums import ConversationStatus, Role
 from ansero.core.pagination import CursorCodec
+from ansero.core.queries import select_capped_count
+from ansero.core.rows import fetch_rows, get_schema_columns
 from ansero.core.schemas import Page
 from ansero.features.auth.roles import require_role
 from ansero.features.contacts.schemas import ContactSummary
 from ansero.features.conversations.schemas import (
+    MAX_TAB_COUNT,
     ConversationRead,
     InboxCounts,
     InboxQuery,
     InboxTab,
 )
 from ansero.features.conversations.search import find_matches
-from ansero.features.conversations.visibility import build_visibility_condition
+from ansero.features.conversations.visibility import (
+    IS_VISIBLE_TO_VIEWER,
+    VIEWER,
+    build_viewer_parameters,
+)
 from ansero.models.contacts import Contact
 from ansero.models.conversations import Conversation
 from ansero.models.users import User
 
+RowSelect = Select[*tuple[Any, ...]]
+
 CURSOR_CODEC = CursorCodec(tuple[datetime, UUID])
 
 IS_UNRESOLVED = Conversation.status != ConversationStatus.RESOLVED
+IS_MINE = (Conversation.status == ConversationStatus.OPEN) & (Conversation.assignee_id == VIEWER.id)
+TAB_CONDITIONS = {
+    InboxTab.MINE: IS_MINE,
+    InboxTab.QUEUE: Conversation.status == ConversationStatus.WAITING,
+    InboxTab.ALL: IS_UNRESOLVED,
+}
 
-# Selecting columns instead of entities halves the time that a page takes.
-SELECT_ROWS: Select[*tuple[Any, ...]] = select(
-    *(column for column in Conversation.__table__.c if column.key in ConversationRead.model_fields),
-    Bundle("contact", *(Contact.__table__.c[name] for name in ContactSummary.model_fields)),
+CONTACT_FIELDS = [(column.key, column) for column in get_schema_columns(Contact, ContactSummary)]
+SELECT_ROWS: RowSelect = select(
+    *get_schema_columns(Conversation, ConversationRead),
+    func.json_build_object(*chain(*CONTACT_FIELDS), type_=JSON).label("contact"),
 ).join_from(Conversation, Contact)
+
+
+def _get_sort_column(tab: InboxTab | None) -> InstrumentedAttribute[Any]:
+    return Conversation.waiting_since if tab == InboxTab.QUEUE else Conversation.last_message_at
+
+
+def _apply_tab(statement: RowSelect, tab: InboxTab | None) -> RowSelect:
+    """Keep what the viewer sees in tab: longest wait first in the queue, otherwise newest first."""
+    sort_key = [_get_sort_column(tab), Conversation.id]
+    order = sort_key if tab == InboxTab.QUEUE else [column.desc() for column in sort_key]
+    statement = statement.where(IS_VISIBLE_TO_VIEWER).order_by(*order)
+    return statement.where(TAB_CONDITIONS[tab]) if tab else statement
+
+
+SELECT_PAGE_BY_TAB = {
+    tab: _apply_tab(SELECT_ROWS, tab).limit(bindparam("row_limit")) for tab in [None, *InboxTab]
+}
+SELECT_COUNTS = select(
+    *(
+        select_capped_count(_apply_tab(select(Conversation.id), tab), MAX_TAB_COUNT).label(tab)
+        for tab in InboxTab
+    ),
+    select(func.count())
+    .where(IS_VISIBLE_TO_VIEWER, IS_MINE, Conversation.unread > 0)
+    .label("unread"),
+    exists().where(IS_VISIBLE_TO_VIEWER).label("has_conversations"),
+)
 
 
 async def list_conversations(
@@ -42,59 +87,39 @@ async def list_conversations(
     search_query = query.q.strip()
     ignores_tab = search_query or query.status or query.assignee_id or query.resolved_since
     tab = None if ignores_tab else query.tab
-    conditions = [build_visibility_condition(user), *_build_filter_conditions(query)]
-    if tab:
-        conditions.append(_build_tab_condition(tab, user))
+    row_limit = query.limit + 1
 
-    is_longest_wait_first = tab == InboxTab.QUEUE
-    sort_column = (
-        Conversation.waiting_since if is_longest_wait_first else Conversation.last_message_at
-    )
+    conditions = _build_filter_conditions(query)
     if query.cursor:
-        sort_key = tuple_(sort_column, Conversation.id)
-        cursor_key = CURSOR_CODEC.decode_cursor(query.cursor)
-        conditions.append(sort_key > cursor_key if is_longest_wait_first else sort_key < cursor_key)
-
+        conditions.append(_build_cursor_condition(tab, query.cursor))
     matches = {}
     if search_query:
-        matches = await find_matches(session, user, conditions, search_query, query.limit + 1)
+        matches = await find_matches(session, user, conditions, search_query, row_limit)
         conditions = [Conversation.id.in_(matches)]
 
-    order = [sort_column, Conversation.id]
-    statement = (
-        SELECT_ROWS.where(*conditions)
-        .order_by(*(column if is_longest_wait_first else column.desc() for column in order))
-        .limit(query.limit + 1)
-    )
+    statement = SELECT_PAGE_BY_TAB[tab]
+    if conditions:
+        statement = statement.where(*conditions)
+    parameters = {"row_limit": row_limit, **build_viewer_parameters(user)}
     rows, next_cursor = CURSOR_CODEC.split_page(
-        (await session.execute(statement)).mappings().all(),
+        await fetch_rows(session, statement, parameters),
         query.limit,
-        lambda row: (row[sort_column.key], row["id"]),
+        lambda row: (row[_get_sort_column(tab).key], row["id"]),
     )
-    items = [{**row, "search_match": matches.get(row["id"])} for row in rows]
-    return Page[ConversationRead](items=items, next_cursor=next_cursor)
+    for row in rows:
+        row["search_match"] = matches.get(row["id"])
+    return Page[ConversationRead](items=rows, next_cursor=next_cursor)
 
 
 async def count_conversations(session: AsyncSession, user: User) -> InboxCounts:
-    is_visible = build_visibility_condition(user)
-    is_mine = _build_tab_condition(InboxTab.MINE, user)
-    statement = select(
-        *(func.count().filter(_build_tab_condition(tab, user)).label(tab) for tab in InboxTab),
-        func.count().filter(is_mine, Conversation.unread > 0).label("unread"),
-        exists().where(is_visible).correlate(None).label("has_conversations"),
-    ).where(is_visible, IS_UNRESOLVED)
-    return InboxCounts.model_validate((await session.execute(statement)).mappings().one())
+    [counts] = await fetch_rows(session, SELECT_COUNTS, build_viewer_parameters(user))
+    return InboxCounts.model_validate(counts)
 
 
-def _build_tab_condition(tab: InboxTab, user: User) -> ColumnElement[bool]:
-    match tab:
-        case InboxTab.MINE:
-            is_open = Conversation.status == ConversationStatus.OPEN
-            return is_open & (Conversation.assignee_id == user.id)
-        case InboxTab.QUEUE:
-            return Conversation.status == ConversationStatus.WAITING
-        case InboxTab.ALL:
-            return IS_UNRESOLVED
+def _build_cursor_condition(tab: InboxTab | None, cursor: str) -> ColumnElement[bool]:
+    sort_key = tuple_(_get_sort_column(tab), Conversation.id)
+    cursor_key = CURSOR_CODEC.decode_cursor(cursor)
+    return sort_key > cursor_key if tab == InboxTab.QUEUE else sort_key < cursor_key
 
 
 def _build_filter_conditions(query: InboxQuery) -> list[ColumnElement[bool]]:

@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum, auto
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
@@ -10,6 +11,9 @@ from ansero.core.schemas import PageQuery, RequestModel, ResponseModel, Sequence
 from ansero.features.contacts.schemas import ContactSummary
 
 MAX_FILTER_VALUE_COUNT = 100
+MAX_TAB_COUNT = 1000
+
+TabCount = Annotated[int, Field(le=MAX_TAB_COUNT, description="Counting stops at the maximum.")]
 
 
 class InboxTab(StrEnum):
@@ -100,9 +104,9 @@ class ConversationRead(ResponseModel):
 
 
 class InboxCounts(ResponseModel):
-    mine: int
-    queue: int
-    all: int
+    mine: TabCount
+    queue: TabCount
+    all: TabCount
     unread: int = Field(description="The user's open conversations that have unread messages.")
     has_conversations: bool = Field(description="Whether the user can see any, even resolved.")
 

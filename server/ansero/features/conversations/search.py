@@ -15,6 +15,7 @@ from ansero.core.search_text import build_search_term
 from ansero.features.contacts.search import build_contact_search_condition
 from ansero.features.conversations.excerpts import build_excerpt
 from ansero.features.conversations.schemas import SearchMatch
+from ansero.features.conversations.visibility import build_visibility_condition
 from ansero.models.contacts import Contact
 from ansero.models.conversations import Conversation
 from ansero.models.messages import Message
@@ -36,6 +37,8 @@ async def find_matches(
     query: str,
     limit: int,
 ) -> Matches:
+    """Return up to limit of the newest conversations that user may see and that meet conditions."""
+    conditions = [build_visibility_condition(user), *conditions]
     recent_matches = await _match_conversations(
         session, conditions, query, limit, candidate_limit=RECENT_CONVERSATION_COUNT
     )

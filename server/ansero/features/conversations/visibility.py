@@ -46,10 +46,9 @@ def _build_access_condition(
     )
 
 
-# For statements that are built once. Its parameters come from build_viewer_parameters.
-IS_VISIBLE_TO_VIEWER = build_visibility_condition(
-    User(**{name: bindparam(f"viewer_{name}") for name in VIEWER_FIELDS})
-)
+# For statements that are built once. Their parameters come from build_viewer_parameters.
+VIEWER = User(**{name: bindparam(f"viewer_{name}") for name in VIEWER_FIELDS})
+IS_VISIBLE_TO_VIEWER = build_visibility_condition(VIEWER)
 
 # A column for any statement that selects from conversations.
 VIEWER_IDS: ColumnElement[list[UUID]] = func.array(
