@@ -9,18 +9,19 @@ import {
   swipeLeft,
 } from './support/inbox';
 
-test('finds a contact without accents and by a punctuated phone', async ({
-  page,
-  app,
-  company,
-  customer,
-}) => {
+test('finds a contact without accents', async ({ page, app, company, customer }) => {
   await company.createCustomer('João Pereira').sendMessage('Hello');
   await customer.sendMessage('Hello');
   await app.signIn(company.agent);
 
   await searchInbox(page, 'joao');
   await expect(getRows(page)).toHaveText([/João Pereira/]);
+});
+
+test('finds a contact by a punctuated phone', async ({ page, app, company, customer }) => {
+  await company.createCustomer('João Pereira').sendMessage('Hello');
+  await customer.sendMessage('Hello');
+  await app.signIn(company.agent);
 
   await searchInbox(page, customer.id.replace(/\+1(\d{3})(\d{3})/, '($1) $2-'));
   await expect(getRows(page)).toHaveText([/Marina Costa.*\+1 628/]);

@@ -2,12 +2,10 @@ import { longPress } from './support/app';
 import { fillFields, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { chooseTile } from './support/media';
-import { chooseMessageAction, getBubble, openConversation } from './support/thread';
+import { chooseMessageAction, getBubble } from './support/thread';
 
-test.beforeEach(async ({ page, app, company, customer }) => {
-  await customer.startConversation('I need a visit', company.agent);
-  await app.signIn(company.agent);
-  await openConversation(page, customer.name);
+test.beforeEach(async ({ page, openNewConversation }) => {
+  await openNewConversation('I need a visit');
   await chooseMessageAction(getBubble(page, 'I need a visit'), 'Reply');
   await chooseTile(page, 'Interactive');
   await page.getByRole('radio', { name: 'List' }).click();

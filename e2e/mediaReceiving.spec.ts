@@ -1,13 +1,9 @@
 import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { buildPdf, buildPhoto, buildVideo, buildVoiceNote } from './support/media';
-import { chooseMessageAction, openConversation, sendText } from './support/thread';
+import { chooseMessageAction, sendText } from './support/thread';
 
-test.beforeEach(async ({ page, app, company, customer }) => {
-  await customer.startConversation('Hello', company.agent);
-  await app.signIn(company.agent);
-  await openConversation(page, customer.name);
-});
+test.beforeEach(({ openNewConversation }) => openNewConversation('Hello'));
 
 test('plays a voice note from the tapped position', async ({ page, customer }) => {
   await customer.sendFile('audio', await buildVoiceNote());

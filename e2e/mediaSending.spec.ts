@@ -1,8 +1,9 @@
 import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
+  addTeamSticker,
   attachFiles,
-  buildLogo,
+  buildGif,
   buildOversizedPdf,
   buildPdf,
   buildPhoto,
@@ -10,17 +11,13 @@ import {
   buildVideo,
   chooseTile,
   listReceivedMimeTypes,
-  pickFiles,
+  startRecording,
+  takePhoto,
 } from './support/media';
 import { urls } from './support/servers';
 import { getBubble, getComposerInput, openConversation, sendText } from './support/thread';
 
-test.beforeEach(async ({ page, app, company, customer }) => {
-  await customer.startConversation('Hello', company.agent);
-  await app.signIn(company.agent);
-  await openConversation(page, customer.name);
-  await expect(getBubble(page, 'Hello')).toBeVisible();
-});
+test.beforeEach(({ openNewConversation }) => openNewConversation('Hello'));
 
 test('sends a photo and a video with one caption', async ({ page, customer }) => {
   await attachFiles(page, 'Gallery', buildPhoto(), await buildVideo());
@@ -33,9 +30,7 @@ test('sends a photo and a video with one caption', async ({ page, customer }) =>
 });
 
 test('sends a photo from the camera', async ({ page, customer }) => {
-  await chooseTile(page, 'Camera');
-  await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
-  await getButton(page, 'Take photo').click();
+  await takePhoto(page);
   await getButton(page, 'Done').click();
 
   await getButton(page, 'Send').click();
@@ -44,8 +39,7 @@ test('sends a photo from the camera', async ({ page, customer }) => {
 });
 
 test('sends a reviewed recording to WhatsApp as Ogg Opus', async ({ page, customer }) => {
-  await getButton(page, 'Record voice message').click();
-  await expect(page.getByRole('timer')).not.toHaveText('0:00');
+  await startRecording(page);
   await getButton(page, 'Pause recording').click();
   await getButton(page, 'Review').click();
   await expect(getButton(page, 'Play voice message')).toBeVisible();
@@ -56,8 +50,7 @@ test('sends a reviewed recording to WhatsApp as Ogg Opus', async ({ page, custom
 });
 
 test('keeps a recording as a draft when the user leaves', async ({ page, customer }) => {
-  await getButton(page, 'Record voice message').click();
-  await expect(page.getByRole('timer')).not.toHaveText('0:00');
+  await startRecording(page);
 
   await getButton(page, 'Back').click();
 
@@ -66,14 +59,43 @@ test('keeps a recording as a draft when the user leaves', async ({ page, custome
   await expect(getButton(page, 'Remove Voice message')).toBeVisible();
 });
 
-test('sends a bundled sticker and one that the team added', async ({ page, customer }) => {
+test('sends a bundled sticker', async ({ page, customer }) => {
   await chooseTile(page, 'Sticker');
+
   await getButton(page, 'Thank you sticker').click();
-  await chooseTile(page, 'Sticker');
-  await pickFiles(page, () => getButton(page, 'Add a sticker').click(), [buildLogo()]);
+
+  await expect.poll(() => listReceivedMimeTypes(customer)).toEqual(['image/webp']);
+});
+
+test('sends a sticker that the team added', async ({ page, customer }) => {
+  await addTeamSticker(page);
+
   await getButton(page, 'Team sticker 1').click();
 
-  await expect.poll(() => listReceivedMimeTypes(customer)).toEqual(['image/webp', 'image/webp']);
+  await expect.poll(() => listReceivedMimeTypes(customer)).toEqual(['image/webp']);
+});
+
+test('shows the first frame of a video that has not been uploaded', async ({ page }) => {
+  await attachFiles(page, 'Gallery', await buildVideo());
+
+  await expect(getButton(page, 'Preview Video').locator('img')).toBeVisible();
+});
+
+test('uploads a GIF with its animation', async ({ page }) => {
+  await attachFiles(page, 'Gallery', buildGif());
+  const upload = page.waitForResponse(
+    (response) => response.request().method() === 'POST' && response.url().includes('/media?'),
+  );
+
+  await getButton(page, 'Send').click();
+
+  expect(await (await upload).json()).toMatchObject({ mime_type: 'image/gif' });
+});
+
+test('warns that WhatsApp shows a GIF as a still photo', async ({ page }) => {
+  await attachFiles(page, 'Gallery', buildGif());
+
+  await expect(page.getByText('This channel shows a GIF as a still photo.')).toBeVisible();
 });
 
 test('sends an attachment that was queued before a restart', async ({ page, app, customer }) => {

@@ -9,18 +9,9 @@ import {
 import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { attachFiles, buildPhoto } from './support/media';
-import {
-  chooseMessageAction,
-  getBubble,
-  getComposerInput,
-  openConversation,
-} from './support/thread';
+import { chooseMessageAction, getBubble, getComposerInput } from './support/thread';
 
-test.beforeEach(async ({ page, app, company, customer }) => {
-  await customer.startConversation('Hello', company.agent);
-  await app.signIn(company.agent);
-  await openConversation(page, customer.name);
-});
+test.beforeEach(({ openNewConversation }) => openNewConversation('Hello'));
 
 test('a photo is scheduled with its caption', async ({ page, company }) => {
   await attachFiles(page, 'Gallery', buildPhoto());

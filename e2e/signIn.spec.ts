@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { submitSignIn } from './support/inbox';
 
-test('signs in after a wrong password and stays signed in', async ({ page, app, emptyCompany }) => {
+test('signs in after a wrong password', async ({ page, app, emptyCompany }) => {
   const { email } = emptyCompany.admin;
   await app.launch();
   await submitSignIn(page, email, 'wrong-password');
@@ -9,8 +9,15 @@ test('signs in after a wrong password and stays signed in', async ({ page, app, 
 
   await submitSignIn(page, ` ${email.toUpperCase()} `);
   await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
+});
+
+test('stays signed in after a restart', async ({ page, app, emptyCompany }) => {
+  await app.launch();
+  await submitSignIn(page, emptyCompany.admin.email);
+  await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
 
   await app.launch();
+
   await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
 });
 

@@ -1,21 +1,11 @@
 import { longPress } from './support/app';
 import { expect, test } from './support/fixtures';
-import {
-  chooseMessageAction,
-  getBubble,
-  openConversation,
-  sendText,
-  swipeRight,
-} from './support/thread';
+import { chooseMessageAction, getBubble, sendText, swipeRight } from './support/thread';
 
 const QUESTION = 'Is Friday free?';
 const QUESTION_NAME = `Marina Costa: ${QUESTION}`;
 
-test.beforeEach(async ({ page, app, company, customer }) => {
-  await customer.startConversation(QUESTION, company.agent);
-  await app.signIn(company.agent);
-  await openConversation(page, customer.name);
-});
+test.beforeEach(({ openNewConversation }) => openNewConversation(QUESTION));
 
 test('a swipe quotes the message in the reply that the customer receives', async ({
   page,

@@ -62,6 +62,11 @@ export async function sendText(text: string): Promise<void> {
   await pressButton(/^(Send|Add note|Save)$/);
 }
 
+export async function confirmDeletion(): Promise<void> {
+  await screen.findByText('Delete this message?');
+  await fireEventAsync.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1)!);
+}
+
 /** "React" opens the long-press menu. */
 export async function runBubbleAction(name: RegExp, actionName: string): Promise<void> {
   const bubble = await findBubble(name);

@@ -44,6 +44,7 @@ export function createFakeMediaServices(server: FakeServer) {
       pickFromGallery: async () => pickedFiles.splice(0),
       pickDocuments: async () => pickedFiles.splice(0),
       compressImage: async (file) => file,
+      createVideoPoster: async (videoUri) => `${videoUri}.jpg`,
       loadAssetUri: async () => 'file:///asset.png',
     },
     microphone: { isDenied: async () => false, requestAccess: async () => true },

@@ -5,6 +5,7 @@ import { createMemoryStorage } from './memoryStorage';
 import { createFakePush } from '../dev/fakePush';
 import { type AppContextValue, loadAppContext } from '../src/providers/AppContext';
 import type { Services } from '../src/services/Services';
+import { PhoneStyledTextInput } from '../src/services/styledTextInput';
 import type { Runtime } from '../src/sync/runtime';
 
 export type FakePhone = ReturnType<typeof createFakePhone>;
@@ -37,6 +38,7 @@ export function createFakePhone(server: FakeServer, serviceOverrides: Partial<Se
     secureStorage: createMemoryStorage(),
     dateTimePicker: fakeDateTimePicker,
     push: push.service,
+    StyledTextInput: PhoneStyledTextInput,
     subscribeToNetwork: (listener) => {
       listener(hasNetwork);
       networkListeners.add(listener);

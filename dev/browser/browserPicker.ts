@@ -9,4 +9,14 @@ export const browserPicker: PickerService = {
       ...file,
       durationMs: file.durationMs && file.durationMs * 1000,
     })),
+
+  createVideoPoster: async (videoUri) => {
+    const video = Object.assign(document.createElement('video'), { src: videoUri, muted: true });
+    await video.play();
+    video.pause();
+    const size = { width: video.videoWidth, height: video.videoHeight };
+    const canvas = Object.assign(document.createElement('canvas'), size);
+    canvas.getContext('2d')?.drawImage(video, 0, 0);
+    return canvas.toDataURL('image/jpeg');
+  },
 };

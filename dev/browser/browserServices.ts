@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserDateTimePicker } from './browserDateTimePicker';
 import { browserFiles } from './browserFiles';
 import { browserPicker } from './browserPicker';
+import { BrowserStyledTextInput } from './browserStyledTextInput';
 import { copyText } from '../../src/components/common/copyText';
 import { phoneMicrophone } from '../../src/services/phoneAudio';
 import type { Services } from '../../src/services/Services';
@@ -19,6 +20,7 @@ export const browserServices: Partial<Services> = {
       (await navigator.permissions.query({ name: 'microphone' })).state === 'denied',
   },
   dateTimePicker: browserDateTimePicker,
+  StyledTextInput: BrowserStyledTextInput,
   shareText: copyText,
   setNativeColorScheme: (scheme) => {
     document.documentElement.style.colorScheme = scheme === 'system' ? 'light dark' : scheme;

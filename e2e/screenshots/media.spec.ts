@@ -1,25 +1,24 @@
 import { getButton } from '../support/controls';
 import {
+  addTeamSticker,
   attachFiles,
-  buildLogo,
+  buildGif,
   buildOversizedPdf,
   buildPdf,
   buildPhoto,
   buildTruncatedPdf,
   buildVideo,
   buildVoiceNote,
-  chooseTile,
-  pickFiles,
+  startRecording,
+  takePhoto,
 } from '../support/media';
 import { expect, test } from '../support/scenes';
 import { urls } from '../support/servers';
-import { getBubble, getComposerInput, openConversation } from '../support/thread';
+import { closeSheet, getBubble, getComposerInput } from '../support/thread';
 
-test.beforeEach(async ({ page, app, company, customer }) => {
-  await customer.startConversation('Hi! I have a few things to show you.', company.agent);
-  await app.signIn(company.agent);
-  await openConversation(page, customer.name);
-});
+test.beforeEach(({ openNewConversation }) =>
+  openNewConversation('Hi! I have a few things to show you.'),
+);
 
 test('received media', async ({ page, app, customer, capture }) => {
   await customer.sendFile('image', buildPhoto(), 'Here’s the X-ray you asked for');
@@ -46,8 +45,11 @@ test('received media', async ({ page, app, customer, capture }) => {
 
   const location = { latitude: 37.7955, longitude: -122.3937, name: 'Ferry Building' };
   await customer.sendMessage(null, { type: 'location', location });
-  const contact_card = { name: 'Paulo Costa', phones: ['+1 415-555-0114'] };
+  const contact_card = { name: 'Paulo Costa', phones: ['+1 415-555-0114', '+1 415-555-0115'] };
   await customer.sendMessage(null, { type: 'contact_card', contact_card });
+  await getButton(page, '+1 415-555-0115').click();
+  await capture('media-cards-toast');
+
   await customer.sendMessage(null, { type: 'unsupported' });
   const referral = {
     kind: 'ad' as const,
@@ -64,14 +66,12 @@ test('received media', async ({ page, app, customer, capture }) => {
 test('composing media', async ({ page, capture }) => {
   await getButton(page, 'Add to message').click();
   await capture('media-add-sheet', { small: true });
-  await getButton(page, 'Sticker').click();
-  await pickFiles(page, () => getButton(page, 'Add a sticker').click(), [buildLogo()]);
-  await expect(getButton(page, 'Team sticker 1')).toBeVisible();
+  await closeSheet(page);
+  await addTeamSticker(page);
   await capture('media-stickers');
   await getButton(page, 'Hello sticker').click();
 
-  await getButton(page, 'Record voice message').click();
-  await expect(page.getByRole('timer')).toHaveText(/0:0[3-9]/);
+  await startRecording(page);
   await capture('media-recording', { small: true });
   await getButton(page, 'Pause recording').click();
   await capture('media-recording-paused', { small: true });
@@ -80,10 +80,7 @@ test('composing media', async ({ page, capture }) => {
   await capture('media-recording-review');
   await getButton(page, 'Send').click();
 
-  await chooseTile(page, 'Camera');
-  await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
-  await getButton(page, 'Take photo').click();
-  await expect(getButton(page, 'Done')).toBeVisible();
+  await takePhoto(page);
   await capture('media-camera');
   await getButton(page, 'Done').click();
   await getButton(page, 'Remove Photo').click();
@@ -113,6 +110,16 @@ test('unsent media', async ({ page, capture }) => {
   await getButton(page, 'Send').click();
   await expect(getButton(page, 'Cancel upload')).toBeVisible();
   await capture('media-uploading');
+});
+
+test('unsent video and GIF', async ({ page, app, capture }) => {
+  await app.goOffline();
+  await attachFiles(page, 'Gallery', await buildVideo(), buildGif());
+  await expect(page.getByText('as a still photo')).toBeVisible();
+  await capture('media-staged-video', { small: true });
+  await getButton(page, 'Send').click();
+  await expect(getButton(page, 'Open photo')).toBeVisible();
+  await capture('media-queued');
 });
 
 test.describe('without permissions', () => {

@@ -1,23 +1,15 @@
-import type { Page } from '@playwright/test';
-
 import { longPress } from '../support/app';
 import { selectTab } from '../support/inbox';
 import { expect, test } from '../support/scenes';
 import { urls } from '../support/servers';
 import {
   chooseMessageAction,
+  closeSheet,
   getBubble,
   getComposerInput,
   openConversation,
   sendText,
 } from '../support/thread';
-
-/** Playwright scrolls the list when a closing overlay intercepts its next click. */
-async function closeSheet(page: Page): Promise<void> {
-  const closeButton = page.getByRole('button', { name: 'Close' });
-  await closeButton.click();
-  await expect(closeButton).toBeHidden();
-}
 
 test('thread and its overlays', async ({ page, app, demo, capture }) => {
   await app.signIn(demo.admin);
@@ -60,7 +52,7 @@ test('composer modes', async ({ page, app, demo, capture }) => {
   await getComposerInput(page).fill('');
   await capture('composer-note-reply');
   await page.getByRole('button', { name: 'Cancel reply' }).click();
-  await getComposerInput(page).fill('@Cleo please draft the plan. Thanks for the tip, @Be');
+  await getComposerInput(page).fill('@Grace please draft the plan. Thanks for the tip, @Be');
   await capture('composer-note', { small: true });
 });
 

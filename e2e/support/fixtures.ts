@@ -3,6 +3,7 @@ import { test as base, type BrowserContext, expect } from '@playwright/test';
 import { type App, installApp } from './app';
 import { type Company, createCompany, createEmptyCompany, type EmptyCompany } from './company';
 import type { Customer } from './customer';
+import { getBubble, openConversation } from './thread';
 
 type Fixtures = {
   /** The app in `page`. */
@@ -15,6 +16,8 @@ type Fixtures = {
   emptyCompany: EmptyCompany;
   /** Marina Costa, who has not yet written to `company`. */
   customer: Customer;
+  /** `customer` writes `text`, and `company.agent` is assigned, signs in and opens the thread. */
+  openNewConversation: (text: string) => Promise<void>;
 };
 
 export const test = base.extend<Fixtures>({
@@ -31,6 +34,13 @@ export const test = base.extend<Fixtures>({
   company: async ({}, provide) => provide(await createCompany()),
   emptyCompany: async ({}, provide) => provide(await createEmptyCompany()),
   customer: ({ company }, provide) => provide(company.createCustomer('Marina Costa')),
+  openNewConversation: ({ page, app, company, customer }, provide) =>
+    provide(async (text) => {
+      await customer.startConversation(text, company.agent);
+      await app.signIn(company.agent);
+      await openConversation(page, customer.name);
+      await expect(getBubble(page, text)).toBeVisible();
+    }),
 });
 
 async function expectNoPageError(context: BrowserContext, runTest: () => Promise<void>) {

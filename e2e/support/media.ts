@@ -1,4 +1,4 @@
-import { type Page, test } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 import { execFile } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
@@ -28,6 +28,7 @@ async function saveFile(file: File): Promise<string> {
 
 export const buildPhoto = () => readFile(`${DEMO_DIRECTORY}/x-ray.jpg`, 'x-ray.jpg', 'image/jpeg');
 export const buildLogo = () => readFile('assets/images/icon.png', 'logo.png', 'image/png');
+export const buildGif = () => readFile('e2e/support/animation.gif', 'animation.gif', 'image/gif');
 export const buildPdf = (name = 'Invoice-2041.pdf') =>
   readFile(`${DEMO_DIRECTORY}/Invoice-2041.pdf`, name, 'application/pdf');
 export const buildOversizedPdf = () =>
@@ -50,6 +51,25 @@ export async function pickFiles(page: Page, openPicker: () => Promise<void>, fil
 
 export function attachFiles(page: Page, tile: 'Gallery' | 'Document', ...files: File[]) {
   return pickFiles(page, () => chooseTile(page, tile), files);
+}
+
+export async function takePhoto(page: Page): Promise<void> {
+  await chooseTile(page, 'Camera');
+  await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
+  await getButton(page, 'Take photo').click();
+  await expect(getButton(page, 'Done')).toBeVisible();
+}
+
+/** Leaves the sticker sheet open. */
+export async function addTeamSticker(page: Page): Promise<void> {
+  await chooseTile(page, 'Sticker');
+  await pickFiles(page, () => getButton(page, 'Add a sticker').click(), [buildLogo()]);
+  await expect(getButton(page, 'Team sticker 1')).toBeVisible();
+}
+
+export async function startRecording(page: Page): Promise<void> {
+  await getButton(page, 'Record voice message').click();
+  await expect(page.getByRole('timer')).not.toHaveText('0:00');
 }
 
 /** The media type of each file that reached the customer's app. */

@@ -37,3 +37,10 @@ export async function swipeRight(bubble: Locator): Promise<void> {
   await mouse.move(x + width / 2 + 100, y + height / 2, { steps: 5 });
   await mouse.up();
 }
+
+/** Playwright scrolls the list when a closing overlay intercepts its next click. */
+export async function closeSheet(page: Page): Promise<void> {
+  const closeButton = page.getByRole('button', { name: 'Close' });
+  await closeButton.click();
+  await expect(closeButton).toBeHidden();
+}

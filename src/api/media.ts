@@ -11,6 +11,10 @@ export type Media = Schemas['MediaRead'] & { isLocal?: true };
 export type MediaRule = Schemas['MediaRule'];
 export type Sticker = Schemas['StickerRead'];
 
+export function isGif(media: Media): boolean {
+  return media.type === 'image' && media.mime_type === 'image/gif';
+}
+
 export async function retryMediaDownload(client: ApiClient, mediaId: string): Promise<void> {
   await client.POST('/media/{media_id}/retry', { params: { path: { media_id: mediaId } } });
 }

@@ -43,6 +43,21 @@ export function findMentions(text: string, userIds: string[], shortNames: ShortN
   });
 }
 
+export function listMentionedIds(mentions: Mention[]): string[] {
+  return [...new Set(mentions.map(({ userId }) => userId))];
+}
+
+/** The non-empty parts that make up `text`, in order. */
+export function splitAtMentions(text: string, mentions: Mention[]) {
+  const boundaries = [0, ...mentions.flatMap(({ start, end }) => [start, end])];
+  return boundaries
+    .map((start, index) => ({
+      text: text.slice(start, boundaries[index + 1]),
+      isMention: index % 2 === 1,
+    }))
+    .filter((part) => part.text);
+}
+
 /** The partial mention that ends at the cursor. */
 export function findMentionQuery(text: string, cursorIndex: number): MentionQuery | undefined {
   const match = MENTION_QUERY_PATTERN.exec(text.slice(0, cursorIndex));

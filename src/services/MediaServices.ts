@@ -46,8 +46,10 @@ export type GalleryOptions = { maxCount: number; hasVideos: boolean };
 export type PickerService = {
   pickFromGallery(options: GalleryOptions): Promise<PickedFile[]>;
   pickDocuments(): Promise<PickedFile[]>;
-  /** Resolves to an upright, scaled-down copy without EXIF data. */
+  /** Resolves to an upright, scaled-down copy without EXIF data. A GIF photo keeps its frames. */
   compressImage(file: PickedFile): Promise<PickedFile>;
+  /** Resolves to the URI of a temporary image of the video's first frame. */
+  createVideoPoster(videoUri: string): Promise<string>;
   loadAssetUri(assetModule: number): Promise<string>;
 };
 

@@ -1,6 +1,9 @@
+import type { ComponentType } from 'react';
+
 import type { DateTimePickerService } from './dateTimePicker';
 import type { MediaServices } from './MediaServices';
 import type { PushService } from './PushService';
+import type { StyledTextInputProps } from './styledTextInput';
 
 export type Unsubscribe = () => void;
 
@@ -31,6 +34,7 @@ export type Services = MediaServices & {
   secureStorage: SecureStorage;
   dateTimePicker: DateTimePickerService;
   push: PushService;
+  StyledTextInput: ComponentType<StyledTextInputProps>;
   /** Reports the current state and then every change. */
   subscribeToNetwork(listener: (isConnected: boolean) => void): Unsubscribe;
   subscribeToAppState(listener: (isForeground: boolean) => void): Unsubscribe;

@@ -3,6 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, VideoExportPreset } from 'expo-image-picker';
 
+import { createVideoPoster } from './createVideoPoster';
 import type { PickedFile, PickerService } from './MediaServices';
 
 const MAX_PHOTO_SIDE = 2560;
@@ -42,7 +43,10 @@ export const phonePicker: PickerService = {
     }));
   },
 
-  compressImage: async ({ type, uri, mimeType }) => {
+  compressImage: async (file) => {
+    const { type, uri, mimeType } = file;
+    if (type === 'image' && mimeType === 'image/gif') return { ...file, fileName: 'animation.gif' };
+
     const context = ImageManipulator.manipulate(uri);
     const original = await context.renderAsync();
     const maxSide = type === 'sticker' ? MAX_STICKER_SIDE : MAX_PHOTO_SIDE;
@@ -58,6 +62,8 @@ export const phonePicker: PickerService = {
     return { ...result, type, fileName: `photo.${format}`, mimeType: `image/${format}` };
   },
 
+  createVideoPoster,
+
   loadAssetUri: async (assetModule) => {
     // In an Android release build, fromModule reports a drawable's name as an image's localUri.
     const { name, type, hash, uri } = Asset.fromModule(assetModule);
@@ -68,7 +74,7 @@ export const phonePicker: PickerService = {
 
 /** A format that the server cannot decode, such as AVI or TIFF, is sent as a document. */
 function getFileType(mimeType: string): PickedFile['type'] {
-  if (/^image\/(jpeg|png|webp|heic|heif)$/.test(mimeType)) return 'image';
+  if (/^image\/(jpeg|png|gif|webp|heic|heif)$/.test(mimeType)) return 'image';
   if (/^video\/(mp4|quicktime|3gpp|webm|x-m4v|x-matroska)/.test(mimeType)) return 'video';
   const isAudio = /^audio\/(x-|vnd\.)?(aac|amr|flac|m4a|mp3|mp4|mpeg|ogg|opus|wav|webm)/.test(
     mimeType,

@@ -10,6 +10,7 @@ import { phoneFiles } from './phoneFiles';
 import { phonePicker } from './phonePicker';
 import { phonePush } from './phonePush';
 import type { Services } from './Services';
+import { PhoneStyledTextInput } from './styledTextInput';
 import { openWebSocket } from './webSocket';
 
 // The default would restore the session token from an iOS backup onto another phone.
@@ -29,6 +30,7 @@ export const phoneServices: Services = {
   files: phoneFiles,
   picker: phonePicker,
   push: phonePush,
+  StyledTextInput: PhoneStyledTextInput,
   microphone: phoneMicrophone,
   createAudioPlayer: createPhoneAudioPlayer,
   subscribeToNetwork,

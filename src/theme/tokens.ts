@@ -31,6 +31,7 @@ export const controlSize = {
 export const opacity = { pressed: 0.8, disabled: 0.6 } as const;
 
 export const durationMs = {
+  press: 120,
   fade: 200,
   sheetIn: 260,
   sheetOut: 220,

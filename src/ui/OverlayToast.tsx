@@ -1,19 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { useToastStore } from './toast';
 import { ToastCard } from './ToastCard';
-import { spacing } from '../theme/tokens';
+import { useToastOffset } from './useToastOffset';
 
 /** A copy of the current toast. An Android modal is a separate window that covers ToastHost. */
 export function OverlayToast() {
-  const insets = useSafeAreaInsets();
+  const top = useToastOffset();
   const content = useToastStore((state) => state.content);
   if (!content) return null;
 
   return (
-    <View aria-hidden style={[styles.container, { top: insets.top + spacing.sm }]}>
+    <View aria-hidden style={[styles.container, { top }]}>
       <ToastCard {...content} isVisible onDismiss={() => Toast.hide()} />
     </View>
   );

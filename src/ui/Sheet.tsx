@@ -10,6 +10,7 @@ import { SheetBackground } from './SheetBackground';
 import { SheetContext, type SheetSlots } from './SheetContext';
 import { SheetFooter } from './SheetFooter';
 import { SheetHeader } from './SheetHeader';
+import { useSheetGestureHandlers } from './useSheetGestureHandlers';
 import { durationMs, spacing } from '../theme/tokens';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -53,6 +54,7 @@ export function Sheet({ isOpen, onClosed, isFlush, isFullHeight, children, ...sl
             accessibilityRole="none"
             accessibilityLabel={null}
             enablePanDownToClose
+            gestureEventsHandlersHook={useSheetGestureHandlers}
             enableOverDrag={false}
             overDragResistanceFactor={0}
             enableDynamicSizing={!isFullHeight}

@@ -1,10 +1,9 @@
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import type { ToastContent } from './toast';
 import { ToastCard } from './ToastCard';
+import { useToastOffset } from './useToastOffset';
 import { WindowOverlay } from './WindowOverlay';
-import { spacing } from '../theme/tokens';
 
 const config: ToastConfig = {
   none: () => null,
@@ -15,10 +14,10 @@ const config: ToastConfig = {
 
 /** Mount once, after the navigator. */
 export function ToastHost() {
-  const insets = useSafeAreaInsets();
+  const topOffset = useToastOffset();
   return (
     <WindowOverlay>
-      <Toast config={config} type="none" topOffset={insets.top + spacing.sm} />
+      <Toast config={config} type="none" topOffset={topOffset} />
     </WindowOverlay>
   );
 }

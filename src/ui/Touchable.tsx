@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { type Ref, useState } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -7,8 +7,12 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
+import Animated from 'react-native-reanimated';
 
-import { opacity } from '../theme/tokens';
+import { durationMs, opacity } from '../theme/tokens';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const transition = { transitionProperty: 'opacity', transitionDuration: durationMs.press } as const;
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'disabled'> & {
   isDisabled?: boolean;
@@ -22,14 +26,32 @@ export function Touchable({
   isDisabled,
   style,
   pressedStyle = styles.pressed,
+  onPressIn,
+  onPressOut,
   ...pressableProps
 }: TouchableProps) {
+  // Undefined until the first press, so that the many untouched controls register no transition.
+  const [isPressed, setIsPressed] = useState<boolean>();
+
   return (
-    <Pressable
+    <AnimatedPressable
       role="button"
       disabled={isDisabled}
       {...pressableProps}
-      style={({ pressed }) => [isDisabled && styles.disabled, style, pressed && pressedStyle]}
+      onPressIn={(event) => {
+        setIsPressed(true);
+        onPressIn?.(event);
+      }}
+      onPressOut={(event) => {
+        setIsPressed(false);
+        onPressOut?.(event);
+      }}
+      style={[
+        isPressed !== undefined && transition,
+        isDisabled && styles.disabled,
+        style,
+        isPressed && pressedStyle,
+      ]}
     />
   );
 }

@@ -1,53 +1,36 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BubbleFooter, type FooterContent } from './BubbleFooter';
 import { useBubbleColors } from './bubbleTones';
 import { useColors } from '../../theme/ThemeProvider';
 import { controlSize, radius, spacing } from '../../theme/tokens';
-import { Icon } from '../../ui/Icon';
-import { TextButton } from '../../ui/TextButton';
 import { Typography } from '../../ui/Typography';
 
-type Props = {
-  icon: LucideIcon;
-  title: string;
-  subtitle?: string | null;
-  links?: { label: string; onPress: () => void }[];
-};
+type Props = { tile: ReactNode; title: string; detail: string; footer?: FooterContent };
 
-export function BubbleTileRow({ icon, title, subtitle, links = [] }: Props) {
-  const { inset, accent, text, hint } = useBubbleColors();
+export function BubbleTileRow({ tile, title, detail, footer }: Props) {
+  const { inset, text, hint } = useBubbleColors();
   return (
     <View style={styles.row}>
-      <View style={[styles.tile, { backgroundColor: useColors()[inset] }]}>
-        <Icon icon={icon} color={accent} />
-      </View>
+      <View style={[styles.tile, { backgroundColor: useColors()[inset] }]}>{tile}</View>
       <View style={styles.text}>
-        <Typography variant="label" color={text}>
+        <Typography variant="label" color={text} numberOfLines={2}>
           {title}
         </Typography>
-        {subtitle ? (
-          <Typography variant="caption" color={hint}>
-            {subtitle}
+        <View style={styles.details}>
+          <Typography variant="footnote" color={hint}>
+            {detail}
           </Typography>
-        ) : null}
-        {links.map((link, index) => (
-          <TextButton key={index} {...link} color={accent} />
-        ))}
+          {footer && <BubbleFooter {...footer} style={styles.footer} />}
+        </View>
       </View>
     </View>
   );
 }
 
-export const tileFooterStyle = {
-  alignSelf: 'flex-end',
-  marginTop: -spacing.sm,
-  marginRight: spacing.cardGap,
-  marginBottom: spacing.inline,
-} as const;
-
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.cardGap, width: 258, padding: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.cardGap, padding: spacing.sm },
   tile: {
     width: controlSize.touchTarget,
     height: controlSize.touchTarget,
@@ -55,5 +38,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.sm,
   },
-  text: { flex: 1, justifyContent: 'center', gap: spacing.xxs },
+  text: { flex: 1, gap: spacing.xxs },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  footer: { top: spacing.xs, marginLeft: 'auto', marginRight: spacing.xxs },
 });

@@ -5,11 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { FIXED_BUBBLE_WIDTH } from './BubbleFrame';
 import { BubbleTouchable } from './BubbleTouchable';
 import { useColors } from '../../theme/ThemeProvider';
-import { getHitSlop, iconSize, radius, shadow, spacing } from '../../theme/tokens';
+import { controlSize, iconSize, radius, shadow, spacing } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
 import { Typography } from '../../ui/Typography';
-
-const BUTTON_HEIGHT = 38;
 
 /** Without `onPress` it only depicts the button that the customer sees. */
 type BubbleButton = { title: string; icon?: LucideIcon; onPress?: () => void };
@@ -45,12 +43,7 @@ export function ButtonBubble({ buttons, children }: Props) {
           </>
         );
         return onPress ? (
-          <BubbleTouchable
-            key={index}
-            hitSlop={getHitSlop(BUTTON_HEIGHT)}
-            onPress={onPress}
-            style={style}
-          >
+          <BubbleTouchable key={index} onPress={onPress} style={[style, styles.pressableButton]}>
             {content}
           </BubbleTouchable>
         ) : (
@@ -70,11 +63,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.inline,
-    minHeight: BUTTON_HEIGHT,
+    minHeight: 38,
     paddingHorizontal: spacing.md,
     borderRadius: radius.xs,
     boxShadow: shadow.faint,
   },
+  // Hit slop would overlap the neighboring button.
+  pressableButton: { minHeight: controlSize.touchTarget },
   lastButton: { borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
   title: { flexShrink: 1 },
 });

@@ -6,12 +6,12 @@ import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BubbleLabel } from './BubbleLabel';
+import { BubbleTouchable } from './BubbleTouchable';
 import { QuoteBox } from './QuoteBox';
 import type { Message } from '../../api/messages';
 import { formatTemplateName } from '../../hooks/templates/templateText';
 import { useThreadContext } from '../../hooks/thread/useThreadContext';
 import { spacing } from '../../theme/tokens';
-import { Touchable } from '../../ui/Touchable';
 import { ReferralCard } from '../media/ReferralCard';
 
 type Props = { message: Message };
@@ -34,13 +34,13 @@ export function MessageHeader({ message }: Props) {
         <BubbleLabel key={label.label} {...label} />
       ))}
       {quote && (
-        <Touchable
+        <BubbleTouchable
           aria-label="Go to quoted message"
           onPress={() => goToMessage(quote.id)}
           style={[styles.quote, labels.length > 0 && styles.quoteAfterLabel]}
         >
           <QuoteBox title={getSenderName(quote)} message={quote} />
-        </Touchable>
+        </BubbleTouchable>
       )}
     </>
   );

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { BubbleTouchable } from './BubbleTouchable';
 import type { Message } from '../../api/messages';
 import { useColors } from '../../theme/ThemeProvider';
 import { COMPACT_FONT_SCALE, getHitSlop, radius, spacing } from '../../theme/tokens';
-import { Touchable } from '../../ui/Touchable';
 import { Typography } from '../../ui/Typography';
 
 const PILL_HEIGHT = 28;
@@ -16,7 +16,7 @@ export function ReactionPills({ reactions, userId, onPress }: Props) {
   const ownEmoji = reactions.find((reaction) => reaction.user_id === userId)?.emoji;
 
   return (
-    <Touchable
+    <BubbleTouchable
       aria-label={`Reactions: ${emojis.join(' ')}`}
       hitSlop={getHitSlop(PILL_HEIGHT)}
       onPress={onPress}
@@ -41,7 +41,7 @@ export function ReactionPills({ reactions, userId, onPress }: Props) {
           </View>
         );
       })}
-    </Touchable>
+    </BubbleTouchable>
   );
 }
 

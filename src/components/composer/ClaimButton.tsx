@@ -1,29 +1,22 @@
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import UserCheck from 'lucide-react-native/icons/user-check';
 import { StyleSheet } from 'react-native';
 
 import type { Conversation } from '../../api/conversations';
-import { useConversationActions } from '../../hooks/conversation/useConversationActions';
+import { useQuickActions } from '../../hooks/conversation/useQuickActions';
 import { shadow, spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 
 type Props = { conversation: Conversation };
 
-const buttons = {
-  waiting: { label: 'Assign to me', icon: UserCheck, variant: 'primary' },
-  resolved: { label: 'Reopen', icon: RotateCcw, variant: 'outlined' },
-} as const;
-
 export function ClaimButton({ conversation }: Props) {
-  const { claimConversation } = useConversationActions(conversation);
-  if (conversation.status === 'open') return null;
+  const { claim, reopen } = useQuickActions(conversation);
+  const action = claim ?? reopen;
+  if (!action) return null;
 
   return (
     <Button
-      {...buttons[conversation.status]}
-      hue="blue"
+      {...action}
+      variant={claim ? 'primary' : 'outlined'}
       size="pill"
-      onPress={() => void claimConversation()}
       style={styles.button}
     />
   );

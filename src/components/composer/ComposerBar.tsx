@@ -3,29 +3,29 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { AddButton } from './AddButton';
 import { type ComposerFeature, renderSlot } from './composerFeature';
+import { ComposerInput } from './ComposerInput';
 import { SendButton } from './SendButton';
 import { countExcessCharacters, type TextLimit } from '../../api/messageRules';
 import { formatCount } from '../../lib/formatCount';
+import type { Mention } from '../../lib/mentions';
 import { useColors } from '../../theme/ThemeProvider';
-import { controlSize, shadow, spacing } from '../../theme/tokens';
-import { textStyles } from '../../theme/typography';
-import { Input } from '../../ui/Input';
+import { shadow, spacing } from '../../theme/tokens';
 import { Typography } from '../../ui/Typography';
 import { BubbleToneContext } from '../bubble/bubbleTones';
 
-// Longer text takes the composer's full width, above the controls.
+// Longer text takes the composer's full width, above the controls. An edit has only Save.
 const MAX_INLINE_TEXT_LENGTH = 40;
-const LINE_HEIGHT = textStyles.message.lineHeight;
 
 const modes = {
-  message: { fill: 'card', outline: 'cardOutline', text: 'text', hint: 'textHint' },
-  note: { fill: 'yellowTint', outline: 'noteButton', text: 'noteText', hint: 'yellow' },
+  message: { fill: 'card', outline: 'cardOutline' },
+  note: { fill: 'yellowTint', outline: 'noteButton' },
 } as const;
 
 type Props = {
   text: string;
   textLimit: TextLimit;
   features: ComposerFeature[];
+  mentions?: Mention[];
   placeholder?: string;
   isNote?: boolean;
   isEditing?: boolean;
@@ -40,6 +40,7 @@ export function ComposerBar({
   text,
   textLimit,
   features,
+  mentions = [],
   placeholder = 'Message',
   isNote,
   isEditing,
@@ -56,7 +57,7 @@ export function ComposerBar({
   const isDisabledByFeature = features.some((feature) => feature.isSendDisabled);
   const isEmpty = !text.trim() && !sendFeatureContent;
   const excessCount = countExcessCharacters(text, textLimit);
-  const isExpanded = text.length > MAX_INLINE_TEXT_LENGTH;
+  const isExpanded = !isEditing && text.length > MAX_INLINE_TEXT_LENGTH;
 
   const addButton = tiles.length > 0 && (
     <AddButton
@@ -91,20 +92,15 @@ export function ComposerBar({
           {renderSlot(features, 'inputRow') ?? (
             <View style={[styles.row, isExpanded && styles.expandedRow]}>
               {!isExpanded && addButton}
-              <Input
+              <ComposerInput
                 ref={inputRef}
-                multiline
                 aria-label={isNote ? 'Internal note' : 'Message'}
                 placeholder={placeholder}
-                placeholderTextColor={colors[mode.hint]}
                 value={text}
+                mentions={mentions}
                 onChangeText={onChangeText}
                 onSelectionChange={({ nativeEvent }) => onCursorChange?.(nativeEvent.selection.end)}
-                style={[
-                  styles.input,
-                  isExpanded && styles.expandedInput,
-                  { color: colors[mode.text] },
-                ]}
+                style={isExpanded && styles.expandedInput}
               />
               {isExpanded && <View style={styles.leadingControls}>{addButton}</View>}
               {renderSlot(features, 'accessory')}
@@ -131,13 +127,9 @@ const styles = StyleSheet.create({
   expandedRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   leadingControls: { flexGrow: 1, flexDirection: 'row' },
   expandedInput: { minWidth: '100%' },
-  input: {
-    minHeight: controlSize.search,
-    maxHeight: 128,
-    paddingHorizontal: spacing.sm,
-    paddingTop: (controlSize.search - LINE_HEIGHT) / 2,
-    paddingBottom: (controlSize.search - LINE_HEIGHT) / 2,
-    lineHeight: LINE_HEIGHT,
+  error: {
+    paddingTop: spacing.cardGap,
+    paddingBottom: spacing.xxs,
+    paddingHorizontal: spacing.card,
   },
-  error: { paddingTop: spacing.cardGap, paddingHorizontal: spacing.card },
 });

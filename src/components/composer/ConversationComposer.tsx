@@ -15,6 +15,7 @@ export function ConversationComposer({ conversation }: Props) {
       text={composer.text}
       textLimit={composer.textLimit}
       features={features}
+      mentions={composer.mentions}
       placeholder={composer.isNote ? 'Type @ to mention' : undefined}
       isNote={composer.isNote}
       isEditing={composer.draft.edit !== undefined}

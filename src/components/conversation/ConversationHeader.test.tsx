@@ -50,13 +50,29 @@ test('shows no countdown on a connection without a reply window', async () => {
   expect(screen.queryByLabelText(/Reply window/)).toBeNull();
 });
 
-test('resolves up to the last seen message, without a rating request if chosen', async () => {
+test('resolves up to the last seen message', async () => {
   const getRequestBody = await renderHeader({ last_sequence_number: 7 });
+
+  await userEvent.press(screen.getByRole('button', { name: 'Resolve' }));
+
+  const expected = { last_seen_sequence_number: 7, request_rating: true, require_unclaimed: true };
+  await waitFor(() => expect(getRequestBody('/resolve')).toEqual(expected));
+});
+
+test('resolves without a rating request if chosen', async () => {
+  const getRequestBody = await renderHeader();
 
   await selectMenuAction('Resolve without rating request');
 
-  const expected = { last_seen_sequence_number: 7, request_rating: false, require_unclaimed: true };
-  await waitFor(() => expect(getRequestBody('/resolve')).toEqual(expected));
+  await waitFor(() => expect(getRequestBody('/resolve')).toMatchObject({ request_rating: false }));
+});
+
+test('names an assignee in full when a colleague shares the first name', async () => {
+  const colleagues = [colleague, buildUser({ name: 'Ben Ward' })];
+
+  await renderHeader({ assignee_id: colleague.id }, { colleagues });
+
+  expect(await screen.findByRole('button', { name: 'Assignee, Ben Cole' })).toBeOnTheScreen();
 });
 
 test('assigns a waiting conversation only if nobody has claimed it', async () => {

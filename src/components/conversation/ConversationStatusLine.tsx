@@ -7,15 +7,15 @@ import { HeaderPicker } from './HeaderPicker';
 import { ReplyWindowLabel } from './ReplyWindowLabel';
 import type { Conversation } from '../../api/conversations';
 import { useConversationActions } from '../../hooks/conversation/useConversationActions';
-import { useQueues, useUsers } from '../../hooks/directory/useDirectory';
-import { getFirstName } from '../../lib/getFirstName';
+import { useQueues } from '../../hooks/directory/useDirectory';
+import { useShortNames } from '../../hooks/directory/useShortNames';
 import { spacing } from '../../theme/tokens';
 
 type Props = { conversation: Conversation; onOpenSheet: (sheet: ConversationSheet) => void };
 
 export function ConversationStatusLine({ conversation, onOpenSheet }: Props) {
   const { canReassign } = useConversationActions(conversation);
-  const assignee = useUsers().find(({ id }) => id === conversation.assignee_id);
+  const assigneeName = useShortNames()[conversation.assignee_id ?? ''];
   const queue = useQueues().find(({ id }) => id === conversation.queue_id);
 
   return (
@@ -23,7 +23,7 @@ export function ConversationStatusLine({ conversation, onOpenSheet }: Props) {
       <View style={styles.pickers}>
         <HeaderPicker
           label="Assignee"
-          value={assignee ? getFirstName(assignee.name) : 'Unassigned'}
+          value={assigneeName ?? 'Unassigned'}
           icon={CircleUser}
           isReadOnly={!canReassign}
           onPress={() => onOpenSheet('assign')}

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { COMPACT_FONT_SCALE, controlSize, getHitSlop, iconSize, spacing } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
@@ -16,6 +17,9 @@ type Props = {
 };
 
 export function HeaderPicker({ label, value, icon, isReadOnly, onPress }: Props) {
+  // On a narrow screen, the icons would truncate the values.
+  const isNarrow = useIsNarrow();
+
   return (
     <Touchable
       aria-label={`${label}, ${value}`}
@@ -24,7 +28,7 @@ export function HeaderPicker({ label, value, icon, isReadOnly, onPress }: Props)
       onPress={onPress}
       style={styles.picker}
     >
-      <Icon icon={icon} size={iconSize.md} strokeWidth={1.8} />
+      {!isNarrow && <Icon icon={icon} size={iconSize.md} strokeWidth={1.8} />}
       <Typography
         variant="caption"
         weight="medium"

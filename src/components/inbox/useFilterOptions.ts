@@ -1,11 +1,10 @@
 import { type FilterOption, isOptionSelected } from './filters';
 import type { InboxFilters } from '../../api/conversations';
-import type { User } from '../../api/users';
 import { useQueues, useTags, useUsers } from '../../hooks/directory/useDirectory';
+import { useShortNames } from '../../hooks/directory/useShortNames';
 import { useCompany } from '../../hooks/session/useCompany';
 import { useCurrentUser } from '../../hooks/session/useCurrentUser';
 import { capitalizeText } from '../../lib/capitalizeText';
-import { getFirstName } from '../../lib/getFirstName';
 import { formatLocalDate } from '../../lib/localDates';
 import { convertToLocal } from '../../lib/timeZones';
 import { channelLabels } from '../../ui/ChannelIcon';
@@ -32,16 +31,10 @@ const channelOptions = [...new Set(Object.values(channelKinds))].map((channel): 
 export function useFilterOptions(filters: InboxFilters) {
   const currentUser = useCurrentUser();
   const { timezone } = useCompany();
+  const shortNames = useShortNames();
   const colleagues = useUsers().filter(
     ({ id, active }) => id !== currentUser.id && (active || filters.assignee_id?.includes(id)),
   );
-
-  function getAgentLabel(user: User): string {
-    if (user === currentUser) return 'Me';
-    const firstName = getFirstName(user.name);
-    const namesakes = colleagues.filter(({ name }) => getFirstName(name) === firstName);
-    return namesakes.length > 1 ? user.name : firstName;
-  }
 
   const groups: Record<GroupName, FilterOption[]> = {
     status: [...getReportOptions(filters, timezone), ...statusOptions],
@@ -50,7 +43,7 @@ export function useFilterOptions(filters: InboxFilters) {
       return { key: id, label: name, name: 'queue_id', values: [id] };
     }),
     agent: [currentUser, ...colleagues].map((user) => {
-      const label = getAgentLabel(user);
+      const label = user === currentUser ? 'Me' : (shortNames[user.id] ?? user.name);
       return { key: user.id, label, user, name: 'assignee_id', values: [user.id] };
     }),
     tag: useTags().map(({ id, name, color }) => {

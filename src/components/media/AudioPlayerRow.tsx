@@ -8,7 +8,7 @@ import { UploadControl } from './UploadControl';
 import { Waveform } from './Waveform';
 import type { Media } from '../../api/media';
 import { useAudioPlayback } from '../../hooks/media/useAudioPlayback';
-import { useTransferProgress } from '../../hooks/media/useMediaFile';
+import { useTransferProgress } from '../../hooks/media/useTransferProgress';
 import { formatPlaybackTime } from '../../lib/formatPlaybackTime';
 import { resampleLevels } from '../../lib/waveform';
 import { useColors } from '../../theme/ThemeProvider';
@@ -20,10 +20,10 @@ import {
   radius,
   spacing,
 } from '../../theme/tokens';
-import { Touchable } from '../../ui/Touchable';
 import { Typography } from '../../ui/Typography';
 import { BubbleFooter, type FooterContent } from '../bubble/BubbleFooter';
 import { useBubbleColors } from '../bubble/bubbleTones';
+import { BubbleTouchable } from '../bubble/BubbleTouchable';
 
 const BAR_COUNT = 28;
 const DISC_SIZE = controlSize.action;
@@ -44,7 +44,7 @@ export function AudioPlayerRow({ media, footer }: Props) {
       {media.isLocal && progress !== undefined ? (
         <UploadControl mediaId={media.id} progress={progress} size={DISC_SIZE} />
       ) : (
-        <Touchable
+        <BubbleTouchable
           aria-label={isPlaying ? 'Pause voice message' : 'Play voice message'}
           hitSlop={getHitSlop(DISC_SIZE)}
           isDisabled={playback.isSuspended}
@@ -55,7 +55,7 @@ export function AudioPlayerRow({ media, footer }: Props) {
           {progress !== undefined && (
             <ProgressRing progress={progress} size={DISC_SIZE} color={fill} label="Downloading" />
           )}
-        </Touchable>
+        </BubbleTouchable>
       )}
       <View style={styles.body}>
         <View style={styles.line}>
@@ -67,7 +67,7 @@ export function AudioPlayerRow({ media, footer }: Props) {
               unplayedColor={hint}
             />
           </SeekBar>
-          <Touchable
+          <BubbleTouchable
             aria-label={`Playback speed ${rate}×`}
             hitSlop={getHitSlop(RATE_HEIGHT)}
             onPress={playback.cycleRate}
@@ -81,7 +81,7 @@ export function AudioPlayerRow({ media, footer }: Props) {
             >
               {rate}×
             </Typography>
-          </Touchable>
+          </BubbleTouchable>
         </View>
         <View style={[styles.line, styles.times]}>
           <Typography variant="micro" color={hint} isTabular>

@@ -1,15 +1,16 @@
 import FileText from 'lucide-react-native/icons/file-text';
 
-import { FileRow } from './FileRow';
 import { ProgressRing } from './ProgressRing';
 import { UploadControl } from './UploadControl';
 import type { Media } from '../../api/media';
 import { getMediaLabel } from '../../hooks/media/attachmentRules';
-import { useShareMedia, useTransferProgress } from '../../hooks/media/useMediaFile';
+import { useShareMedia } from '../../hooks/media/useShareMedia';
+import { useTransferProgress } from '../../hooks/media/useTransferProgress';
 import { formatFileSize } from '../../lib/formatFileSize';
 import { controlSize } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
 import type { FooterContent } from '../bubble/BubbleFooter';
+import { BubbleTileRow } from '../bubble/BubbleTileRow';
 import { useBubbleColors } from '../bubble/bubbleTones';
 import { BubbleTouchable } from '../bubble/BubbleTouchable';
 
@@ -31,11 +32,11 @@ export function DocumentRow({ media, footer }: Props) {
     ) : (
       <ProgressRing progress={progress} size={size} color={accent} label="Downloading" />
     );
-    return <FileRow {...rowProps} tile={tile} />;
+    return <BubbleTileRow {...rowProps} tile={tile} />;
   }
   return (
     <BubbleTouchable aria-label={`Open ${title}`} onPress={() => shareMedia(media)}>
-      <FileRow {...rowProps} tile={<Icon icon={FileText} color={accent} />} />
+      <BubbleTileRow {...rowProps} tile={<Icon icon={FileText} color={accent} />} />
     </BubbleTouchable>
   );
 }

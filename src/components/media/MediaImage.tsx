@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Media } from '../../api/media';
-import { useImageSource } from '../../hooks/media/useMediaFile';
+import { useImageSource } from '../../hooks/media/useImageSource';
 import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { iconSize } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';

@@ -33,5 +33,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.inline,
     paddingVertical: spacing.xxs,
     borderRadius: radius.pill,
+    pointerEvents: 'none',
   },
 });

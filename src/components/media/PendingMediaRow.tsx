@@ -1,7 +1,6 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { ActivityIndicator } from 'react-native';
 
-import { FileRow } from './FileRow';
 import { type Media, retryMediaDownload } from '../../api/media';
 import { showErrorToast } from '../../hooks/common/showErrorToast';
 import { getMediaLabel } from '../../hooks/media/attachmentRules';
@@ -9,6 +8,7 @@ import { useServerMutation } from '../../hooks/sync/useServerMutation';
 import { useColors } from '../../theme/ThemeProvider';
 import { Icon } from '../../ui/Icon';
 import type { FooterContent } from '../bubble/BubbleFooter';
+import { BubbleTileRow } from '../bubble/BubbleTileRow';
 import { useBubbleColors } from '../bubble/bubbleTones';
 import { BubbleTouchable } from '../bubble/BubbleTouchable';
 
@@ -23,7 +23,7 @@ export function PendingMediaRow({ media, footer }: Props) {
 
   if (media.status === 'pending' || retry.isPending) {
     return (
-      <FileRow
+      <BubbleTileRow
         {...rowProps}
         detail="Receiving…"
         tile={<ActivityIndicator color={colors[accent]} />}
@@ -32,7 +32,7 @@ export function PendingMediaRow({ media, footer }: Props) {
   }
   return (
     <BubbleTouchable onPress={() => retry.mutate(media.id, { onError: showRetryError })}>
-      <FileRow
+      <BubbleTileRow
         {...rowProps}
         detail="Not received · Try again"
         tile={<Icon icon={RotateCw} color={accent} />}

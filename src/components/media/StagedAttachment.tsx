@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { AudioPlayerRow } from './AudioPlayerRow';
 import { MediaImage } from './MediaImage';
 import { OverlayButton } from './OverlayButton';
+import { PlaybackLabel } from './PlaybackLabel';
 import type { Media } from '../../api/media';
 import { getMediaLabel } from '../../hooks/media/attachmentRules';
-import { formatPlaybackTime } from '../../lib/formatPlaybackTime';
 import { useColors } from '../../theme/ThemeProvider';
 import { COMPACT_FONT_SCALE, iconSize, radius, spacing } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
@@ -40,8 +40,11 @@ export function StagedAttachment({ media, hasError, onOpen, onRemove }: Props) {
           onPress={onOpen}
           style={styles.tile}
         >
-          {media.type === 'image' && !hasError ? (
-            <MediaImage media={media} />
+          {media.type !== 'document' && !hasError ? (
+            <>
+              <MediaImage media={media} />
+              <PlaybackLabel media={media} style={styles.playbackLabel} />
+            </>
           ) : (
             <View style={styles.description}>
               <Icon
@@ -55,7 +58,7 @@ export function StagedAttachment({ media, hasError, onOpen, onRemove }: Props) {
                 numberOfLines={2}
                 maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               >
-                {media.duration_ms ? formatPlaybackTime(media.duration_ms) : label}
+                {label}
               </Typography>
             </View>
           )}
@@ -85,5 +88,6 @@ const styles = StyleSheet.create({
     opacity: 1,
   },
   description: { flex: 1, justifyContent: 'space-between', padding: spacing.sm },
+  playbackLabel: { position: 'absolute', left: spacing.xs, bottom: spacing.xs },
   remove: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });

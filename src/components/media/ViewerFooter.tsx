@@ -10,7 +10,7 @@ import { Typography } from '../../ui/Typography';
 const FOOTER_MIN_HEIGHT = 88;
 
 type Props = {
-  caption: string | null;
+  caption: string;
   index: number;
   itemCount: number;
   onIndexChange: (index: number) => void;

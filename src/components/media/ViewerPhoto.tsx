@@ -5,7 +5,7 @@ import Animated from 'react-native-reanimated';
 
 import { MediaImage } from './MediaImage';
 import type { Media } from '../../api/media';
-import { useImageSource } from '../../hooks/media/useMediaFile';
+import { useImageSource } from '../../hooks/media/useImageSource';
 import { useZoomGesture } from '../../hooks/media/useZoomGesture';
 
 type Props = {

@@ -1,12 +1,15 @@
 import { useVideoPlayer, VideoView } from 'expo-video';
 import Download from 'lucide-react-native/icons/download';
+import VideoOff from 'lucide-react-native/icons/video-off';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ProgressRing } from './ProgressRing';
 import type { Media } from '../../api/media';
-import { useMediaFile, useTransferProgress } from '../../hooks/media/useMediaFile';
-import { controlSize, spacing } from '../../theme/tokens';
+import { useMediaFile } from '../../hooks/media/useMediaFile';
+import { useTransferProgress } from '../../hooks/media/useTransferProgress';
+import { useRuntime } from '../../hooks/session/useRuntime';
+import { controlSize, iconSize, spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Typography } from '../../ui/Typography';
@@ -25,16 +28,22 @@ export function ViewerVideo({ media }: Props) {
 }
 
 function VideoLoader({ media, onRetry }: Props & { onRetry: () => void }) {
-  const { uri, hasError } = useMediaFile(media);
+  const { uri, hasError } = useMediaFile(media, useRuntime().mediaLibrary.loadUri);
   const progress = useTransferProgress(media) ?? 0;
 
   if (uri) return <VideoPlayer uri={uri} />;
   if (hasError) {
     return (
       <View style={styles.status}>
-        <Typography role="alert" color="onPrimary" align="center">
-          Couldn’t load the video. Check your connection.
-        </Typography>
+        <Icon icon={VideoOff} size={iconSize.xxxl} color="offline" />
+        <View accessible role="alert" style={styles.error}>
+          <Typography variant="name" color="onPrimary" align="center">
+            Couldn’t load the video
+          </Typography>
+          <Typography color="offline" align="center">
+            Check your connection.
+          </Typography>
+        </View>
         <Button label="Try again" size="medium" onPress={onRetry} />
       </View>
     );
@@ -66,5 +75,6 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.xxxl,
   },
+  error: { gap: spacing.xs },
   video: { width: '100%', height: '100%' },
 });

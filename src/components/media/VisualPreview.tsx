@@ -1,13 +1,11 @@
 import Play from 'lucide-react-native/icons/play';
-import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { OverlayLabel } from './OverlayLabel';
+import { PlaybackLabel } from './PlaybackLabel';
 import { UploadControl } from './UploadControl';
 import type { Media } from '../../api/media';
-import { useTransferProgress } from '../../hooks/media/useMediaFile';
-import { formatPlaybackTime } from '../../lib/formatPlaybackTime';
+import { useTransferProgress } from '../../hooks/media/useTransferProgress';
 import { useColors } from '../../theme/ThemeProvider';
 import { iconSize, radius, spacing } from '../../theme/tokens';
 import { BubbleFooter, type FooterContent } from '../bubble/BubbleFooter';
@@ -32,8 +30,7 @@ export function VisualPreview({ media, footer, hasHeader, onPress, children }: P
   const { inset } = useBubbleColors();
   const progress = useTransferProgress(media);
   const isVideo = media.type === 'video';
-  // A video has no poster until the server has stored it.
-  const backgroundColor = colors[isVideo ? 'mediaViewer' : inset];
+  const backgroundColor = colors[inset];
   const isUploading = media.isLocal && progress !== undefined;
   const naturalRatio = (media.width || 1) / (media.height || 1);
   const aspectRatio = Math.min(Math.max(naturalRatio, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
@@ -56,13 +53,7 @@ export function VisualPreview({ media, footer, hasHeader, onPress, children }: P
           <Play size={iconSize.xxl} color={colors.onPrimary} fill={colors.onPrimary} />
         </View>
       )}
-      {media.duration_ms ? (
-        <OverlayLabel
-          icon={Video}
-          label={formatPlaybackTime(media.duration_ms)}
-          style={styles.duration}
-        />
-      ) : null}
+      <PlaybackLabel media={media} style={styles.label} />
       {footer && (
         <BubbleFooter {...footer} color="onPrimary" style={[styles.footer, overlayStyle]} />
       )}
@@ -87,7 +78,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     pointerEvents: 'none',
   },
-  duration: { position: 'absolute', top: spacing.inline, left: spacing.inline },
+  label: { position: 'absolute', top: spacing.inline, left: spacing.inline },
   footer: {
     position: 'absolute',
     right: spacing.inline,

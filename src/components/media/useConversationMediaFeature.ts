@@ -8,7 +8,6 @@ export function useConversationMediaFeature(composer: Composer): ComposerFeature
     capabilities: composer.isNote ? undefined : composer.capabilities,
     // During an edit, isNote describes the edited message and not the draft.
     isBlocked: composer.isBlocked || composer.draft.edit !== undefined,
-    sendPart: ({ text, media }) =>
-      composer.sendMessage({ type: media?.type, body: text || undefined }, { media }),
+    sendPart: composer.sendPart,
   });
 }

@@ -1,8 +1,10 @@
-import { StyleSheet } from 'react-native';
+import Zap from 'lucide-react-native/icons/zap';
+import { StyleSheet, View } from 'react-native';
 
 import type { QuickReply } from '../../api/quickReplies';
 import { useColors } from '../../theme/ThemeProvider';
 import { radius, spacing } from '../../theme/tokens';
+import { IconTile } from '../../ui/IconTile';
 import { Touchable } from '../../ui/Touchable';
 import { Typography } from '../../ui/Typography';
 
@@ -15,14 +17,25 @@ export function QuickReplyRow({ reply, lineCount, onSelect }: Props) {
       style={styles.row}
       pressedStyle={{ backgroundColor: useColors().inset }}
     >
-      <Typography variant="label">/{reply.shortcut}</Typography>
-      <Typography variant="secondary" color="textSecondary" numberOfLines={lineCount}>
-        {reply.body}
-      </Typography>
+      <IconTile icon={Zap} hue="orange" />
+      <View style={styles.text}>
+        <Typography variant="label">/{reply.shortcut}</Typography>
+        <Typography variant="secondary" color="textSecondary" numberOfLines={lineCount}>
+          {reply.body}
+        </Typography>
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.cardGap, paddingHorizontal: spacing.md, borderRadius: radius.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    paddingVertical: spacing.cardGap,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.md,
+  },
+  text: { flex: 1 },
 });

@@ -36,12 +36,7 @@ export function useScheduleFeature(composer: Composer): ComposerFeature {
   function applyTime(time: string): void {
     setIsOpen(false);
     if (scheduledFor || !isDraftReady) return updateDraft({ scheduledFor: time });
-    void attachments.sendDraft(({ text, media }) =>
-      composer.sendMessage(
-        { type: media?.type, body: text || undefined, scheduled_for: time },
-        { media },
-      ),
-    );
+    void attachments.sendDraft((part) => composer.sendPart(part, { scheduled_for: time }));
   }
 
   return {

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Forward from 'lucide-react-native/icons/forward';
 import { StyleSheet } from 'react-native';
 
 import { formatSource } from './teamChatText';
 import type { Schemas } from '../../api/types';
+import { useOpenSource } from '../../hooks/teamChat/useOpenSource';
 import { useColors } from '../../theme/ThemeProvider';
 import { controlSize, getHitSlop, iconSize, radius, spacing } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
@@ -12,9 +12,7 @@ import { Typography } from '../../ui/Typography';
 import { useBubbleColors } from '../bubble/bubbleTones';
 import { BubbleTouchable } from '../bubble/BubbleTouchable';
 
-type Source = Schemas['ForwardSource'];
-
-type Props = { source: Source; isBelowLabel: boolean };
+type Props = { source: Schemas['ForwardSource']; isBelowLabel: boolean };
 
 export function SourceLink({ source, isBelowLabel }: Props) {
   const { inset, accent } = useBubbleColors();
@@ -34,12 +32,6 @@ export function SourceLink({ source, isBelowLabel }: Props) {
       <Icon icon={ChevronRight} size={iconSize.sm} color={accent} />
     </BubbleTouchable>
   );
-}
-
-export function useOpenSource(): (source: Source) => void {
-  const navigation = useNavigation();
-  return ({ conversation_id: conversationId, message_id: messageId }) =>
-    navigation.navigate('Conversation', { conversationId, messageId });
 }
 
 const styles = StyleSheet.create({

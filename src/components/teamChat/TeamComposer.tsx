@@ -9,7 +9,7 @@ import { useShortNames } from '../../hooks/directory/useShortNames';
 import type { MessagePart } from '../../hooks/media/attachmentRules';
 import { useEnqueueOperation } from '../../hooks/sync/useOutboundQueue';
 import { useChannelColleagues } from '../../hooks/teamChat/useTeamChannels';
-import { findMentions } from '../../lib/mentions';
+import { findMentions, listMentionedIds } from '../../lib/mentions';
 import { ComposerBar } from '../composer/ComposerBar';
 import { useMentionFeature } from '../composer/features/useMentionFeature';
 import { useMediaFeature } from '../media/useMediaFeature';
@@ -24,11 +24,12 @@ export function TeamComposer({ channelKey }: Props) {
   const shortNames = useShortNames();
   const enqueueOperation = useEnqueueOperation();
   const setText = (text: string) => updateDraft({ text });
+  const colleagueIds = colleagues.map(({ id }) => id);
+  const getMentions = (text: string) => findMentions(text, colleagueIds, shortNames);
 
   function sendPart({ text, media }: MessagePart): Promise<boolean> {
-    const colleagueIds = colleagues.map(({ id }) => id);
-    const mentionIds = findMentions(text, colleagueIds, shortNames).map(({ userId }) => userId);
-    const body = { client_id: randomUUID(), body: text, mention_ids: [...new Set(mentionIds)] };
+    const mentionIds = listMentionedIds(getMentions(text));
+    const body = { client_id: randomUUID(), body: text, mention_ids: mentionIds };
     return enqueueOperation({ type: 'sendTeamMessage', payload: { channelKey, body, media } });
   }
 
@@ -47,6 +48,7 @@ export function TeamComposer({ channelKey }: Props) {
       text={draft.text}
       textLimit={INTERNAL_TEXT_LIMIT}
       features={[mentionFeature, mediaFeature]}
+      mentions={getMentions(draft.text)}
       onChangeText={setText}
       onCursorChange={setCursorIndex}
       onSend={() => void submitDraftText((text) => sendPart({ text }))}

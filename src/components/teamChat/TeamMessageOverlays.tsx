@@ -1,32 +1,29 @@
-import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
-
 import { TeamBubble } from './TeamBubble';
 import { TeamBubbleRow } from './TeamBubbleRow';
 import type { DisplayedTeamMessage } from './teamMessageAppearance';
 import { useDeleteUnsentMessage } from '../../hooks/sync/useDeleteUnsentMessage';
 import type { MenuAnchor } from '../../lib/menuPlacement';
-import { Dialog } from '../../ui/Dialog';
-import type { MenuAction } from '../thread/MenuActionList';
+import { DeleteMessageDialog } from '../thread/DeleteMessageDialog';
+import type { MessageAction } from '../thread/MessageActionList';
 import { MessageMenu } from '../thread/MessageMenu';
 
 export type TeamOverlay = {
   type: 'menu' | 'deletion';
   displayed: DisplayedTeamMessage;
   anchor?: MenuAnchor;
-  actions?: MenuAction[];
+  actions?: MessageAction[];
 };
 
-/** Each new `overlay` object opens once, and stays set while it closes. */
-type Props = { overlay: TeamOverlay };
+type Props = {
+  overlay: TeamOverlay;
+  openType: TeamOverlay['type'] | undefined;
+  onClose: () => void;
+};
 
-export function TeamMessageOverlays({ overlay }: Props) {
+export function TeamMessageOverlays({ overlay, openType, onClose }: Props) {
   const { displayed, anchor, actions = [] } = overlay;
   const { queueItem } = displayed.message;
   const deleteUnsentMessage = useDeleteUnsentMessage();
-  const [closedOverlay, setClosedOverlay] = useState<TeamOverlay>();
-  const openType = overlay === closedOverlay ? undefined : overlay.type;
-  const closeOverlay = () => setClosedOverlay(overlay);
 
   return (
     <>
@@ -35,21 +32,16 @@ export function TeamMessageOverlays({ overlay }: Props) {
         anchor={anchor}
         side={displayed.isOwn ? 'right' : 'left'}
         actions={actions}
-        onClose={closeOverlay}
+        onClose={onClose}
       >
         <TeamBubbleRow {...displayed}>
           <TeamBubble {...displayed} />
         </TeamBubbleRow>
       </MessageMenu>
-      <Dialog
-        isDestructive
+      <DeleteMessageDialog
         isOpen={openType === 'deletion'}
-        icon={Trash}
-        title="Delete this message?"
-        message="It won’t be sent. This can’t be undone."
-        confirmLabel="Delete"
         onConfirm={() => queueItem && deleteUnsentMessage(queueItem.id)}
-        onClose={closeOverlay}
+        onClose={onClose}
       />
     </>
   );

@@ -4,28 +4,30 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { useOpenSource } from './SourceLink';
 import { TeamBubble } from './TeamBubble';
 import { TeamBubbleRow } from './TeamBubbleRow';
-import { TeamDeliveryNotice } from './TeamDeliveryNotice';
 import { type DisplayedTeamMessage, formatSpokenLabel } from './teamMessageAppearance';
 import type { TeamOverlay } from './TeamMessageOverlays';
+import { useRuntime } from '../../hooks/session/useRuntime';
+import { useOpenSource } from '../../hooks/teamChat/useOpenSource';
 import type { MenuAnchor } from '../../lib/menuPlacement';
 import { canDeleteItem } from '../../stores/outboundQueue';
 import { getBubbleGap } from '../bubble/BubbleFrame';
 import { copyText } from '../common/copyText';
 import { AccessibleMessage } from '../thread/AccessibleMessage';
-import type { MenuAction } from '../thread/MenuActionList';
+import { DeliveryNotice } from '../thread/DeliveryNotice';
+import type { MessageAction } from '../thread/MessageActionList';
 import { MessageGestures } from '../thread/MessageGestures';
 
 type Props = DisplayedTeamMessage & { onOpenOverlay: (overlay: TeamOverlay) => void };
 
 export const TeamMessageRow = memo(function TeamMessageRow({ onOpenOverlay, ...displayed }: Props) {
   const { body, media, source, queueItem } = displayed.message;
+  const { sender } = useRuntime();
   const openSource = useOpenSource();
   const confirmDeletion = () => onOpenOverlay({ type: 'deletion', displayed });
 
-  const actions: MenuAction[] = [];
+  const actions: MessageAction[] = [];
   if (body) actions.push({ label: 'Copy', icon: Copy, onPress: () => void copyText(body) });
   if (source) {
     const onPress = () => openSource(source);
@@ -54,7 +56,15 @@ export const TeamMessageRow = memo(function TeamMessageRow({ onOpenOverlay, ...d
           </AccessibleMessage>
         </TeamBubbleRow>
       </MessageGestures>
-      <TeamDeliveryNotice {...displayed} onDelete={confirmDeletion} />
+      {queueItem && (
+        <DeliveryNotice
+          delivery={displayed.delivery}
+          isLastInRun={displayed.isLastInRun}
+          failureReason={queueItem.failureReason}
+          onRetry={() => void sender.retryItem(queueItem)}
+          onDelete={confirmDeletion}
+        />
+      )}
     </View>
   );
 });

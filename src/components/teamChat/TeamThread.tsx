@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { TeamMessageOverlays, type TeamOverlay } from './TeamMessageOverlays';
 import { TeamMessageRow } from './TeamMessageRow';
 import { GENERAL_KEY, MAX_UNREAD_COUNT } from '../../api/teamChat';
+import { useOverlayState } from '../../hooks/common/useOverlayState';
 import { useUsers } from '../../hooks/directory/useDirectory';
 import { useUserId } from '../../hooks/session/useRuntime';
 import { useIsOnline } from '../../hooks/sync/useIsOnline';
@@ -30,7 +31,7 @@ export function TeamThread({ channel }: Props) {
   const userId = useUserId();
   const isOnline = useIsOnline();
   const [target, setTarget] = useState<ScrollTarget>();
-  const [overlay, setOverlay] = useState<TeamOverlay>();
+  const { overlay, openType, openOverlay, closeOverlay } = useOverlayState<TeamOverlay>();
   const goToLatest = () => setTarget({});
   const lastStoredEntry = entries.findLast(({ item }) => !item.queueItem);
   useMarkChannelRead(channel, lastStoredEntry?.item.sequence_number ?? 0);
@@ -50,7 +51,7 @@ export function TeamThread({ channel }: Props) {
         author={users.find(({ id }) => id === message.author_id) ?? UNKNOWN_AUTHOR}
         isOwn={message.author_id === userId}
         delivery={message.queueItem && getQueueItemState(message.queueItem, isOnline)}
-        onOpenOverlay={setOverlay}
+        onOpenOverlay={openOverlay}
       />
     );
   }
@@ -71,7 +72,9 @@ export function TeamThread({ channel }: Props) {
           onJumpToLatest={goToLatest}
         />
       )}
-      {overlay && <TeamMessageOverlays overlay={overlay} />}
+      {overlay && (
+        <TeamMessageOverlays overlay={overlay} openType={openType} onClose={closeOverlay} />
+      )}
     </>
   );
 }

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Phone from 'lucide-react-native/icons/phone';
 
 import type { Media } from '../../api/media';
 import type { FilledTemplate } from '../../api/templates';
+import { useOpenViewer } from '../../hooks/media/useOpenViewer';
 import { formatTemplateName, formatTemplateText } from '../../hooks/templates/templateText';
 import { BubbleFrame } from '../bubble/BubbleFrame';
 import { BubbleText } from '../bubble/BubbleText';
@@ -22,20 +22,10 @@ type Props = Omit<MessageContentProps, 'message'> & {
 };
 
 export function TemplateBubble({ template, body, media, sentAt, footer, ...props }: Props) {
-  const navigation = useNavigation();
+  const { openItem } = useOpenViewer();
   const text = formatTemplateText(template, body);
   const buttons = template.buttons.map(({ title, kind }) => ({ title, icon: buttonIcons[kind] }));
   const frame = { ...props.frame, isJoinedBelow: buttons.length > 0 };
-
-  function openViewer(headerMedia: Media): void {
-    const item = {
-      media: headerMedia,
-      senderName: formatTemplateName(template.name),
-      sentAt: sentAt ?? new Date().toISOString(),
-      caption: body,
-    };
-    navigation.navigate('MediaViewer', { items: [item], initialIndex: 0 });
-  }
 
   return (
     <ButtonBubble buttons={buttons}>
@@ -46,7 +36,9 @@ export function TemplateBubble({ template, body, media, sentAt, footer, ...props
           caption={text}
           frame={frame}
           footer={footer}
-          onOpen={() => openViewer(media)}
+          onOpen={() =>
+            openItem({ media, sentAt, title: formatTemplateName(template.name), caption: body })
+          }
         />
       ) : (
         <BubbleFrame {...frame}>

@@ -1,65 +1,35 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { StyleSheet, View } from 'react-native';
-
-import { spacing } from '../../theme/tokens';
-import { Button } from '../../ui/Button';
-import { Typography } from '../../ui/Typography';
-import { bubbleRowStyles } from '../bubble/BubbleFrame';
+import { BubbleNotice } from './BubbleNotice';
+import type { DeliveryState } from '../../sync/optimistic/deliveryState';
 
 type Props = {
-  text: string;
-  isError?: boolean;
-  deleteLabel?: string;
-  onRetry?: () => void;
-  onDelete?: () => void;
+  delivery: DeliveryState | undefined;
+  isLastInRun: boolean;
+  isScheduled?: boolean;
+  /** The send failed, but the channel may have accepted the message. */
+  isUnconfirmed?: boolean;
+  failureReason: string | null | undefined;
+  onRetry: () => void;
+  onDelete: () => void;
 };
 
 /** Why the bubble above has not been sent, and what the user can do about it. */
-export function DeliveryNotice({
-  text,
-  isError,
-  deleteLabel = 'Delete',
-  onRetry,
-  onDelete,
-}: Props) {
-  return (
-    <View style={[bubbleRowStyles.right, styles.container]}>
-      <Typography
-        variant="footnote"
-        weight={isError ? 'medium' : 'regular'}
-        color={isError ? 'red' : 'textHint'}
-        align="right"
-        style={styles.text}
-      >
-        {text}
-      </Typography>
-      {onRetry && (
-        <View style={styles.buttons}>
-          {onDelete && (
-            <Button
-              label={deleteLabel}
-              variant="outlined"
-              hue="gray"
-              size="small"
-              onPress={onDelete}
-            />
-          )}
-          <Button
-            label="Retry"
-            icon={RotateCw}
-            variant="outlined"
-            hue="blue"
-            size="small"
-            onPress={onRetry}
-          />
-        </View>
-      )}
-    </View>
-  );
-}
+export function DeliveryNotice(props: Props) {
+  const { delivery, isLastInRun, isScheduled, isUnconfirmed, failureReason, onRetry, onDelete } =
+    props;
 
-const styles = StyleSheet.create({
-  container: { gap: spacing.inline, paddingTop: spacing.xs },
-  text: { paddingRight: spacing.xs },
-  buttons: { flexDirection: 'row', gap: spacing.sm, paddingBottom: spacing.xs },
-});
+  switch (delivery) {
+    case 'failed': {
+      const title = isUnconfirmed ? 'May not have arrived' : 'Not sent';
+      const text = failureReason ? `${title}: ${failureReason}` : title;
+      return <BubbleNotice isError text={text} onRetry={onRetry} onDelete={onDelete} />;
+    }
+    case 'retrying':
+      return <BubbleNotice text="No answer from the server yet" onRetry={onRetry} />;
+    case 'queued': {
+      const text = `${isScheduled ? 'Will be scheduled' : 'Sends'} when you’re back online`;
+      return isLastInRun && <BubbleNotice text={text} />;
+    }
+    default:
+      return null;
+  }
+}

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmojiKeyboard } from 'rn-emoji-keyboard';
 
 import { useColors } from '../../theme/ThemeProvider';
-import { radius, spacing } from '../../theme/tokens';
+import { iconSize, radius, spacing } from '../../theme/tokens';
 import { fontFamily } from '../../theme/typography';
 import { IconButton } from '../../ui/IconButton';
 import { Overlay } from '../../ui/Overlay';
@@ -31,7 +31,13 @@ export function EmojiPickerSheet({ isOpen, onSelect, onClose }: Props) {
             <Typography role="heading" variant="heading">
               React
             </Typography>
-            <IconButton icon={X} label="Close" onPress={() => onClose()} />
+            <IconButton
+              icon={X}
+              label="Close"
+              iconSize={iconSize.lg}
+              iconColor="textSecondary"
+              onPress={() => onClose()}
+            />
           </View>
           <EmojiKeyboard
             enableSearchBar

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MENU_ROW_HEIGHT, type MenuAction, MenuActionList } from './MenuActionList';
+import { MENU_ROW_HEIGHT, type MessageAction, MessageActionList } from './MessageActionList';
 import { QUICK_REACTIONS_HEIGHT } from './QuickReactions';
 import { getMenuPlacement, type MenuAnchor } from '../../lib/menuPlacement';
 import { spacing } from '../../theme/tokens';
@@ -21,7 +21,7 @@ type Props = {
   /** A QuickReactions element. */
   reactions?: ReactNode;
   /** Each runs once the menu has closed. */
-  actions: MenuAction[];
+  actions: MessageAction[];
   onClose: () => void;
   /** A copy of the full-width row that MessageGestures wraps. */
   children: ReactNode;
@@ -49,14 +49,14 @@ export function MessageMenu({
   });
   const sideStyle = [styles.controls, { alignItems: bubbleRowStyles[side].alignItems }];
 
-  function handleSelect(action: MenuAction): void {
+  function handleSelect(action: MessageAction): void {
     deferAction(action.onPress);
     onClose();
   }
 
   const actionList = (
     <View style={sideStyle}>
-      <MenuActionList actions={actions} onSelect={handleSelect} />
+      <MessageActionList actions={actions} onSelect={handleSelect} />
     </View>
   );
 

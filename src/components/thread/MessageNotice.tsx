@@ -1,3 +1,4 @@
+import { BubbleNotice } from './BubbleNotice';
 import { DeliveryNotice } from './DeliveryNotice';
 import { useRuntime } from '../../hooks/session/useRuntime';
 import { type DisplayedMessage, useThreadContext } from '../../hooks/thread/useThreadContext';
@@ -8,21 +9,9 @@ export function MessageNotice(props: DisplayedMessage) {
   const { retryMessage, openOverlay } = useThreadContext();
   const { failedEdit } = message;
 
-  if (delivery === 'failed') {
-    const title =
-      message.failure_code === 'delivery_unconfirmed' ? 'May not have arrived' : 'Not sent';
+  if (failedEdit && delivery !== 'failed') {
     return (
-      <DeliveryNotice
-        isError
-        text={[title, message.failure_reason].filter(Boolean).join(': ')}
-        onRetry={() => retryMessage(message)}
-        onDelete={() => openOverlay({ ...props, type: 'deletion' })}
-      />
-    );
-  }
-  if (failedEdit) {
-    return (
-      <DeliveryNotice
+      <BubbleNotice
         isError
         text={`Edit not saved: ${failedEdit.failureReason}`}
         deleteLabel="Discard edit"
@@ -31,17 +20,16 @@ export function MessageNotice(props: DisplayedMessage) {
       />
     );
   }
-  if (delivery === 'retrying') {
-    return (
-      <DeliveryNotice text="No answer from the server yet" onRetry={() => retryMessage(message)} />
-    );
-  }
+
   return (
-    delivery === 'queued' &&
-    isLastInRun && (
-      <DeliveryNotice
-        text={`${message.scheduled_for ? 'Will be scheduled' : 'Sends'} when you’re back online`}
-      />
-    )
+    <DeliveryNotice
+      delivery={delivery}
+      isLastInRun={isLastInRun}
+      isScheduled={message.scheduled_for !== null}
+      isUnconfirmed={message.failure_code === 'delivery_unconfirmed'}
+      failureReason={message.failure_reason}
+      onRetry={() => retryMessage(message)}
+      onDelete={() => openOverlay({ ...props, type: 'deletion' })}
+    />
   );
 }

@@ -1,6 +1,6 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
 
+import { DeleteMessageDialog } from './DeleteMessageDialog';
 import { DeliveredTextSheet } from './DeliveredTextSheet';
 import { EmojiPickerSheet } from './EmojiPickerSheet';
 import { canReferToMessage, getMessageActions } from './messageActions';
@@ -9,7 +9,6 @@ import { QuickReactions } from './QuickReactions';
 import { ReactionsSheet } from './ReactionsSheet';
 import type { Conversation } from '../../api/conversations';
 import { type MessageOverlay, useThreadContext } from '../../hooks/thread/useThreadContext';
-import { Dialog } from '../../ui/Dialog';
 import { bubbleRowStyles } from '../bubble/BubbleFrame';
 import { getBubbleSide } from '../bubble/messageAppearance';
 import { MessageBubble } from '../bubble/MessageBubble';
@@ -17,17 +16,15 @@ import { RescheduleSheet } from '../scheduled/RescheduleSheet';
 
 type Props = {
   conversation: Conversation;
-  /** The most recent overlay, which stays set while it closes. */
   overlay: MessageOverlay;
-  isOpen: boolean;
+  openType: MessageOverlay['type'] | undefined;
   onClose: () => void;
 };
 
-export function MessageOverlays({ conversation, overlay, isOpen, onClose }: Props) {
+export function MessageOverlays({ conversation, overlay, openType, onClose }: Props) {
   const thread = useThreadContext();
   const { type, anchor, ...displayed } = overlay;
   const { message } = displayed;
-  const openType = isOpen ? type : undefined;
   const side = getBubbleSide(message);
 
   function setReaction(emoji: string | null): void {
@@ -83,13 +80,8 @@ export function MessageOverlays({ conversation, overlay, isOpen, onClose }: Prop
         conversation={conversation}
         onClose={onClose}
       />
-      <Dialog
-        isDestructive
+      <DeleteMessageDialog
         isOpen={openType === 'deletion'}
-        icon={Trash}
-        title="Delete this message?"
-        message="It will be removed from the conversation. This can’t be undone."
-        confirmLabel="Delete"
         onConfirm={() => thread.deleteMessage(message)}
         onClose={onClose}
       />

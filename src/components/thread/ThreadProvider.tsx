@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { MessageOverlays } from './MessageOverlays';
 import type { Conversation } from '../../api/conversations';
+import { useOverlayState } from '../../hooks/common/useOverlayState';
 import { useSenderNames, useShortNames } from '../../hooks/directory/useShortNames';
 import { useCompany } from '../../hooks/session/useCompany';
 import { useUserId } from '../../hooks/session/useRuntime';
@@ -22,8 +23,7 @@ export function ThreadProvider({ conversation, goToMessage, children }: Props) {
   const shortNames = useShortNames();
   const getSenderName = useSenderNames(conversation.contact.name);
   const commands = useMessageCommands(conversation.id);
-  const [overlay, openOverlay] = useState<MessageOverlay>();
-  const [closedOverlay, setClosedOverlay] = useState<MessageOverlay>();
+  const { overlay, openType, openOverlay, closeOverlay } = useOverlayState<MessageOverlay>();
 
   const context = useMemo(
     () => ({
@@ -36,7 +36,7 @@ export function ThreadProvider({ conversation, goToMessage, children }: Props) {
       goToMessage,
       openOverlay,
     }),
-    [commands, userId, timeZone, shortNames, navigation, getSenderName, goToMessage],
+    [commands, userId, timeZone, shortNames, navigation, getSenderName, goToMessage, openOverlay],
   );
 
   return (
@@ -46,8 +46,8 @@ export function ThreadProvider({ conversation, goToMessage, children }: Props) {
         <MessageOverlays
           conversation={conversation}
           overlay={overlay}
-          isOpen={overlay !== closedOverlay}
-          onClose={() => setClosedOverlay(overlay)}
+          openType={openType}
+          onClose={closeOverlay}
         />
       )}
     </ThreadContext>

@@ -6,7 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
 
-import type { MenuAction } from './MenuActionList';
+import type { MessageAction } from './MessageActionList';
 import { canEditMessage } from '../../api/messageRules';
 import { hasForwardableContent } from '../../hooks/forwarding/forwardedContent';
 import { canRescheduleMessage } from '../../hooks/scheduled/useReschedule';
@@ -24,13 +24,13 @@ export function canReferToMessage(message: ThreadMessage): boolean {
 export function getMessageActions(
   displayed: DisplayedMessage,
   thread: ThreadContextValue,
-): MenuAction[] {
+): MessageAction[] {
   const { message } = displayed;
   const { body, queueItem } = message;
   if (message.deleted_at) return [];
   const isInFlight = queueItem !== undefined && !canDeleteItem(queueItem);
 
-  const actions: (MenuAction & { isAvailable: boolean })[] = [
+  const actions: (MessageAction & { isAvailable: boolean })[] = [
     {
       label: 'Reply',
       icon: Reply,

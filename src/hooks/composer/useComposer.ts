@@ -1,20 +1,19 @@
-import { useEffect, useRef } from 'react';
-import type { TextInput } from 'react-native';
-
 import { useCursorIndex } from './useCursorIndex';
 import { useDraft } from './useDraft';
 import { useEditedMessage } from './useEditedMessage';
 import { useEditMessage } from './useEditMessage';
+import type { MessageFields } from './useEnqueueMessage';
+import { useInputFocus } from './useInputFocus';
 import { useSendMessage } from './useSendMessage';
 import type { Conversation } from '../../api/conversations';
 import { canSeeConversation } from '../../api/inboxQuery';
 import { getTextLimit, INTERNAL_TEXT_LIMIT } from '../../api/messageRules';
-import { findMentions } from '../../lib/mentions';
-import type { Draft } from '../../stores/drafts';
+import { findMentions, listMentionedIds } from '../../lib/mentions';
 import { useConnection } from '../conversation/useConnection';
 import { useReplyWindow } from '../conversation/useReplyWindow';
 import { useUsers } from '../directory/useDirectory';
 import { useShortNames } from '../directory/useShortNames';
+import type { MessagePart } from '../media/attachmentRules';
 import { useUserId } from '../session/useRuntime';
 
 export type Composer = ReturnType<typeof useComposer>['composer'];
@@ -39,11 +38,13 @@ export function useComposer(conversation: Conversation) {
     (user) => isNote && user.active && user.id !== userId && canSeeConversation(user, conversation),
   );
 
-  function getMentionIds(body: string): string[] | undefined {
-    if (!isNote) return undefined;
-    const userIds = [...mentionableUsers.map(({ id }) => id), ...(edit?.message.mention_ids ?? [])];
-    return [...new Set(findMentions(body, userIds, shortNames).map((mention) => mention.userId))];
-  }
+  const mentionableIds = [
+    ...mentionableUsers.map(({ id }) => id),
+    ...(edit?.message.mention_ids ?? []),
+  ];
+  const getMentions = (body: string) => findMentions(body, mentionableIds, shortNames);
+  const getMentionIds = (body: string) =>
+    isNote ? listMentionedIds(getMentions(body)) : undefined;
 
   /** Sends in the current mode: to the customer, or as a note with its mentions. */
   const sendMessage: typeof enqueueMessage = (fields, payloadFields) =>
@@ -55,6 +56,12 @@ export function useComposer(conversation: Conversation) {
         mention_ids: getMentionIds(fields.body ?? ''),
       },
       payloadFields,
+    );
+
+  const sendPart = (part: MessagePart, fields?: MessageFields) =>
+    sendMessage(
+      { ...fields, type: part.media?.type, body: part.text || undefined },
+      { media: part.media },
     );
 
   async function submitText(): Promise<void> {
@@ -78,27 +85,14 @@ export function useComposer(conversation: Conversation) {
     /** The reply window has closed, and the composer is in a mode that needs it. */
     isBlocked: isWindowClosed && !isNote && !edit,
     mentionableUsers,
+    mentions: getMentions(text),
     updateDraft,
     setText: (value: string) =>
       updateDraft(edit ? { edit: { ...edit, text: value } } : { text: value }),
     setCursorIndex,
     focusInput: () => inputRef.current?.focus(),
-    sendMessage,
-    submitDraftText,
+    sendPart,
     submitText: () => void submitText(),
   };
   return { composer, inputRef };
-}
-
-/** Focuses the input when a reply or an edit starts, but not when one is restored from a draft. */
-function useInputFocus({ replyTo, edit }: Draft) {
-  const inputRef = useRef<TextInput>(null);
-  const subject = edit?.message ?? replyTo;
-  const restoredSubjectRef = useRef(subject);
-
-  useEffect(() => {
-    if (subject && subject !== restoredSubjectRef.current) inputRef.current?.focus();
-  }, [subject]);
-
-  return inputRef;
 }

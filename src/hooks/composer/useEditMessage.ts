@@ -1,6 +1,6 @@
+import { findEditableItem } from './findEditableItem';
 import { type Capabilities, isEditLocal } from '../../api/messageRules';
 import type { Message } from '../../api/messages';
-import { canDeleteItem } from '../../stores/outboundQueue';
 import { useRuntime } from '../session/useRuntime';
 import { useEnqueueOperation } from '../sync/useOutboundQueue';
 
@@ -14,10 +14,7 @@ export function useEditMessage(capabilities: Capabilities | undefined) {
   return async function editMessage(message: Message, body: EditFields): Promise<boolean> {
     if (body.body === message.body) return true;
 
-    const unsentItem = queue.store
-      .getState()
-      .items.filter((item) => item.type === 'sendMessage')
-      .find((item) => item.payload.body.client_id === message.id && canDeleteItem(item));
+    const unsentItem = findEditableItem(queue.store.getState().items, message.id);
     if (unsentItem) {
       const { id, payload } = unsentItem;
       await queue.updateItem(id, { payload: { ...payload, body: { ...payload.body, ...body } } });

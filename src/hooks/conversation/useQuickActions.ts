@@ -29,7 +29,7 @@ export function useQuickActions(
     if (await actions.resolveConversation({ requestRating })) triggerHaptic('success');
   }
 
-  const all = {
+  const definitions = {
     claim: { label: 'Assign to me', icon: UserRoundCheck, hue: 'blue', onPress: claimConversation },
     reopen: { label: 'Reopen', icon: RotateCcw, hue: 'blue', onPress: claimConversation },
     markRead: {
@@ -58,13 +58,13 @@ export function useQuickActions(
     },
   } satisfies Record<ActionName, QuickAction>;
 
-  if (conversation.status === 'resolved') return { reopen: all.reopen };
+  if (conversation.status === 'resolved') return { reopen: definitions.reopen };
   const isUnread = conversation.unread > 0;
   return {
-    claim: conversation.status === 'waiting' ? all.claim : undefined,
-    markRead: actions.isMine && isUnread ? all.markRead : undefined,
-    markUnread: actions.isMine && !isUnread ? all.markUnread : undefined,
-    resolve: all.resolve,
-    resolveWithoutRating: isRatingEnabled ? all.resolveWithoutRating : undefined,
+    claim: conversation.status === 'waiting' ? definitions.claim : undefined,
+    markRead: actions.isMine && isUnread ? definitions.markRead : undefined,
+    markUnread: actions.isMine && !isUnread ? definitions.markUnread : undefined,
+    resolve: definitions.resolve,
+    resolveWithoutRating: isRatingEnabled ? definitions.resolveWithoutRating : undefined,
   };
 }

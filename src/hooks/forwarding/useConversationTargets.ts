@@ -1,24 +1,21 @@
-import { randomUUID } from 'expo-crypto';
-
 import { type ForwardedContent, getContentError } from './forwardedContent';
 import type { ForwardTarget } from './forwardTarget';
 import type { Conversation } from '../../api/conversations';
 import type { Capabilities } from '../../api/messageRules';
-import type { Schemas } from '../../api/types';
 import { useDebouncedValue } from '../common/useDebouncedValue';
 import { useNow } from '../common/useNow';
+import { type MessageFields, useEnqueueMessage } from '../composer/useEnqueueMessage';
 import { getReplyWindow } from '../conversation/useReplyWindow';
 import { useConnections } from '../directory/useDirectory';
 import { useInboxList } from '../inbox/useInboxList';
-import { splitIntoMessages } from '../media/attachmentRules';
-import { useEnqueueOperation } from '../sync/useOutboundQueue';
+import { getAttachmentWarning, splitIntoMessages } from '../media/attachmentRules';
 
 export function useConversationTargets(content: ForwardedContent, search: string) {
   const { query, conversations } = useInboxList({
     q: useDebouncedValue(search.trim()) || undefined,
   });
   const connections = useConnections();
-  const enqueueOperation = useEnqueueOperation();
+  const enqueueMessage = useEnqueueMessage();
   const nowMs = useNow();
   const { isNote, interactive } = content;
 
@@ -29,21 +26,23 @@ export function useConversationTargets(content: ForwardedContent, search: string
     return state === 'closed' ? 'Window closed' : getContentError(content, capabilities);
   }
 
+  function getWarning(capabilities?: Capabilities): string | undefined {
+    if (isNote || !content.media) return undefined;
+    return getAttachmentWarning(content.media, capabilities?.media_rules);
+  }
+
   async function sendCopy(conversation: Conversation, capabilities?: Capabilities) {
     const maxCaptionLength = isNote ? undefined : capabilities?.max_caption_length;
     const attachments = content.media ? [content.media] : [];
     for (const { text, media } of splitIntoMessages(content.text, attachments, maxCaptionLength)) {
-      const body: Schemas['MessageCreate'] = {
-        client_id: randomUUID(),
+      const fields: MessageFields = {
         forwarded_message_id: content.messageId,
         direction: isNote ? 'note' : 'out',
         type: interactive ? 'interactive' : media?.type,
         body: text || undefined,
         interactive,
-        is_claim: !isNote && conversation.status !== 'open',
       };
-      const payload = { conversationId: conversation.id, body, media };
-      if (!(await enqueueOperation({ type: 'sendMessage', payload }))) return false;
+      if (!(await enqueueMessage(conversation, fields, { media }))) return false;
     }
     return true;
   }
@@ -53,7 +52,7 @@ export function useConversationTargets(content: ForwardedContent, search: string
     return {
       id: conversation.id,
       name: conversation.contact.name,
-      subtitle: connection?.label,
+      subtitle: getWarning(connection?.capabilities) ?? connection?.label,
       person: conversation.contact,
       channel: conversation.channel,
       error: getError(conversation, connection?.capabilities),

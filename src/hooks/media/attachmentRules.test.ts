@@ -1,4 +1,4 @@
-import { getAttachmentError, splitIntoMessages } from './attachmentRules';
+import { getAttachmentError, getAttachmentWarning, splitIntoMessages } from './attachmentRules';
 import { buildMedia } from '../../../test/mediaFactories';
 import { MAX_FILE_SIZE_BYTES, type Media, type MediaRule } from '../../api/media';
 
@@ -28,6 +28,20 @@ test.each<[Partial<Media>, string]>([
 ])('refuses %o', (fields, expectedError) => {
   expect(getAttachmentError(buildMedia(fields), rules)).toBe(expectedError);
 });
+
+test.each([
+  ['image/gif', 1024, false],
+  ['image/gif', 1023, true],
+  ['image/jpeg', 1024, true],
+])(
+  'a channel that takes %s up to %i bytes warns of a 1024-byte GIF: %s',
+  (mimeType, maxSizeBytes, expected) => {
+    const gif = buildMedia({ type: 'image', mime_type: 'image/gif', size_bytes: 1024 });
+    const rule: MediaRule = { type: 'image', mime_types: [mimeType], max_size_bytes: maxSizeBytes };
+
+    expect(getAttachmentWarning(gif, [rule]) !== undefined).toBe(expected);
+  },
+);
 
 test('captions the first attachment that can take a caption', () => {
   expect(splitIntoMessages('Look', [recording, photo])).toEqual([

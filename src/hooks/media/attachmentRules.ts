@@ -1,4 +1,4 @@
-import { MAX_FILE_SIZE_BYTES, type Media, type MediaRule } from '../../api/media';
+import { isGif, MAX_FILE_SIZE_BYTES, type Media, type MediaRule } from '../../api/media';
 import { formatFileSize } from '../../lib/formatFileSize';
 
 const mediaLabels: Record<Media['type'], string> = {
@@ -33,6 +33,16 @@ export function getAttachmentError(media: Media, rules?: MediaRule[]): string | 
     return `${label} is a kind of file that this channel doesn’t take.`;
   }
   return undefined;
+}
+
+/** What the attachment loses when the server converts it for the channel, in the user's words. */
+export function getAttachmentWarning(media: Media, rules?: MediaRule[]): string | undefined {
+  const rule = rules?.find(({ type }) => type === media.type);
+  if (!rule || !isGif(media)) return undefined;
+  const isConverted =
+    rule.mime_types?.includes(media.mime_type) === false ||
+    (media.size_bytes ?? 0) > rule.max_size_bytes;
+  return isConverted ? 'This channel shows a GIF as a still photo.' : undefined;
 }
 
 /** One message per attachment. The text captions the first that can take it, or goes before them. */

@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import { getAttachmentError, type MessagePart, splitIntoMessages } from './attachmentRules';
+import {
+  getAttachmentError,
+  getAttachmentWarning,
+  type MessagePart,
+  splitIntoMessages,
+} from './attachmentRules';
 import type { Media } from '../../api/media';
 import type { Capabilities } from '../../api/messageRules';
 import type { PickedFile } from '../../services/MediaServices';
@@ -80,6 +85,9 @@ export function useAttachments(draftKey: string, capabilities?: Capabilities) {
     items,
     isImporting: importCount > 0,
     isSendable: importCount === 0 && !items.some(getError),
+    warning: items
+      .map((media) => getAttachmentWarning(media, capabilities?.media_rules))
+      .find(Boolean),
     getError,
     importFile,
     addMedia,

@@ -2,6 +2,7 @@ import type { Message } from '../../api/messages';
 import { rescheduleMessage } from '../../api/scheduledMessages';
 import { canDeleteItem } from '../../stores/outboundQueue';
 import type { ThreadMessage } from '../../sync/optimistic/optimisticMessages';
+import { findEditableItem } from '../composer/findEditableItem';
 import { useRuntime } from '../session/useRuntime';
 import { useQueueItems } from '../sync/useOutboundQueue';
 import { useServerMutation } from '../sync/useServerMutation';
@@ -16,9 +17,7 @@ export function useReschedule(message: Message) {
   const mutation = useServerMutation((client, scheduledFor: string) =>
     rescheduleMessage(client, message.id, scheduledFor),
   );
-  const queueItem = useQueueItems(message.conversation_id)
-    .filter((item) => item.type === 'sendMessage')
-    .find((item) => item.payload.body.client_id === message.id && canDeleteItem(item));
+  const queueItem = findEditableItem(useQueueItems(message.conversation_id), message.id);
 
   async function saveTime(scheduledFor: string): Promise<void> {
     if (!queueItem) return mutation.mutateAsync(scheduledFor);

@@ -58,7 +58,13 @@ export function ServerAddressScreen() {
         onPress={() => void submitForm()}
       />
       {savedUrl !== '' && (
-        <Button label="Back to sign in" variant="neutral" onPress={() => navigation.goBack()} />
+        <Button
+          label="Back to sign in"
+          variant="plain"
+          hue="blue"
+          size="medium"
+          onPress={() => navigation.goBack()}
+        />
       )}
     </SignInFrame>
   );

@@ -14,6 +14,7 @@ import {
 import { buildConversation, buildUser, USER_ID } from '../../../test/factories';
 import type { FakeServer } from '../../../test/fakeServer/createFakeServer';
 import { listRequestBodies } from '../../../test/fakeServer/requests';
+import { fontFamily } from '../../theme/typography';
 
 const closedWindow = { last_customer_message_at: subHours(new Date(), 25).toISOString() };
 
@@ -24,13 +25,20 @@ function expectSent(server: FakeServer, bodies: object[]) {
 }
 
 describe('replies', () => {
-  test('sends the trimmed text and empties the input', async () => {
+  test('sends the trimmed text', async () => {
     const server = createConversationServer();
     await renderConversation(server);
 
     await sendText('  Good morning \n');
 
     await expectSent(server, [{ body: 'Good morning', direction: 'out', is_claim: false }]);
+  });
+
+  test('empties the input after sending', async () => {
+    await renderConversation(createConversationServer());
+
+    await sendText('Good morning');
+
     expect(getComposerInput()).toHaveDisplayValue('');
   });
 
@@ -174,6 +182,16 @@ describe('mentions', () => {
     const options = await screen.findAllByRole('button', { name: /^Mention/ });
     expect(options).toHaveLength(1);
     expect(options[0]).toHaveAccessibleName('Mention Ben Cole');
+  });
+
+  test('shows a completed mention in bold inside the input', async () => {
+    await renderConversation(createConversationServer({ colleagues }));
+    await pressButton('Note');
+
+    await typeText('Over to @Ben, not @Bea');
+
+    expect(getComposerInput()).toHaveTextContent('Over to @Ben, not @Bea');
+    expect(screen.getByText('@Ben')).toHaveStyle({ fontFamily: fontFamily.semibold });
   });
 
   test('sends the id of the chosen colleague', async () => {

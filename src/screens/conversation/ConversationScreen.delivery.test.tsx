@@ -1,8 +1,9 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildInbound,
   buildOutbound,
+  confirmDeletion,
   createConversationServer,
   findBubble,
   listBubbleActions,
@@ -20,11 +21,6 @@ async function renderOffline(server = createConversationServer()) {
   const { phone } = await renderConversation(server);
   await act(async () => phone.setAirplaneMode(true));
   return { server, goOnline: () => act(async () => phone.setAirplaneMode(false)) };
-}
-
-async function confirmDeletion() {
-  await screen.findByText('Delete this message?');
-  await fireEventAsync.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1)!);
 }
 
 describe('a queued message', () => {
@@ -165,7 +161,7 @@ describe('a message that the channel refused', () => {
 
     await pressButton('Delete');
     await confirmDeletion();
-    await waitFor(() => expect(screen.queryByText('Price list')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Price list')).not.toBeOnTheScreen());
     await goOnline();
 
     await waitFor(() => expect(listRequestBodies(server, /^DELETE/)).toHaveLength(1));

@@ -46,15 +46,23 @@ describe('editing', () => {
     expect(await listBubbleActions(/: Mine/)).toContain('Edit');
   });
 
-  test('saves the new text and brings back the draft', async () => {
+  test('saves the new text', async () => {
     await renderConversation(createServer());
-    await typeText('My draft');
-
     await runBubbleAction(/At 14:00/, 'Edit');
+
     await sendText('At 14:30');
 
     expect(await findBubble(/At 14:30, Edited/)).toBeOnTheScreen();
-    expect(getComposerInput()).toHaveDisplayValue('My draft');
+  });
+
+  test('restores the draft after saving', async () => {
+    await renderConversation(createServer());
+    await typeText('My draft');
+    await runBubbleAction(/At 14:00/, 'Edit');
+
+    await sendText('At 14:30');
+
+    await waitFor(() => expect(getComposerInput()).toHaveDisplayValue('My draft'));
   });
 
   test('keeps a changed edit when the user starts a reply', async () => {

@@ -46,11 +46,18 @@ describe('messages', () => {
     expect(screen.getByText(label)).toBeOnTheScreen();
   });
 
-  test('offers neither the text nor any action for a deleted message', async () => {
+  test('hides the text of a deleted message', async () => {
     const messages = [buildInbound('Secret', { deleted_at: new Date().toISOString() })];
     await renderConversation(createConversationServer({ messages }));
 
     expect(screen.queryByText('Secret')).toBeNull();
+  });
+
+  test('offers no action for a deleted message', async () => {
+    const messages = [buildInbound('Secret', { deleted_at: new Date().toISOString() })];
+
+    await renderConversation(createConversationServer({ messages }));
+
     expect(await listBubbleActions(/Message deleted/)).toEqual([]);
   });
 

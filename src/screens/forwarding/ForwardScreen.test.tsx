@@ -1,7 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { ForwardScreen } from './ForwardScreen';
-import { buildConversation, buildMessage } from '../../../test/factories';
+import { buildConversation, buildMessage, USER_ID } from '../../../test/factories';
 import { createFakeServer } from '../../../test/fakeServer/createFakeServer';
 import { renderSignedIn } from '../../../test/render';
 import type { Message } from '../../api/messages';
@@ -9,8 +9,11 @@ import type { Message } from '../../api/messages';
 async function renderPicker(fields: Partial<Message>, target = buildConversation()) {
   const message = buildMessage({ ...fields, conversation_id: 'source' });
   const server = createFakeServer({ conversations: [target] });
-  const { phone } = await renderSignedIn(<ForwardScreen route={{ params: { message } }} />, server);
-  return { data: server.data, phone };
+  const { phone, runtime } = await renderSignedIn(
+    <ForwardScreen route={{ params: { message } }} />,
+    server,
+  );
+  return { data: server.data, phone, runtime };
 }
 
 async function forwardToTarget() {
@@ -48,6 +51,24 @@ test('sends a copy that was forwarded offline after reconnecting', async () => {
   await act(async () => phone.setAirplaneMode(false));
 
   await waitFor(() => expect(data.messages).toMatchObject([{ body: 'Park behind the clinic' }]));
+});
+
+test('forwards as a claim while a claim of the target is still queued', async () => {
+  const target = buildConversation({ status: 'waiting', assignee_id: null });
+  const { phone, runtime } = await renderPicker({}, target);
+  await screen.findByRole('checkbox', { disabled: false });
+  await act(async () => phone.setAirplaneMode(true));
+  const payload = { conversationId: target.id, body: { assignee_id: USER_ID, is_claim: true } };
+  await act(() => runtime.sender.enqueueOperation({ type: 'assignConversation', payload }));
+
+  await forwardToTarget();
+
+  await waitFor(() =>
+    expect(runtime.queue.store.getState().items[1]).toMatchObject({
+      type: 'sendMessage',
+      payload: { body: { is_claim: true } },
+    }),
+  );
 });
 
 test('disables a conversation whose channel cannot take the text', async () => {

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
 import Lock from 'lucide-react-native/icons/lock';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -8,8 +7,8 @@ import { z } from 'zod';
 import type { Conversation } from '../../api/conversations';
 import { FormScreen } from '../../components/common/FormScreen';
 import { HandOverTargetField } from '../../components/conversation/HandOverTargetField';
+import { useEnqueueMessage } from '../../hooks/composer/useEnqueueMessage';
 import { type HandOverTarget, useHandOver } from '../../hooks/conversation/useHandOver';
-import { useEnqueueOperation } from '../../hooks/sync/useOutboundQueue';
 import { FormTextField } from '../../ui/FormTextField';
 import { StatusLabel } from '../../ui/StatusLabel';
 
@@ -24,21 +23,16 @@ type Props = StaticScreenProps<{ conversation: Conversation }>;
 export function ForwardConversationScreen({ route }: Props) {
   const { conversation } = route.params;
   const navigation = useNavigation();
-  const enqueueOperation = useEnqueueOperation();
+  const enqueueMessage = useEnqueueMessage();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { note: '' } });
   const handOverConversation = useHandOver(conversation, (hasAccess) =>
     navigation.dispatch(hasAccess ? StackActions.pop() : StackActions.popToTop()),
   );
 
-  function enqueueNote(note: string): Promise<boolean> {
-    const body = { client_id: randomUUID(), direction: 'note', body: note } as const;
-    const payload = { conversationId: conversation.id, body };
-    return enqueueOperation({ type: 'sendMessage', payload });
-  }
-
   // The note goes first, because the hand-over can end the user's access.
   const submitForm = form.handleSubmit(async ({ note, target }) => {
-    if (!note || (await enqueueNote(note))) await handOverConversation(target);
+    if (note && !(await enqueueMessage(conversation, { direction: 'note', body: note }))) return;
+    await handOverConversation(target);
   });
 
   return (

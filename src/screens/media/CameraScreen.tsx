@@ -50,7 +50,7 @@ export function CameraScreen({ route }: Props) {
         <EmptyView
           icon={CameraOff}
           title="The camera is off"
-          message="To take photos and videos, let Ansero use the camera. You can still choose from your gallery."
+          message="To take photos and videos, let Ansero use the camera. Your gallery still works."
           action={{ label: 'Open settings', onPress: () => void Linking.openSettings() }}
         />
       )}

@@ -13,12 +13,13 @@ import { OverlayButton } from '../../components/media/OverlayButton';
 import { ViewerFooter } from '../../components/media/ViewerFooter';
 import { ViewerPhoto } from '../../components/media/ViewerPhoto';
 import { ViewerVideo } from '../../components/media/ViewerVideo';
-import { useShareMedia, useTransferProgress } from '../../hooks/media/useMediaFile';
+import type { ViewerItem } from '../../hooks/media/useOpenViewer';
+import { useShareMedia } from '../../hooks/media/useShareMedia';
+import { useTransferProgress } from '../../hooks/media/useTransferProgress';
+import { removeFormatting } from '../../lib/richText';
 import { spacing } from '../../theme/tokens';
 import { Screen } from '../../ui/Screen';
 import { Typography } from '../../ui/Typography';
-
-type ViewerItem = { media: Media; senderName: string; sentAt: string; caption: string | null };
 
 type Props = StaticScreenProps<{ items: ViewerItem[]; initialIndex: number }>;
 
@@ -52,11 +53,13 @@ export function MediaViewerScreen({ route }: Props) {
         <OverlayButton icon={X} label="Close" onPress={() => navigation.goBack()} />
         <View style={styles.title}>
           <Typography role="heading" variant="name" color="onPrimary" numberOfLines={1}>
-            {currentItem.senderName}
+            {currentItem.title}
           </Typography>
-          <Typography variant="footnote" color="offline">
-            {format(currentItem.sentAt, 'd MMM yyyy, HH:mm')}
-          </Typography>
+          {currentItem.sentAt ? (
+            <Typography variant="footnote" color="offline">
+              {format(currentItem.sentAt, 'd MMM yyyy, HH:mm')}
+            </Typography>
+          ) : null}
         </View>
         {currentItem.media.type === 'image' && (
           <OverlayButton
@@ -97,7 +100,7 @@ export function MediaViewerScreen({ route }: Props) {
         style={styles.pager}
       />
       <ViewerFooter
-        caption={currentItem.caption}
+        caption={removeFormatting(currentItem.caption ?? '')}
         index={currentIndex}
         itemCount={items.length}
         onIndexChange={scrollToPage}

@@ -39,7 +39,7 @@ export function QuickRepliesScreen() {
         <EmptyView
           icon={Zap}
           title="No quick replies yet"
-          message="Save the answers your team gives every day."
+          message="Save the answers your team gives every day, then type / to use them."
           action={{ ...createAction, label: 'Add the first one' }}
         />
       );

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { QueryFallback } from '../../components/common/QueryFallback';
@@ -8,6 +7,7 @@ import { CancelMessageDialog } from '../../components/scheduled/CancelMessageDia
 import { RescheduleSheet } from '../../components/scheduled/RescheduleSheet';
 import { ScheduledList } from '../../components/scheduled/ScheduledList';
 import type { ScheduledAction } from '../../components/scheduled/ScheduledMessageCard';
+import { useOverlayState } from '../../hooks/common/useOverlayState';
 import { useScheduledMessages } from '../../hooks/scheduled/useScheduledMessages';
 import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { formatCount } from '../../lib/formatCount';
@@ -21,14 +21,12 @@ export function ScheduledScreen() {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { query, messages, totalCount } = useScheduledMessages();
-  const [action, setAction] = useState<ScheduledAction>();
-  const [closedAction, setClosedAction] = useState<ScheduledAction>();
-  const openType = action === closedAction ? undefined : action?.type;
+  const { overlay, openType, openOverlay, closeOverlay } = useOverlayState<ScheduledAction>();
 
   function renderContent() {
     if (!messages) return <QueryFallback query={query} variant="cards" />;
     if (messages.length > 0) {
-      return <ScheduledList messages={messages} query={query} onAction={setAction} />;
+      return <ScheduledList messages={messages} query={query} onAction={openOverlay} />;
     }
     return (
       <EmptyView
@@ -55,19 +53,19 @@ export function ScheduledScreen() {
         />
       )}
       {renderContent()}
-      {action && (
+      {overlay && (
         <>
           <RescheduleSheet
             isOpen={openType === 'editTime'}
-            message={action.message}
-            conversation={action.message.conversation}
-            onClose={() => setClosedAction(action)}
+            message={overlay.message}
+            conversation={overlay.message.conversation}
+            onClose={closeOverlay}
           />
           <CancelMessageDialog
             isOpen={openType === 'cancel'}
-            messageId={action.message.id}
-            contactName={action.message.conversation.contact.name}
-            onClose={() => setClosedAction(action)}
+            messageId={overlay.message.id}
+            contactName={overlay.message.conversation.contact.name}
+            onClose={closeOverlay}
           />
         </>
       )}

@@ -53,7 +53,7 @@ test('clears a mention that was read on another phone', async () => {
 
   await publishEvent({ type: 'team.read', data: { channel_key: GENERAL_KEY, sequence_number: 2 } });
 
-  await waitFor(() => expect(screen.queryByLabelText('Mentions you')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Mentions you')).not.toBeOnTheScreen());
 });
 
 test('finds a person whatever the case, accents and leading @', async () => {

@@ -1,7 +1,12 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { TeamThreadScreen } from './TeamThreadScreen';
-import { findBubble, pressButton, sendText } from '../../../test/conversationScreen';
+import {
+  confirmDeletion,
+  findBubble,
+  pressButton,
+  sendText,
+} from '../../../test/conversationScreen';
 import { buildQueue, buildUser, QUEUE_ID, USER_ID } from '../../../test/factories';
 import type { FakeServer } from '../../../test/fakeServer/createFakeServer';
 import { buildErrorResponse } from '../../../test/fakeServer/defineRoute';
@@ -64,10 +69,9 @@ test('removes a refused message after Delete is confirmed', async () => {
   await renderRefusedMessage();
 
   await pressButton('Delete');
-  await screen.findByText('Delete this message?');
-  await fireEventAsync.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1)!);
+  await confirmDeletion();
 
-  await waitFor(() => expect(screen.queryByLabelText(/Anyone/)).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText(/Anyone/)).not.toBeOnTheScreen());
 });
 
 test('replaces the text of an erased forward', async () => {

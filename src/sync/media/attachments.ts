@@ -5,16 +5,28 @@ import { getMediaPath } from './filePaths';
 import type { Transfers } from './transfers';
 import { requireSuccess } from '../../api/client';
 import { MAX_FILE_SIZE_BYTES, type Media } from '../../api/media';
-import type { FilePath, FileService, PickedFile } from '../../services/MediaServices';
+import type {
+  FilePath,
+  FileService,
+  PickedFile,
+  PickerService,
+} from '../../services/MediaServices';
 
-type Options = { files: FileService; transfers: Transfers; cache: DownloadCache; userId: string };
+type Options = {
+  files: FileService;
+  picker: PickerService;
+  transfers: Transfers;
+  cache: DownloadCache;
+  userId: string;
+};
 
 export type UploadMedia = (media: Media) => Promise<Media>;
 
 /** Files that wait to be sent. They are copied out of the pickers' caches, which the system may empty. */
-export function createAttachments({ files, transfers, cache, userId }: Options) {
+export function createAttachments({ files, picker, transfers, cache, userId }: Options) {
   const directory: FilePath = ['document', 'attachments', userId];
   const uploadsByLocalId = new Map<string, Media>();
+  const posterUrisById = new Map<string, Promise<string>>();
   const getPath = (media: Media) => getMediaPath(directory, media);
 
   /** A file over the size limit is described but not copied, since it cannot be sent. */
@@ -28,6 +40,14 @@ export function createAttachments({ files, transfers, cache, userId }: Options) 
     const uri = await files.findUri(getPath(media));
     if (!uri) throw new Error(`attachment ${media.id} has no file`);
     return uri;
+  }
+
+  /** The image itself, or the poster of a video. */
+  function loadImageUri(media: Media): Promise<string> {
+    if (media.type !== 'video') return loadUri(media);
+    const posterUri = posterUrisById.get(media.id) ?? loadUri(media).then(picker.createVideoPoster);
+    posterUrisById.set(media.id, posterUri);
+    return posterUri;
   }
 
   /** Resolves to the server's record. A retried send does not upload again. */
@@ -52,13 +72,14 @@ export function createAttachments({ files, transfers, cache, userId }: Options) 
       const isUploading = transfers.progressStore.getState()[mediaId] !== undefined;
       if (usedIds.has(mediaId) || isUploading) continue;
       uploadsByLocalId.delete(mediaId);
+      posterUrisById.delete(mediaId);
       await files.removeDirectory([...directory, mediaId]);
     }
   }
 
   const removeAll = () => files.removeDirectory(directory);
 
-  return { getPath, importFile, loadUri, uploadMedia, removeUnused, removeAll };
+  return { getPath, importFile, loadUri, loadImageUri, uploadMedia, removeUnused, removeAll };
 }
 
 function buildLocalMedia(file: PickedFile): Media {

@@ -29,7 +29,7 @@ export function createMediaLibrary({ services, userId, queue, drafts, ...options
   const { files, picker } = services;
   const transfers = createTransfers(options);
   const cache = createDownloadCache(files, transfers, userId);
-  const attachments = createAttachments({ files, transfers, cache, userId });
+  const attachments = createAttachments({ files, picker, transfers, cache, userId });
   const cleanupTimer = createTimer(
     () => void attachments.removeUnused(getUsedIds()),
     options.signal,
@@ -84,6 +84,7 @@ export function createMediaLibrary({ services, userId, queue, drafts, ...options
     uploadMedia: attachments.uploadMedia,
     cancelUpload,
     loadUri,
+    loadAttachmentImageUri: attachments.loadImageUri,
     shareMedia,
     measureCache: cache.measureCache,
     clearCache: cache.clearCache,

@@ -32,7 +32,7 @@ function Explanation({ isDeleted, footer }: ExplanationProps) {
     <View style={styles.row}>
       <Icon icon={isDeleted ? Ban : EyeOff} size={iconSize.md} color={hint} />
       <Typography color={hint} style={styles.text}>
-        {isDeleted ? 'This message was deleted' : 'This kind of message can’t be shown here'}
+        {isDeleted ? 'This message was deleted' : 'This message can’t be shown'}
       </Typography>
       {footer && <BubbleFooter {...footer} style={styles.footer} />}
     </View>

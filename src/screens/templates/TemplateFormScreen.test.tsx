@@ -1,11 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { TemplateFormScreen } from './TemplateFormScreen';
-import { TemplatesScreen } from './TemplatesScreen';
 import { buildTemplate, buildVariable } from '../../../test/composeFactories';
 import { buildConversation } from '../../../test/factories';
 import { createFakeServer } from '../../../test/fakeServer/createFakeServer';
-import { defineRoute } from '../../../test/fakeServer/defineRoute';
 import { renderSignedIn } from '../../../test/render';
 
 const conversation = buildConversation();
@@ -21,21 +19,6 @@ async function fillInvoiceForm(headerValue: string) {
   await userEvent.paste(screen.getByLabelText('Variable 1 (heading)'), headerValue);
   await userEvent.paste(screen.getByLabelText('Variable 1'), ' Aisha  Khan ');
 }
-
-test('offers only this connection’s approved templates', async () => {
-  const server = createFakeServer();
-  const items = [
-    buildTemplate({ name: 'offer_approved' }),
-    buildTemplate({ name: 'offer_pending', approval: 'pending' }),
-    buildTemplate({ name: 'offer_carousel', is_supported: false }),
-    buildTemplate({ name: 'offer_elsewhere', connection_id: 'other' }),
-  ];
-  server.addRoutes([defineRoute('get', '/templates', () => ({ items, next_cursor: null }))]);
-
-  await renderSignedIn(<TemplatesScreen route={{ params: { conversation } }} />, server);
-
-  expect(await screen.findByRole('button', { name: /Offer/ })).toHaveTextContent(/Offer approved/);
-});
 
 test('previews header and body variables that share a number', async () => {
   await fillInvoiceForm('2041');
