@@ -19,6 +19,10 @@ class PipelineStage(CompanyRecord, Archivable):
     is_won: Mapped[bool] = mapped_column(default=False)
     is_lost: Mapped[bool] = mapped_column(default=False)
 
+    @property
+    def is_closing(self) -> bool:
+        return self.is_won or self.is_lost
+
 
 class Deal(CompanyRecord, Versioned):
     __tablename__ = "deals"

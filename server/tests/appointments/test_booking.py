@@ -4,7 +4,6 @@ import pytest
 
 from tests.support.api import get_json, get_sync_cursor, list_changes
 from tests.support.appointments import FRIDAY_START, create_professional
-from tests.support.factories import create_company, create_user
 
 
 async def test_new_appointment_is_pending_and_names_both_people(book_appointment):
@@ -69,6 +68,14 @@ async def test_new_start_sets_rescheduled(agent_client, appointment_path):
     assert response.json()["start"] == "2027-01-16T09:00:00Z"
 
 
+async def test_new_start_keeps_an_explicit_status(agent_client, appointment_path):
+    body = {"start": "2027-01-16T09:00:00Z", "status": "pending"}
+
+    response = await agent_client.patch(appointment_path, json=body)
+
+    assert response.json()["status"] == "pending"
+
+
 async def test_same_start_in_another_offset_keeps_the_status(agent_client, appointment_path):
     body = {"start": "2027-01-15T11:30:00-03:00"}
 
@@ -120,11 +127,7 @@ async def test_deletion_reaches_colleagues(agent_client, colleague_client, book_
 
 
 @pytest.mark.parametrize("method", ["GET", "PATCH", "DELETE"])
-async def test_another_company_finds_no_appointment(
-    create_client, session, appointment_path, method
-):
-    client = await create_client(await create_user(session, await create_company(session)))
-
-    response = await client.request(method, appointment_path, json={})
+async def test_another_company_finds_no_appointment(other_company_client, appointment_path, method):
+    response = await other_company_client.request(method, appointment_path, json={})
 
     assert response.status_code == 404

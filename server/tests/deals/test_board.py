@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.api import get_json
 from tests.support.contacts import create_contact
 from tests.support.deals import create_deal
@@ -26,14 +28,14 @@ async def test_totals_are_exact_decimals(agent_client, contact, stage_ids):
     assert totals == [{"stage_id": stage_ids["New"], "deal_count": 2, "total_value": "0.30"}]
 
 
-async def test_owner_filter_applies_to_deals_and_totals(agent_client, contact, colleague):
+@pytest.mark.parametrize(("path", "field"), [("/deals", "value"), ("/deals/totals", "total_value")])
+async def test_owner_filter_excludes_other_deals(agent_client, contact, colleague, path, field):
     await create_deal(agent_client, contact)
     await create_deal(agent_client, contact, value="550", owner_id=str(colleague.id))
 
-    [deal] = (await get_json(agent_client, "/deals", owner_id=colleague.id))["items"]
-    [total] = (await get_json(agent_client, "/deals/totals", owner_id=colleague.id))["items"]
+    page = await get_json(agent_client, path, owner_id=colleague.id)
 
-    assert deal["value"] == total["total_value"] == "550.00"
+    assert [item[field] for item in page["items"]] == ["550.00"]
 
 
 async def test_statement_count_is_independent_of_page_size(agent_client, session, company, engine):

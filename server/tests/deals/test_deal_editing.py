@@ -6,16 +6,6 @@ from tests.support.deals import create_deal, get_stage_ids, post_deal
 from tests.support.factories import create_company, create_user
 
 
-@pytest.fixture
-async def other_company(session):
-    return await create_company(session)
-
-
-@pytest.fixture
-async def other_company_client(session, other_company, create_client):
-    return await create_client(await create_user(session, other_company))
-
-
 async def test_creator_is_default_owner(deal, agent):
     assert deal["owner_id"] == str(agent.id)
 
@@ -58,10 +48,10 @@ async def test_other_company_cannot_reach_deal(other_company_client, deal_path, 
     assert response.status_code == 404
 
 
-async def test_other_companys_contact_is_refused(agent_client, session, other_company):
-    response = await post_deal(agent_client, await create_contact(session, other_company))
+async def test_other_companys_contact_is_refused(agent_client, session):
+    contact = await create_contact(session, await create_company(session))
 
-    assert response.status_code == 404
+    assert (await post_deal(agent_client, contact)).status_code == 404
 
 
 async def test_other_companys_stage_is_refused(agent_client, other_company_client, deal_path):

@@ -25,7 +25,12 @@ async def test_move_to_closing_stage_sets_closed_at(
     response = await agent_client.patch(deal_path, json={"stage_id": stage_ids[stage_name]})
 
     assert datetime.fromisoformat(response.json()["closed_at"]) == now
-    assert list_moves(response.json()) == [("New", stage_name), (None, "New")]
+
+
+async def test_move_is_first_in_history(agent_client, deal_path, stage_ids):
+    response = await agent_client.patch(deal_path, json={"stage_id": stage_ids["Won"]})
+
+    assert list_moves(response.json()) == [("New", "Won"), (None, "New")]
 
 
 async def test_leaving_won_stage_clears_closed_at(agent_client, deal_path, stage_ids):

@@ -1,31 +1,20 @@
+from datetime import datetime
+
 import pytest
-from sqlalchemy import select
 
-from ansero.features.pipeline_stages.queries import list_stages
-from ansero.models.deals import Deal, DealEvent
 from tests.support.api import get_json
-from tests.support.factories import save_record
+from tests.support.deals import create_deal, get_stage_ids
 
 
 @pytest.fixture
-async def stage_ids(session, company):
-    return {stage.name: stage.id for stage in await list_stages(session, company.id)}
+async def stage_ids(admin_client):
+    return await get_stage_ids(admin_client)
 
 
 @pytest.fixture
-async def deal(session, stage_ids, conversation, agent, now):
-    """A deal in the stage New."""
-    deal = Deal(
-        company_id=agent.company_id,
-        contact_id=conversation.contact_id,
-        stage_id=stage_ids["New"],
-        title="Whitening",
-        value=300,
-        owner_id=agent.id,
-        created_at=now,
-        stage_entered_at=now,
-    )
-    return await save_record(session, deal)
+async def deal_path(admin_client, conversation):
+    """Of a deal in the stage New."""
+    return f"/deals/{(await create_deal(admin_client, conversation.contact))['id']}"
 
 
 async def list_positions(client):
@@ -57,28 +46,35 @@ async def test_stage_cannot_be_won_and_lost(admin_client, stage_ids):
     assert (await admin_client.patch(path, json={"is_lost": True})).status_code == 400
 
 
-async def test_marking_stage_won_closes_its_deals(admin_client, session, deal, now):
-    await admin_client.patch(f"/pipeline-stages/{deal.stage_id}", json={"is_won": True})
+async def test_marking_stage_won_closes_its_deals(admin_client, stage_ids, deal_path, now):
+    await admin_client.patch(f"/pipeline-stages/{stage_ids['New']}", json={"is_won": True})
 
-    await session.refresh(deal)
-    assert deal.closed_at == now
+    deal = await get_json(admin_client, deal_path)
+    assert datetime.fromisoformat(deal["closed_at"]) == now
 
 
-async def test_stage_with_deals_needs_destination(admin_client, deal):
-    response = await admin_client.delete(f"/pipeline-stages/{deal.stage_id}")
+@pytest.mark.usefixtures("deal_path")
+async def test_stage_with_deals_needs_destination(admin_client, stage_ids):
+    response = await admin_client.delete(f"/pipeline-stages/{stage_ids['New']}")
 
     assert response.json()["code"] == "destination_required"
 
 
-async def test_deletion_moves_deals_with_history(admin_client, session, stage_ids, deal, now):
-    params = {"destination_id": str(stage_ids["Lost"])}
+async def test_deletion_moves_deals_to_destination(admin_client, stage_ids, deal_path):
+    params = {"destination_id": stage_ids["Lost"]}
 
-    await admin_client.delete(f"/pipeline-stages/{deal.stage_id}", params=params)
+    await admin_client.delete(f"/pipeline-stages/{stage_ids['New']}", params=params)
 
-    await session.refresh(deal)
-    event = await session.scalar(select(DealEvent).where(DealEvent.deal_id == deal.id))
-    assert (deal.stage_id, deal.closed_at) == (stage_ids["Lost"], now)
-    assert (event.from_stage_id, event.to_stage_id) == (stage_ids["New"], stage_ids["Lost"])
+    assert (await get_json(admin_client, deal_path))["stage_id"] == stage_ids["Lost"]
+
+
+async def test_history_keeps_name_of_deleted_stage(admin_client, stage_ids, deal_path):
+    params = {"destination_id": stage_ids["Lost"]}
+
+    await admin_client.delete(f"/pipeline-stages/{stage_ids['New']}", params=params)
+
+    event = (await get_json(admin_client, deal_path))["history"][0]
+    assert (event["from_stage"]["name"], event["to_stage"]["name"]) == ("New", "Lost")
 
 
 async def test_last_stage_cannot_be_deleted(admin_client, stage_ids):

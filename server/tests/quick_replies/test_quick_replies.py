@@ -1,6 +1,5 @@
 import pytest
 
-from tests.support import factories
 from tests.support.api import get_json, get_sync_cursor, list_changes
 
 
@@ -46,9 +45,10 @@ async def test_deleted_quick_reply_is_not_listed(agent_client, quick_reply_path)
     assert (await get_json(agent_client, "/quick-replies"))["items"] == []
 
 
-async def test_another_company_has_no_access(create_client, session, quick_reply_path):
-    outsider = await factories.create_user(session, await factories.create_company(session))
-    client = await create_client(outsider)
+@pytest.mark.usefixtures("quick_reply_path")
+async def test_another_company_lists_no_quick_reply(other_company_client):
+    assert (await get_json(other_company_client, "/quick-replies"))["items"] == []
 
-    assert (await get_json(client, "/quick-replies"))["items"] == []
-    assert (await client.delete(quick_reply_path)).status_code == 404
+
+async def test_another_company_cannot_delete(other_company_client, quick_reply_path):
+    assert (await other_company_client.delete(quick_reply_path)).status_code == 404

@@ -7,7 +7,9 @@ from tests.support.clock import START_TIME
 from tests.support.ratings import resolve_conversation
 
 
-async def test_status_counts(supervisor_client, session, connection, conversation, agent):
+async def test_panel_counts_each_status(
+    supervisor_client, session, connection, conversation, agent
+):
     for assignee in [agent, agent, None, None, None]:
         await factories.create_conversation(session, connection, assignee=assignee)
     await resolve_conversation(supervisor_client, conversation)

@@ -56,16 +56,23 @@ async def test_cycle_without_inbound_message_has_no_resolution_time(get_report, 
     assert report["average_resolution_seconds"] is None
 
 
-async def test_rating_average_and_distribution(get_report, create_cycle):
+async def test_average_rating_excludes_unrated_cycles(get_report, create_cycle):
     for rating in [5, 5, 4, 1]:
         await create_cycle("01-13 08:00", rating=rating, rated_at="01-13 09:00")
     await create_cycle("01-13 08:00", resolved_at="01-13 09:00")
 
     report = await get_report()
 
-    distribution = {item["rating"]: item["count"] for item in report["rating_distribution"]}
     assert (report["average_rating"], report["rating_count"]) == (3.75, 4)
-    assert distribution == {1: 1, 2: 0, 3: 0, 4: 1, 5: 2}
+
+
+async def test_distribution_counts_every_rating(get_report, create_cycle):
+    for rating in [5, 5, 4, 1]:
+        await create_cycle("01-13 08:00", rating=rating, rated_at="01-13 09:00")
+
+    rows = (await get_report())["rating_distribution"]
+
+    assert {row["rating"]: row["count"] for row in rows} == {1: 1, 2: 0, 3: 0, 4: 1, 5: 2}
 
 
 async def test_each_metric_belongs_to_period_of_its_event(get_report, create_cycle):

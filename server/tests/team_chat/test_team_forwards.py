@@ -74,8 +74,28 @@ async def test_hidden_message_cannot_be_forwarded(agent_client, session, hidden_
     assert (await forward_message(agent_client, message)).status_code == 404
 
 
-async def test_contact_deletion_erases_copy_and_file(
-    supervisor_client, agent_client, photo_message, hidden_conversation, settings
+async def test_contact_deletion_erases_copy(supervisor_client, photo_message, hidden_conversation):
+    await forward_message(supervisor_client, photo_message)
+
+    await supervisor_client.delete(f"/contacts/{hidden_conversation.contact_id}")
+
+    [copy] = await list_team_messages(supervisor_client)
+    assert copy["is_erased"]
+    assert (copy["body"], copy["media"], copy["source"]) == (None, None, None)
+
+
+async def test_contact_deletion_erases_forwarded_file(
+    supervisor_client, photo_message, hidden_conversation, settings
+):
+    await forward_message(supervisor_client, photo_message)
+
+    await supervisor_client.delete(f"/contacts/{hidden_conversation.contact_id}")
+
+    assert list_stored_files(settings) == []
+
+
+async def test_erasure_reaches_members(
+    supervisor_client, agent_client, photo_message, hidden_conversation
 ):
     await forward_message(supervisor_client, photo_message)
     cursor = await get_sync_cursor(agent_client)
@@ -83,10 +103,7 @@ async def test_contact_deletion_erases_copy_and_file(
     await supervisor_client.delete(f"/contacts/{hidden_conversation.contact_id}")
 
     [copy] = await list_team_messages(agent_client)
-    assert copy["is_erased"]
-    assert (copy["body"], copy["media"], copy["source"]) == (None, None, None)
     assert {"type": "team.message", "data": copy} in await list_changes(agent_client, cursor)
-    assert list_stored_files(settings) == []
 
 
 async def test_customer_deletion_erases_copy(whatsapp, agent_client):

@@ -71,13 +71,11 @@ async def test_only_members_download_attachment(
     assert (await admin_client.get(photo["url"])).status_code == 404
 
 
-async def test_general_is_separate_for_each_company(agent_client, session, create_client):
-    outsider_client = await create_client(await create_user(session, await create_company(session)))
-
+async def test_general_is_separate_for_each_company(agent_client, other_company_client):
     await send_team_message(agent_client)
 
-    assert await list_team_messages(outsider_client) == []
-    assert await list_team_channels(outsider_client) == []
+    assert await list_team_messages(other_company_client) == []
+    assert await list_team_channels(other_company_client) == []
 
 
 async def test_channel_of_another_company_is_not_found(admin_client, admin, session):

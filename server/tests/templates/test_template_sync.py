@@ -5,7 +5,6 @@ import pytest
 from ansero.features.templates.sync import store_templates
 from ansero.features.templates.tasks import retry_template_syncs, sync_all_templates
 from dev.fakes.whatsapp.simulator import WhatsAppSimulator
-from tests.support import factories
 from tests.support.api import get_sync_cursor, list_changes
 from tests.support.templates import build_listed_template, list_templates, sync_templates
 from tests.support.whatsapp import post_meta_webhook
@@ -101,11 +100,8 @@ async def test_failed_refresh_keeps_the_templates(agent_client, connection, netw
     assert await list_templates(agent_client) == templates
 
 
-async def test_another_company_cannot_refresh(create_client, session, connection):
-    outsider = await factories.create_user(session, await factories.create_company(session))
-    client = await create_client(outsider)
-
-    response = await client.post(f"/connections/{connection.id}/templates/sync")
+async def test_another_company_cannot_refresh(other_company_client, connection):
+    response = await other_company_client.post(f"/connections/{connection.id}/templates/sync")
 
     assert response.status_code == 404
 

@@ -18,6 +18,12 @@ def allow_one_request(monkeypatch):
     return allow_one_request
 
 
+@pytest.fixture
+def forged_token(visitor, other_visitor):
+    """other_visitor's id with visitor's signature."""
+    return f"{other_visitor.token.split('.')[0]}.{visitor.token.split('.')[1]}"
+
+
 async def test_config_names_the_company(visitor, company):
     assert (await visitor.send_request("GET", "")).json()["company_name"] == company.name
 
@@ -43,13 +49,14 @@ async def test_socket_refuses_other_origin(visitor, socket_base_url):
         assert await socket.wait_for_close_code() == CloseCode.UNAUTHENTICATED
 
 
-async def test_token_with_another_visitor_id_is_refused(visitor, other_visitor, open_socket):
-    token = f"{other_visitor.token.split('.')[0]}.{visitor.token.split('.')[1]}"
+async def test_request_with_forged_token_is_refused(visitor, forged_token):
+    assert (await replace(visitor, token=forged_token).get_history()).status_code == 401
 
-    socket = await open_socket(token, f"{visitor.chat_path}/ws")
+
+async def test_socket_refuses_forged_token(visitor, forged_token, open_socket):
+    socket = await open_socket(forged_token, f"{visitor.chat_path}/ws")
 
     assert await socket.wait_for_close_code() == CloseCode.UNAUTHENTICATED
-    assert (await replace(visitor, token=token).get_history()).status_code == 401
 
 
 async def test_token_is_valid_on_one_connection_only(visitor, create_account):

@@ -64,16 +64,22 @@ async def test_unknown_option_is_refused(visitor, send_as_agent):
     assert (await visitor.post_text(reply_to_id=prompt["id"], option_index=2)).status_code == 400
 
 
-async def test_visitor_edits_only_own_text(visitor, send_as_agent, agent_client, conversation):
-    await send_as_agent("It costs $90")
-    own_message, agent_message = await visitor.list_messages()
+async def test_visitor_edit_reaches_agent(visitor, agent_client, conversation):
+    [own_message] = await visitor.list_messages()
 
     await visitor.edit_message(own_message, "Good morning")
+
+    [message] = await list_messages(agent_client, conversation)
+    assert message["body"] == "Good morning"
+
+
+async def test_visitor_cannot_edit_agent_message(visitor, send_as_agent):
+    await send_as_agent("It costs $90")
+    agent_message = (await visitor.list_messages())[-1]
+
     response = await visitor.edit_message(agent_message, "It is free")
 
     assert response.json()["code"] == "message_not_editable"
-    messages = await list_messages(agent_client, conversation)
-    assert [message["body"] for message in messages] == ["Good morning", "It costs $90"]
 
 
 async def test_receipt_covers_earlier_messages(visitor, send_as_agent, agent_client, conversation):

@@ -54,7 +54,7 @@ async def update_appointment(
         if value != getattr(appointment, field_name)
     }
     if "start" in changes:
-        changes.setdefault("status", AppointmentStatus.RESCHEDULED)
+        changes["status"] = request.status or AppointmentStatus.RESCHEDULED
     if contact_id := changes.get("contact_id"):
         changes["contact"] = await get_record(session, Contact, company_id, contact_id)
     if professional_id := changes.get("professional_id"):

@@ -1,4 +1,5 @@
 from datetime import datetime
+from functools import cache
 from typing import Annotated
 from uuid import UUID
 from zoneinfo import available_timezones
@@ -9,9 +10,14 @@ from ansero.core.schemas import Name, RequestModel, ResponseModel
 from ansero.features.companies.regions import COUNTRY_NAMES, CURRENCY_NAMES
 
 
+@cache
+def _load_timezones_by_lowercase_name() -> dict[str, str]:
+    """available_timezones opens every zone file on each call."""
+    return {timezone.lower(): timezone for timezone in available_timezones()}
+
+
 def _normalize_timezone(name: str) -> str:
-    timezones = {timezone.lower(): timezone for timezone in available_timezones()}
-    timezone = timezones.get(name.strip().lower().replace(" ", "_"))
+    timezone = _load_timezones_by_lowercase_name().get(name.strip().lower().replace(" ", "_"))
     if timezone is None:
         raise ValueError(f"timezone must be an IANA name such as Europe/Lisbon, got {name!r}")
     return "UTC" if timezone == "Etc/UTC" else timezone

@@ -31,7 +31,7 @@ def enter_stage(
 ) -> None:
     deal.stage_id = stage.id
     deal.stage_entered_at = now
-    deal.closed_at = now if stage.is_won or stage.is_lost else None
+    deal.closed_at = now if stage.is_closing else None
     event = DealEvent(
         deal_id=deal.id, from_stage_id=from_stage_id, to_stage_id=stage.id, user_id=user.id, at=now
     )

@@ -37,14 +37,14 @@ async def update_stage(
     session: AsyncSession, company_id: UUID, stage_id: UUID, request: StageUpdate, now: datetime
 ) -> PipelineStage:
     stage, other_stages = await _lock_stage(session, company_id, stage_id)
-    was_closing = _is_closing(stage)
+    was_closing = stage.is_closing
     for field_name, value in request.model_dump(exclude_none=True).items():
         setattr(stage, field_name, value)
     _validate_stage(stage, other_stages)
     index = stage.position
     _renumber_stages(session, [*other_stages[:index], stage, *other_stages[index:]])
     record_change(session, EventType.STAGE_UPDATED, stage)
-    if _is_closing(stage) != was_closing:
+    if stage.is_closing != was_closing:
         for deal in await lock_stage_deals(session, stage):
             deal.closed_at = None if was_closing else now
             record_change(session, EventType.DEAL_UPDATED, deal)
@@ -80,10 +80,6 @@ async def _lock_stage(
     return stage, [other for other in await list_stages(session, company_id) if other is not stage]
 
 
-def _is_closing(stage: PipelineStage) -> bool:
-    return stage.is_won or stage.is_lost
-
-
 def _validate_stage(stage: PipelineStage, other_stages: list[PipelineStage]) -> None:
     if stage.is_won and stage.is_lost:
         raise InvalidRequestError("is_won and is_lost must not both be true")
@@ -93,9 +89,9 @@ def _validate_stage(stage: PipelineStage, other_stages: list[PipelineStage]) -> 
 
 def _get_default_index(stage: PipelineStage, other_stages: list[PipelineStage]) -> int:
     """An open stage follows the last open one. A won or lost stage goes last."""
-    if _is_closing(stage):
+    if stage.is_closing:
         return len(other_stages)
-    return max((other.position + 1 for other in other_stages if not _is_closing(other)), default=0)
+    return max((other.position + 1 for other in other_stages if not other.is_closing), default=0)
 
 
 def _renumber_stages(session: AsyncSession, stages: list[PipelineStage]) -> None:

@@ -76,5 +76,4 @@ async def list_messages(
         query.limit,
         lambda message: (message.sequence_number,),
     )
-    items = [TeamMessageRead.model_validate(message) for message in messages]
-    return Page(items=items, next_cursor=next_cursor)
+    return Page[TeamMessageRead](items=messages, next_cursor=next_cursor)

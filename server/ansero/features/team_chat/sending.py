@@ -37,6 +37,7 @@ async def create_message(
 
     member_ids = await require_member(session, user, channel_key)
     await _require_open_channel(session, channel)
+    # A mention of a non-member is dropped, but an id outside the company is an error.
     await get_records(session, User, user.company_id, request.mention_ids - member_ids)
     channel.queue_id = parse_queue_id(channel_key)
     channel.last_sequence_number += 1

@@ -1,7 +1,7 @@
 import { callSimulator } from './api.js';
 import { createElement, formatTime, renderList } from './dom.js';
 
-const linkPattern = /(https?:\/\/\S+)/;
+const LINK_PATTERN = /(https?:\/\/\S+)/;
 
 export async function refreshCapturedMessages() {
   const messages = await callSimulator('GET', '/captured-messages');
@@ -16,10 +16,12 @@ function renderCapturedMessage(message) {
     { className: 'captured' },
     createElement('p', { className: 'hint' }, `${label} · ${formatTime(message.sent_at)}`),
     createElement('strong', {}, message.title),
-    createElement('p', {}, ...message.body.trim().split(linkPattern).map(renderTextPart)),
+    createElement('p', {}, ...message.body.trim().split(LINK_PATTERN).map(renderTextPart)),
   );
 }
 
 function renderTextPart(text) {
-  return linkPattern.test(text) ? createElement('a', { href: text, target: '_blank' }, text) : text;
+  return LINK_PATTERN.test(text)
+    ? createElement('a', { href: text, target: '_blank' }, text)
+    : text;
 }

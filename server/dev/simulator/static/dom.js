@@ -1,4 +1,4 @@
-const toastDurationMs = 4000;
+const TOAST_DURATION_MS = 4000;
 const renderedData = new Map();
 let toastTimer;
 
@@ -25,7 +25,7 @@ export function renderList(id, items, renderItem, emptyText) {
 export function showToast(text) {
   const toast = Object.assign(getElement('toast'), { textContent: text, hidden: false });
   clearTimeout(toastTimer);
-  toastTimer = setTimeout(() => (toast.hidden = true), toastDurationMs);
+  toastTimer = setTimeout(() => (toast.hidden = true), TOAST_DURATION_MS);
 }
 
 export function formatTime(timestamp) {

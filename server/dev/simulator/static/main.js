@@ -3,7 +3,7 @@ import { refreshCapturedMessages } from './captured.js';
 import { openChat, refreshChat } from './chat.js';
 import { createElement, getElement, renderList, showToast } from './dom.js';
 
-const pollIntervalMs = 1000;
+const POLL_INTERVAL_MS = 1000;
 
 const channelLabels = {
   whatsapp_official: 'WhatsApp',
@@ -31,6 +31,7 @@ async function refreshConnections() {
       `${label} · ${channelLabels[channel]}`,
     ),
   );
+  for (const id of ['new-customer', 'connection-error']) getElement(id).hidden = !getConnection();
 }
 
 async function loadCustomers() {
@@ -52,7 +53,7 @@ function renderCustomer(row) {
   return createElement(
     'button',
     {
-      className: 'customer',
+      className: 'customer-row',
       ariaCurrent: String(row.isSelected),
       onclick: () => selectCustomer(row),
     },
@@ -70,7 +71,7 @@ async function pollServer() {
   try {
     await Promise.all([refreshConnections(), refreshChat(), refreshCapturedMessages()]);
   } finally {
-    setTimeout(pollServer, pollIntervalMs);
+    setTimeout(pollServer, POLL_INTERVAL_MS);
   }
 }
 

@@ -180,7 +180,7 @@ main {
   padding: 16px;
 }
 
-.customer {
+.customer-row {
   display: grid;
   flex: none;
   padding: 8px 12px;
@@ -188,8 +188,8 @@ main {
   text-align: left;
 }
 
-.customer:hover,
-.customer[aria-current='true'] {
+.customer-row:hover,
+.customer-row[aria-current='true'] {
   background: var(--blue-tint);
 }
 
