@@ -14,7 +14,7 @@ test('agenda views', async ({ app, page, demo, capture }) => {
   await capture('agenda-day', { small: true });
 
   await getButton(page, 'Book 08:30').evaluate((slot) => slot.scrollIntoView());
-  await capture('agenda-morning', { small: true });
+  await capture('agenda-morning');
 
   await page.getByRole('radio', { name: 'Week' }).click();
   await page.getByRole('heading', { name: /^Today/ }).waitFor();
@@ -93,6 +93,10 @@ test('long text and a sent request', async ({ app, page, company, customer, capt
   await getButton(page, /Pending$/).click();
   await getButton(page, 'Edit').click({ trial: true });
   await capture('agenda-sheet-long');
+
+  await getButton(page, 'Cancel appointment').click();
+  await getButton(page, 'Keep it').click({ trial: true });
+  await capture('agenda-cancel');
 });
 
 test('agenda without data', async ({ app, page, emptyCompany, capture }) => {

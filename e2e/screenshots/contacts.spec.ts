@@ -25,6 +25,15 @@ test('contact of a conversation', async ({ app, page, demo, capture }) => {
   await page.getByRole('heading', { name: 'Marina Costa' }).click();
   await expect(page.getByRole('button', { name: 'Resolved' })).toBeVisible();
   await capture('contact', { small: true });
+  await page.getByRole('button', { name: 'Change photo' }).click();
+  await page.getByRole('button', { name: 'Remove photo' }).click({ trial: true });
+  await capture('contact-photo');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await page.getByRole('button', { name: 'Delete contact' }).scrollIntoViewIfNeeded();
+  await capture('contact-scrolled');
+
   await page.getByRole('button', { name: 'Delete contact' }).click();
   await expect(page.getByText('This also deletes')).toBeVisible();
   await capture('contact-delete');

@@ -21,6 +21,13 @@ test('board and deal', async ({ app, page, demo, capture }) => {
   await capture('deal-move');
 });
 
+test('owner filter', async ({ app, page, demo, capture }) => {
+  await openPipeline(app, demo.admin);
+  await page.getByRole('button', { name: 'Filter by owner' }).click();
+  await page.getByRole('radio', { name: 'Ben Cole' }).click({ trial: true });
+  await capture('pipeline-owners');
+});
+
 test('deal form', async ({ app, page, demo, capture }) => {
   await openPipeline(app, demo.admin);
   await page.getByRole('button', { name: 'New deal' }).click();
@@ -46,6 +53,10 @@ test('deal form', async ({ app, page, demo, capture }) => {
   await page.getByRole('button', { name: 'Mark won' }).click();
   await expect(page.getByText(/^Won on/)).toBeVisible();
   await capture('deal-won-offline', { small: true });
+
+  await page.getByRole('button', { name: 'Edit', exact: true }).click();
+  await page.getByRole('textbox', { name: 'Notes' }).fill('Wants to start in March.');
+  await capture('deal-edit');
 });
 
 test('board without deals', async ({ app, page, company, capture }) => {

@@ -17,11 +17,12 @@ import { QueryFallback } from '../common/QueryFallback';
 
 const OFFLINE_MESSAGE = 'Changes in Team admin need a connection.';
 
-type Props<Item> = AdminListProps & {
+export type AdminListSource<Item> = AdminListProps & {
   tab: AdminTab;
   query: UseQueryResult<Item[]>;
-  children: (matches: Item[]) => ReactNode;
 };
+
+type Props<Item> = AdminListSource<Item> & { children: (matches: Item[]) => ReactNode };
 
 /** One tab of Team admin, with its loading, empty and no-match states. */
 export function AdminList<Item extends { name: string; email?: string }>({
@@ -34,7 +35,7 @@ export function AdminList<Item extends { name: string; email?: string }>({
   const isOnline = useIsOnline();
   const { noun, icon, description, formRoute } = adminTabs[tab];
 
-  if (!query.data) return <QueryFallback query={query} />;
+  if (!query.data) return <QueryFallback query={query} variant="cards" />;
   if (query.data.length === 0) {
     const action = {
       label: `Add a ${noun}`,

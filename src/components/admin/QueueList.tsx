@@ -1,21 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import Layers from 'lucide-react-native/icons/layers';
 
-import { AdminList } from './AdminList';
-import { type AdminListProps, adminTabs } from './adminTabs';
+import { AdminCardList } from './AdminCardList';
+import type { AdminListProps } from './adminTabs';
 import { MemberAvatars } from './MemberAvatars';
-import { getQueuesQuery, type Queue } from '../../api/queues';
-import { useConnections, useUsers } from '../../hooks/directory/useDirectory';
-import { useApiClient } from '../../hooks/session/useRuntime';
+import { type Queue } from '../../api/queues';
+import { useIsNarrow } from '../../hooks/common/useIsNarrow';
+import { useConnections, useQueuesQuery, useUsers } from '../../hooks/directory/useDirectory';
 import { formatCount } from '../../lib/formatCount';
-import { sortByName } from '../../lib/sortByName';
 import { CardRow } from '../../ui/CardRow';
-import { CardSection } from '../common/CardSection';
 
 export function QueueList({ search }: AdminListProps) {
   const navigation = useNavigation();
-  const query = useQuery({ ...getQueuesQuery(useApiClient()), select: sortByName });
+  const query = useQueuesQuery();
+  const isNarrow = useIsNarrow();
   const users = useUsers();
   const connections = useConnections();
 
@@ -35,7 +33,7 @@ export function QueueList({ search }: AdminListProps) {
         subtitle={
           channelCount > 0 ? `${memberText} · ${formatCount(channelCount, 'channel')}` : memberText
         }
-        trailing={<MemberAvatars members={members} />}
+        trailing={!isNarrow && <MemberAvatars members={members} />}
         hasChevron
         hasDivider={index > 0}
         onPress={() => navigation.navigate('QueueForm', { queue })}
@@ -43,16 +41,5 @@ export function QueueList({ search }: AdminListProps) {
     );
   }
 
-  return (
-    <AdminList tab="queues" query={query} search={search}>
-      {(queues) => (
-        <CardSection
-          title={formatCount(queues.length, 'queue')}
-          hint={adminTabs.queues.description}
-        >
-          {queues.map(renderQueue)}
-        </CardSection>
-      )}
-    </AdminList>
-  );
+  return <AdminCardList tab="queues" query={query} search={search} renderRow={renderQueue} />;
 }

@@ -3,20 +3,18 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 
 import { ActionRow } from './ActionRow';
-import { AdminList } from './AdminList';
-import { type AdminListProps, adminTabs } from './adminTabs';
-import { getStageOutcome, outcomeDetails } from './stageOutcomes';
+import { AdminCardList } from './AdminCardList';
+import type { AdminListProps } from './adminTabs';
 import { updateStage } from '../../api/admin';
 import type { Stage } from '../../api/stages';
 import { showErrorToast } from '../../hooks/common/showErrorToast';
 import { useStagesQuery } from '../../hooks/pipeline/useStages';
 import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { useServerMutation } from '../../hooks/sync/useServerMutation';
-import { formatCount } from '../../lib/formatCount';
 import { getSwatchHue } from '../../theme/swatches';
 import { iconSize } from '../../theme/tokens';
 import { IconButton } from '../../ui/IconButton';
-import { CardSection } from '../common/CardSection';
+import { getStageOutcome, outcomeDetails } from '../pipeline/stageOutcomes';
 
 export function StageList({ search }: AdminListProps) {
   const navigation = useNavigation();
@@ -63,16 +61,5 @@ export function StageList({ search }: AdminListProps) {
     );
   }
 
-  return (
-    <AdminList tab="stages" query={query} search={search}>
-      {(stages) => (
-        <CardSection
-          title={formatCount(stages.length, 'stage')}
-          hint={adminTabs.stages.description}
-        >
-          {stages.map(renderStage)}
-        </CardSection>
-      )}
-    </AdminList>
-  );
+  return <AdminCardList tab="stages" query={query} search={search} renderRow={renderStage} />;
 }

@@ -1,16 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { ActiveUserRow } from './ActiveUserRow';
 import { AdminList } from './AdminList';
 import type { AdminListProps } from './adminTabs';
 import { DisabledUserRow } from './DisabledUserRow';
-import { getUsersQuery, type User } from '../../api/users';
-import { useApiClient } from '../../hooks/session/useRuntime';
-import { sortByName } from '../../lib/sortByName';
+import { type User } from '../../api/users';
+import { useUsersQuery } from '../../hooks/directory/useDirectory';
 import { CardSection } from '../common/CardSection';
 
 export function UserList({ search }: AdminListProps) {
-  const query = useQuery({ ...getUsersQuery(useApiClient()), select: sortByName });
+  const query = useUsersQuery();
 
   return (
     <AdminList tab="users" query={query} search={search}>

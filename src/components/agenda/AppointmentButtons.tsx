@@ -8,6 +8,7 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 
 import { type Appointment, isAppointmentOpen } from '../../api/appointments';
+import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { useNow } from '../../hooks/common/useNow';
 import { getStartMs } from '../../lib/agenda/periods';
 import { spacing } from '../../theme/tokens';
@@ -35,12 +36,14 @@ type Props = { appointment: Appointment; handlers: Record<AppointmentAction, () 
 
 export function AppointmentButtons({ appointment, handlers }: Props) {
   const nowMs = useNow();
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.grid}>
       {listActions(appointment, nowMs).map((action) => (
         <Button
           key={action}
           {...buttons[action]}
+          icon={isNarrow ? undefined : buttons[action].icon}
           size="medium"
           onPress={handlers[action]}
           style={styles.button}

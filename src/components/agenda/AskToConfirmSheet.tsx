@@ -1,4 +1,3 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Send from 'lucide-react-native/icons/send';
 
@@ -7,10 +6,9 @@ import { useAppointmentActions } from '../../hooks/agenda/useAppointmentActions'
 import { useCompanyClock } from '../../hooks/session/useCompanyClock';
 import { formatDayAndTime } from '../../lib/agenda/periods';
 import { addLocalDays } from '../../lib/localDates';
+import { isTooSoon } from '../../lib/scheduling';
 import { convertToInstant, convertToLocal } from '../../lib/timeZones';
 import { MenuSheet } from '../../ui/MenuSheet';
-
-const MIN_SCHEDULE_DELAY_MS = 2 * millisecondsInMinute;
 
 type Props = { isOpen: boolean; appointment: Appointment; onClose: () => void };
 
@@ -19,7 +17,7 @@ export function AskToConfirmSheet({ appointment, ...sheetProps }: Props) {
   const { requestConfirmation } = useAppointmentActions();
   const { date, time } = convertToLocal(appointment.start, timeZone);
   const dayBefore = convertToInstant({ date: addLocalDays(date, -1), time }, timeZone);
-  const canSchedule = dayBefore.getTime() > nowMs + MIN_SCHEDULE_DELAY_MS;
+  const canSchedule = !isTooSoon(dayBefore, nowMs);
 
   return (
     <MenuSheet

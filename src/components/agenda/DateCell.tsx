@@ -25,6 +25,7 @@ export function DateCell({ date, isSelected, isToday, isBooked, onPress }: Props
     isToday && 'today',
     isBooked && 'booked',
   ];
+  const dayColor = isBooked || isToday ? 'text' : 'textHint';
   const dotColor = isSelected ? colors.onPrimary : colors.accent;
 
   return (
@@ -49,7 +50,7 @@ export function DateCell({ date, isSelected, isToday, isBooked, onPress }: Props
       </Typography>
       <Typography
         variant="header"
-        color={isSelected ? 'onPrimary' : 'text'}
+        color={isSelected ? 'onPrimary' : dayColor}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
         {formatLocalDate(date, 'd')}

@@ -50,6 +50,8 @@ export function DayTimeline({ date, segments, focusTime, onSlotPress, onAppointm
     >
       <View>
         <TimelineGrid currentTime={currentTime} onSlotPress={onSlotPress} />
+        {/* Behind the blocks: over one, the line would look like the strikethrough of Cancelled. */}
+        {currentTime ? <NowLine time={currentTime} /> : null}
         <View style={[styles.blocks, { left: gutterWidth }]}>
           {blocks.map(({ item, startMinute, endMinute, columnIndex, columnCount }) => (
             <View
@@ -74,7 +76,6 @@ export function DayTimeline({ date, segments, focusTime, onSlotPress, onAppointm
             </View>
           ))}
         </View>
-        {currentTime ? <NowLine time={currentTime} /> : null}
       </View>
     </ScrollView>
   );

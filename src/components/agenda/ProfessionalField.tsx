@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { ProfessionalChoice } from '../../hooks/agenda/useAppointmentForm';
-import { useProfessionals } from '../../hooks/agenda/useProfessionals';
+import { useProfessionalsQuery } from '../../hooks/agenda/useProfessionalsQuery';
 import { OptionSheet } from '../../ui/OptionSheet';
 import { SelectField } from '../../ui/SelectField';
 
@@ -12,7 +12,7 @@ type Props = {
 };
 
 export function ProfessionalField({ value, error, onChange }: Props) {
-  const { data: professionals } = useProfessionals();
+  const { data: professionals } = useProfessionalsQuery();
   const [isOpen, setIsOpen] = useState(false);
 
   return (

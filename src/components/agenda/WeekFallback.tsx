@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { NoProfessionalsView } from './NoProfessionalsView';
-import { useProfessionals } from '../../hooks/agenda/useProfessionals';
+import { useProfessionalsQuery } from '../../hooks/agenda/useProfessionalsQuery';
 import { spacing } from '../../theme/tokens';
 import { Notice } from '../../ui/Notice';
 import { QueryFallback } from '../common/QueryFallback';
@@ -13,7 +13,7 @@ type Props = { query: UseQueryResult; isEmpty: boolean; children: ReactNode };
 
 /** Replaces `children` while the week has not loaded, or while nobody can be booked. */
 export function WeekFallback({ query, isEmpty, children }: Props) {
-  const { data: professionals } = useProfessionals();
+  const { data: professionals } = useProfessionalsQuery();
   const hasOnlyQueuedChanges = !query.data && query.isPaused && !isEmpty;
 
   if (!query.data && !hasOnlyQueuedChanges) return <QueryFallback query={query} variant="cards" />;

@@ -22,7 +22,7 @@ export function DeleteButton({ label, ...dialogProps }: Props) {
       <Button
         label={label}
         icon={Trash2}
-        variant="tint"
+        variant="outlined"
         hue="red"
         onPress={() => setIsDialogOpen(true)}
       />

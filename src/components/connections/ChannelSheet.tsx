@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { channelDetails } from './channelDetails';
 import type { Channel } from '../../api/connections';
+import { spacing } from '../../theme/tokens';
 import { ChannelIcon } from '../../ui/ChannelIcon';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
@@ -33,6 +34,7 @@ export function ChannelSheet({ isOpen, onClose, onSelect }: Props) {
               <ChannelIcon channel={channelKinds[channel]} variant="tile" size={40} />
             </View>
           }
+          gutter={spacing.xl}
           hasDivider={index > 0}
           hasChevron
           onPress={() => {

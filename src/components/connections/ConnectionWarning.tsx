@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { StyleSheet } from 'react-native';
 
-import { getConnectionsQuery } from '../../api/connections';
+import { useConnectionsQuery } from '../../hooks/directory/useDirectory';
 import { useIsSupervisor } from '../../hooks/session/useCurrentUser';
-import { useApiClient } from '../../hooks/session/useRuntime';
 import { spacing } from '../../theme/tokens';
 import { Notice } from '../../ui/Notice';
 
@@ -15,7 +13,7 @@ type Props = { connectionId: string };
 export function ConnectionWarning({ connectionId }: Props) {
   const navigation = useNavigation();
   const isSupervisor = useIsSupervisor();
-  const { data: connections } = useQuery(getConnectionsQuery(useApiClient()));
+  const { data: connections } = useConnectionsQuery();
   const connection = connections?.find(({ id }) => id === connectionId);
   if (!connections || connection?.status === 'connected') return null;
 

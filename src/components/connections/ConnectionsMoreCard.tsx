@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import Plug from 'lucide-react-native/icons/plug';
 
 import { getFaultyConnections } from './connectionStatus';
-import { getConnectionsQuery } from '../../api/connections';
-import { useApiClient } from '../../hooks/session/useRuntime';
+import { useConnectionsQuery } from '../../hooks/directory/useDirectory';
 import { MoreCard } from '../more/MoreCard';
 
 export function ConnectionsMoreCard() {
   const navigation = useNavigation();
-  const { data: connections } = useQuery(getConnectionsQuery(useApiClient()));
+  const { data: connections } = useConnectionsQuery();
   const faultyCount = getFaultyConnections(connections ?? []).length;
 
   return (

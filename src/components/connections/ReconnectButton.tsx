@@ -39,14 +39,10 @@ export function ReconnectButton({ connection, ...buttonProps }: Props) {
   }
 
   function showResult({ id, label, status, error }: Connection): void {
+    const detail = error ? formatSentence(error) : undefined;
     if (status === 'pending') navigation.navigate('Connection', { connectionId: id });
     else if (status === 'connected') showToast({ tone: 'success', title: `${label} reconnected` });
-    else
-      showToast({
-        tone: 'error',
-        title: 'Not reconnected',
-        detail: error ? formatSentence(error) : undefined,
-      });
+    else showToast({ tone: 'error', title: 'Not reconnected', detail });
   }
 
   return (

@@ -55,7 +55,7 @@ export function ConnectionChoices({ contact, onResolved }: Props) {
     <>
       {choices.map(({ connection, conversation }, index) => {
         const isStarting = isPending && variables.connectionId === connection.id;
-        const isReachable = isOnline && connection.status === 'connected';
+        const canOpen = Boolean(conversation) || (isOnline && connection.status === 'connected');
         return (
           <ListRow
             key={connection.id}
@@ -66,9 +66,9 @@ export function ConnectionChoices({ contact, onResolved }: Props) {
             }
             trailing={isStarting && <ActivityIndicator color={colors.accent} />}
             gutter={spacing.xl}
-            hasChevron={!isStarting}
+            hasChevron={canOpen && !isStarting}
             hasDivider={index > 0}
-            isDisabled={isPending || (!conversation && !isReachable)}
+            isDisabled={isPending || !canOpen}
             onPress={() => selectConnection(connection.id, conversation)}
           />
         );

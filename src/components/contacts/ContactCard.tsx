@@ -17,7 +17,7 @@ export const ContactCard = memo(function ContactCard({ contact, onPress }: Props
       <CardRow
         title={contact.name}
         subtitle={formatContactAddress(contact)}
-        leading={<PersonAvatar person={contact} channel={channel} />}
+        leading={<PersonAvatar person={contact} channel={channel} size={48} />}
         hasChevron
         onPress={() => onPress(contact)}
         style={styles.row}
@@ -28,5 +28,5 @@ export const ContactCard = memo(function ContactCard({ contact, onPress }: Props
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
-  row: { paddingVertical: spacing.xxs },
+  row: { paddingVertical: spacing.xs },
 });

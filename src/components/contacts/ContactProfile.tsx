@@ -1,16 +1,21 @@
 import { format } from 'date-fns/format';
 import { StyleSheet, View } from 'react-native';
 
-import { ContactPhotoButton } from './ContactPhotoButton';
-import type { Contact } from '../../api/contacts';
+import { type Contact, setContactPhoto } from '../../api/contacts';
 import { Typography } from '../../ui/Typography';
+import { PhotoButton } from '../common/PhotoButton';
 
 type Props = { contact: Contact };
 
 export function ContactProfile({ contact }: Props) {
   return (
     <View style={styles.profile}>
-      <ContactPhotoButton contact={contact} />
+      <PhotoButton
+        person={contact}
+        sendRequest={(client, mediaId) =>
+          setContactPhoto(client, { contactId: contact.id, mediaId })
+        }
+      />
       <Typography role="heading" variant="heading" align="center" selectable>
         {contact.name}
       </Typography>

@@ -11,7 +11,7 @@ export function ContactsMoreCard() {
   return (
     <MoreCard
       icon={ContactRound}
-      hue="cyan"
+      hue="blue"
       title="Contacts"
       figure={contactCount === undefined ? undefined : formatContactCount(contactCount)}
       onPress={() => navigation.navigate('Contacts')}

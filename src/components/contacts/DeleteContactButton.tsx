@@ -40,7 +40,7 @@ export function DeleteContactButton({ contact }: Props) {
       <Button
         label="Delete contact"
         icon={Trash2}
-        variant="tint"
+        variant="outlined"
         hue="red"
         isBusy={preview.isPending || deletion.isPending}
         isDisabled={!isOnline}

@@ -1,5 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { Controller, useWatch } from 'react-hook-form';
 
 import { DeleteDealButton } from './DeleteDealButton';
@@ -21,23 +20,16 @@ export function DealForm({ params, stages }: Props) {
   const navigation = useNavigation();
   const { currency } = useCompany();
   const { form, saveDeal } = useDealForm(params, stages);
-  const { control } = form;
-  const { isDirty, isSubmitting, errors } = form.formState;
+  const { control, formState } = form;
   const { amount } = parseAmount(useWatch({ control, name: 'value' }));
-  const [isDeleted, setIsDeleted] = useState(false);
-
-  // Closes the form and the deal's screen below it, once the form no longer guards its input.
-  useEffect(() => {
-    if (isDeleted) navigation.dispatch(StackActions.pop(2));
-  }, [isDeleted, navigation]);
 
   return (
     <FormScreen
       title={deal ? 'Edit deal' : 'New deal'}
       subtitle={deal?.contact.name}
       submitLabel={deal ? 'Save changes' : 'Create deal'}
-      formState={{ isDirty: isDirty && !isDeleted, isSubmitting, errors }}
-      isSubmitDisabled={deal && !isDirty}
+      formState={formState}
+      isSubmitDisabled={deal && !formState.isDirty}
       onSubmit={form.handleSubmit(async (fields) => {
         if (await saveDeal(fields)) navigation.goBack();
       })}
@@ -101,7 +93,7 @@ export function DealForm({ params, stages }: Props) {
         placeholder="Only your team sees these"
         multiline
       />
-      {deal && <DeleteDealButton deal={deal} onDeleted={() => setIsDeleted(true)} />}
+      {deal && <DeleteDealButton deal={deal} onConfirm={() => form.reset()} />}
     </FormScreen>
   );
 }

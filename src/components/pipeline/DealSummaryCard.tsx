@@ -1,8 +1,7 @@
 import { format } from 'date-fns/format';
-import CircleX from 'lucide-react-native/icons/circle-x';
-import Trophy from 'lucide-react-native/icons/trophy';
 import { StyleSheet, View } from 'react-native';
 
+import { getStageOutcome, outcomeDetails } from './stageOutcomes';
 import { StageProgress } from './StageProgress';
 import type { Deal } from '../../api/deals';
 import { useStages } from '../../hooks/pipeline/useStages';
@@ -20,6 +19,7 @@ type Props = { deal: Deal };
 export function DealSummaryCard({ deal }: Props) {
   const { currency } = useCompany();
   const stage = useStages().find(({ id }) => id === deal.stage_id);
+  const outcome = stage && outcomeDetails[getStageOutcome(stage)];
   return (
     <Card style={styles.card}>
       <View style={styles.titleLine}>
@@ -40,11 +40,11 @@ export function DealSummaryCard({ deal }: Props) {
         {formatMoney(deal.value, currency)}
       </Typography>
       {stage && <StageProgress stage={stage} />}
-      {stage && deal.closed_at ? (
+      {outcome && deal.closed_at ? (
         <Notice
           hue={stage.is_won ? 'green' : 'gray'}
-          icon={stage.is_won ? Trophy : CircleX}
-          message={`${stage.is_won ? 'Won' : 'Lost'} on ${format(deal.closed_at, 'd MMMM yyyy')}`}
+          icon={outcome.icon}
+          message={`${outcome.label} on ${format(deal.closed_at, 'd MMMM yyyy')}`}
           style={styles.outcome}
         />
       ) : null}

@@ -1,8 +1,5 @@
-import CircleDot from 'lucide-react-native/icons/circle-dot';
-import CircleX from 'lucide-react-native/icons/circle-x';
-import Trophy from 'lucide-react-native/icons/trophy';
-
-import type { Stage } from '../../api/stages';
+import { getStageOutcome, outcomeDetails } from './stageOutcomes';
+import { isOpenStage, type Stage } from '../../api/stages';
 import { useStages } from '../../hooks/pipeline/useStages';
 import { getSwatchHue } from '../../theme/swatches';
 import type { Option } from '../../ui/OptionRow';
@@ -34,8 +31,12 @@ export function StageSheet({ stageId, onSelect, ...sheetProps }: Props) {
 }
 
 function buildOption(stage: Stage): Option<string> {
-  const option = { value: stage.id, label: stage.name, hue: getSwatchHue(stage.color) };
-  if (stage.is_won) return { ...option, icon: Trophy, subtitle: 'Closes the deal' };
-  if (stage.is_lost) return { ...option, icon: CircleX, subtitle: 'Closes the deal' };
-  return { ...option, icon: CircleDot };
+  const { icon, subtitle } = outcomeDetails[getStageOutcome(stage)];
+  return {
+    value: stage.id,
+    label: stage.name,
+    subtitle: isOpenStage(stage) ? undefined : subtitle,
+    icon,
+    hue: getSwatchHue(stage.color),
+  };
 }

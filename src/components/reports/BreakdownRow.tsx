@@ -26,13 +26,14 @@ export function BreakdownRow({ metrics, periodStart, filters, ...rowProps }: Pro
   const averages = [
     ...durationMetrics.map(({ title, icon, hue, averageKey, countKey }) => {
       const value = formatAverageDuration(metrics[averageKey]);
-      return { title, icon, color: hue, value, sampleCount: metrics[countKey] };
+      return { title, icon, color: hue, value, suffix: '', sampleCount: metrics[countKey] };
     }),
     {
       title: 'Rating',
       icon: Star,
       color: 'rating' as const,
       value: formatRating(metrics.average_rating),
+      suffix: metrics.rating_count > 0 ? ` (${formatInteger(metrics.rating_count)})` : '',
       sampleCount: metrics.rating_count,
     },
   ];
@@ -57,7 +58,7 @@ export function BreakdownRow({ metrics, periodStart, filters, ...rowProps }: Pro
       }
     >
       <View style={styles.averages}>
-        {averages.map(({ title, icon, color, value, sampleCount }) => (
+        {averages.map(({ title, icon, color, value, suffix, sampleCount }) => (
           <View
             key={title}
             accessible
@@ -67,9 +68,7 @@ export function BreakdownRow({ metrics, periodStart, filters, ...rowProps }: Pro
           >
             <Icon icon={icon} size={iconSize.xs} color={color} />
             <Typography variant="footnote" weight="medium" color="textSecondary">
-              {icon === Star && sampleCount > 0
-                ? `${value} (${formatInteger(sampleCount)})`
-                : value}
+              {value + suffix}
             </Typography>
           </View>
         ))}

@@ -2,6 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { LivePanel } from '../../api/reports';
 import { formatTimeSpan } from '../../lib/formatTimeSpan';
+import { spacing } from '../../theme/tokens';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { PersonAvatar } from '../common/PersonAvatar';
@@ -27,6 +28,7 @@ export function OnlineAgentsSheet({ panel, ...sheetProps }: Props) {
           leading={<PersonAvatar person={agent} presence="online" />}
           title={agent.name}
           subtitle={formatLastSeen(agent.last_seen_at)}
+          gutter={spacing.xl}
           hasDivider={index > 0}
         />
       ))}

@@ -14,6 +14,7 @@ export function CacheUsageRow() {
   const sizeBytes = useStore(cache.store, (state) => state.sizeBytes);
   const mediaCache = useMediaCache();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const isEmpty = sizeBytes === 0 && !mediaCache.sizeBytes;
   const fileUsage = mediaCache.sizeBytes
     ? `, plus ${formatFileSize(mediaCache.sizeBytes)} of files`
     : '';
@@ -24,15 +25,13 @@ export function CacheUsageRow() {
         icon={Database}
         hue="cyan"
         title="Saved on this phone"
-        subtitle={
-          sizeBytes > 0 ? `${formatFileSize(sizeBytes)} in use${fileUsage}` : 'Nothing saved'
-        }
+        subtitle={isEmpty ? 'Nothing saved' : `${formatFileSize(sizeBytes)} in use${fileUsage}`}
         trailing={
           <Button
             label="Clear"
             variant="tint"
             size="small"
-            isDisabled={sizeBytes === 0}
+            isDisabled={isEmpty}
             onPress={() => setIsDialogOpen(true)}
           />
         }

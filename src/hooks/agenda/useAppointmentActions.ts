@@ -31,6 +31,7 @@ export function useAppointmentActions() {
     changes: Partial<Appointment>,
     title: string,
   ) {
+    // Only editAppointment keeps typed text after a refusal.
     const type = changes.notes ? 'editAppointment' : 'updateAppointment';
     return enqueueWithToast({ type, payload: { appointment, changes } }, title, {
       ...appointment,

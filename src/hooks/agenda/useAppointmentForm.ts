@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { useAppointmentActions } from './useAppointmentActions';
 import { useOverlaps } from './useOverlaps';
-import { useProfessionals } from './useProfessionals';
+import { useProfessionalsQuery } from './useProfessionalsQuery';
 import type { Appointment } from '../../api/appointments';
 import type { ContactSummary } from '../../api/contacts';
 import type { Professional } from '../../api/professionals';
@@ -44,7 +44,7 @@ function createSchema(timeZone: string) {
 export function useAppointmentForm({ appointment, ...defaults }: AppointmentFormParams) {
   const company = useCompany();
   const { timeZone, localNow } = useCompanyClock();
-  const { data: professionals } = useProfessionals();
+  const { data: professionals } = useProfessionalsQuery();
   const { bookAppointment, editAppointment } = useAppointmentActions();
   const form = useForm<Values>({
     resolver: zodResolver(createSchema(timeZone)),

@@ -9,7 +9,7 @@ import type { ApiClient } from '../../api/client';
 import { showToast } from '../../ui/toast';
 import { useServerMutation } from '../sync/useServerMutation';
 
-type Options<Values extends FieldValues, Result> = {
+export type ServerFormOptions<Values extends FieldValues, Result> = {
   schema: z.ZodType<Values, Values>;
   defaultValues: DefaultValues<Values>;
   sendRequest: (client: ApiClient, values: Values) => Promise<Result>;
@@ -25,7 +25,7 @@ export function useServerForm<Values extends FieldValues, Result>({
   sendRequest,
   successMessage,
   getCloseAction,
-}: Options<Values, Result>) {
+}: ServerFormOptions<Values, Result>) {
   const navigation = useNavigation();
   const form = useForm<Values>({ resolver: zodResolver(schema), defaultValues });
   const mutation = useServerMutation(sendRequest);

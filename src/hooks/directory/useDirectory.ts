@@ -1,4 +1,4 @@
-// The company's small collections. Each is empty until it has loaded.
+// The company's small collections. Each array is empty until its query has loaded.
 
 import { useQuery } from '@tanstack/react-query';
 
@@ -12,18 +12,34 @@ import { useApiClient } from '../session/useRuntime';
 const NO_ITEMS: never[] = [];
 
 /** Includes disabled users, whose names remain in history. */
+export function useUsersQuery() {
+  return useQuery({ ...getUsersQuery(useApiClient()), select: sortByName });
+}
+
 export function useUsers(): User[] {
-  return useQuery({ ...getUsersQuery(useApiClient()), select: sortByName }).data ?? NO_ITEMS;
+  return useUsersQuery().data ?? NO_ITEMS;
+}
+
+export function useQueuesQuery() {
+  return useQuery({ ...getQueuesQuery(useApiClient()), select: sortByName });
 }
 
 export function useQueues(): Queue[] {
-  return useQuery({ ...getQueuesQuery(useApiClient()), select: sortByName }).data ?? NO_ITEMS;
+  return useQueuesQuery().data ?? NO_ITEMS;
+}
+
+export function useTagsQuery() {
+  return useQuery({ ...getTagsQuery(useApiClient()), select: sortByName });
 }
 
 export function useTags(): Tag[] {
-  return useQuery({ ...getTagsQuery(useApiClient()), select: sortByName }).data ?? NO_ITEMS;
+  return useTagsQuery().data ?? NO_ITEMS;
+}
+
+export function useConnectionsQuery() {
+  return useQuery(getConnectionsQuery(useApiClient()));
 }
 
 export function useConnections(): Connection[] {
-  return useQuery(getConnectionsQuery(useApiClient())).data ?? NO_ITEMS;
+  return useConnectionsQuery().data ?? NO_ITEMS;
 }

@@ -3,18 +3,16 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import Clock from 'lucide-react-native/icons/clock';
 import Globe from 'lucide-react-native/icons/globe';
 import { Controller } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { getRegionOptionsQuery, updateCompany } from '../../api/admin';
 import { RegionField } from '../../components/admin/RegionField';
 import { FormScreen } from '../../components/common/FormScreen';
-import { QueryFallback } from '../../components/common/QueryFallback';
+import { StatusCard } from '../../components/common/StatusCard';
 import { useServerForm } from '../../hooks/common/useServerForm';
 import { useCompany } from '../../hooks/session/useCompany';
 import { useApiClient } from '../../hooks/session/useRuntime';
 import { nameSchema } from '../../lib/fieldSchemas';
-import { spacing } from '../../theme/tokens';
 import { FormTextField } from '../../ui/FormTextField';
 
 const schema = z.object({
@@ -85,14 +83,8 @@ export function CompanyFormScreen() {
           />
         ))
       ) : (
-        <View style={styles.fallback}>
-          <QueryFallback query={query} variant="cards" />
-        </View>
+        <StatusCard query={query} />
       )}
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  fallback: { flexGrow: 1, marginHorizontal: -spacing.lg },
-});

@@ -8,7 +8,7 @@ import { renderSignedIn } from '../../../test/render';
 const professional = { id: 'professional-1', company_id: 'company-1', name: 'Dr. Yang' };
 
 test.each([
-  { params: undefined, label: 'Add professional', line: 'POST /professionals' },
+  { params: undefined, label: 'Create professional', line: 'POST /professionals' },
   { params: { professional }, label: 'Save', line: 'PATCH /professionals/professional-1' },
 ])('$label sends $line', async ({ params, label, line }) => {
   const server = createAdminServer();
@@ -17,6 +17,6 @@ test.each([
 
   await userEvent.press(screen.getByRole('button', { name: label }));
 
-  await screen.findByText(/^Professional (added|saved)$/);
+  await screen.findByText(/^Professional (created|saved)$/);
   expect(listWrites(server)).toMatchObject([{ line, body: { name: 'Dr. Okafor' } }]);
 });

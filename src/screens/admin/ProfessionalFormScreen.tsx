@@ -7,7 +7,7 @@ import type { Professional } from '../../api/professionals';
 import { FormScreen } from '../../components/common/FormScreen';
 import { Hint } from '../../components/common/Hint';
 import { RemoveButton } from '../../components/common/RemoveButton';
-import { useServerForm } from '../../hooks/common/useServerForm';
+import { useRecordForm } from '../../hooks/admin/useRecordForm';
 import { nameSchema } from '../../lib/fieldSchemas';
 import { FormTextField } from '../../ui/FormTextField';
 
@@ -17,19 +17,14 @@ type Props = StaticScreenProps<{ professional: Professional } | undefined>;
 
 export function ProfessionalFormScreen({ route }: Props) {
   const professional = route.params?.professional;
-  const { form, closeForm, screenProps } = useServerForm({
+  const { form, closeForm, screenProps } = useRecordForm('professional', professional, {
     schema,
     defaultValues: { name: professional?.name ?? '' },
     sendRequest: (client, body) => saveProfessional(client, professional?.id, body),
-    successMessage: professional ? 'Professional saved' : 'Professional added',
   });
 
   return (
-    <FormScreen
-      title={professional ? 'Edit professional' : 'New professional'}
-      submitLabel={professional ? 'Save' : 'Add professional'}
-      {...screenProps}
-    >
+    <FormScreen {...screenProps}>
       <View>
         <FormTextField
           control={form.control}

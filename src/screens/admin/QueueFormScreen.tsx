@@ -8,7 +8,7 @@ import { ChipsField } from '../../components/admin/ChipsField';
 import { DeleteWithDestination } from '../../components/admin/DeleteWithDestination';
 import { FormScreen } from '../../components/common/FormScreen';
 import { PersonAvatar } from '../../components/common/PersonAvatar';
-import { useServerForm } from '../../hooks/common/useServerForm';
+import { useRecordForm } from '../../hooks/admin/useRecordForm';
 import { useQueues, useUsers } from '../../hooks/directory/useDirectory';
 import { nameSchema } from '../../lib/fieldSchemas';
 import { FormTextField } from '../../ui/FormTextField';
@@ -23,19 +23,14 @@ export function QueueFormScreen({ route }: Props) {
   const queues = useQueues();
   const users = useUsers();
   const members = users.filter((user) => queue && user.queue_ids.includes(queue.id));
-  const { form, closeForm, screenProps } = useServerForm({
+  const { form, closeForm, screenProps } = useRecordForm('queue', queue, {
     schema,
     defaultValues: { name: queue?.name ?? '', member_ids: undefined },
     sendRequest: (client, body) => saveQueue(client, queue?.id, body),
-    successMessage: queue ? 'Queue saved' : 'Queue created',
   });
 
   return (
-    <FormScreen
-      title={queue ? 'Edit queue' : 'New queue'}
-      submitLabel={queue ? 'Save' : 'Create queue'}
-      {...screenProps}
-    >
+    <FormScreen {...screenProps}>
       <FormTextField
         control={form.control}
         name="name"

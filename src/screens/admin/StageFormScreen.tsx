@@ -7,13 +7,13 @@ import type { Stage } from '../../api/stages';
 import { ChoiceField } from '../../components/admin/ChoiceField';
 import { ColorField, DEFAULT_COLOR } from '../../components/admin/ColorField';
 import { DeleteWithDestination } from '../../components/admin/DeleteWithDestination';
+import { FormScreen } from '../../components/common/FormScreen';
 import {
   getStageOutcome,
   outcomeDetails,
   STAGE_OUTCOMES,
-} from '../../components/admin/stageOutcomes';
-import { FormScreen } from '../../components/common/FormScreen';
-import { useServerForm } from '../../hooks/common/useServerForm';
+} from '../../components/pipeline/stageOutcomes';
+import { useRecordForm } from '../../hooks/admin/useRecordForm';
 import { useStages } from '../../hooks/pipeline/useStages';
 import { nameSchema } from '../../lib/fieldSchemas';
 import { FormTextField } from '../../ui/FormTextField';
@@ -27,7 +27,7 @@ type Props = StaticScreenProps<{ stage: Stage } | undefined>;
 export function StageFormScreen({ route }: Props) {
   const stage = route.params?.stage;
   const stages = useStages();
-  const { form, closeForm, screenProps } = useServerForm({
+  const { form, closeForm, screenProps } = useRecordForm('stage', stage, {
     schema,
     defaultValues: {
       name: stage?.name ?? '',
@@ -40,15 +40,10 @@ export function StageFormScreen({ route }: Props) {
         is_won: outcome === 'won',
         is_lost: outcome === 'lost',
       }),
-    successMessage: stage ? 'Stage saved' : 'Stage created',
   });
 
   return (
-    <FormScreen
-      title={stage ? 'Edit stage' : 'New stage'}
-      submitLabel={stage ? 'Save' : 'Create stage'}
-      {...screenProps}
-    >
+    <FormScreen {...screenProps}>
       <FormTextField
         control={form.control}
         name="name"

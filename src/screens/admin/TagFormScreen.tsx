@@ -8,7 +8,7 @@ import { ColorField, DEFAULT_COLOR } from '../../components/admin/ColorField';
 import { TagPreview } from '../../components/admin/TagPreview';
 import { FormScreen } from '../../components/common/FormScreen';
 import { RemoveButton } from '../../components/common/RemoveButton';
-import { useServerForm } from '../../hooks/common/useServerForm';
+import { useRecordForm } from '../../hooks/admin/useRecordForm';
 import { nameSchema } from '../../lib/fieldSchemas';
 import { FormTextField } from '../../ui/FormTextField';
 
@@ -18,21 +18,15 @@ type Props = StaticScreenProps<{ tag: Schemas['TagRead'] } | undefined>;
 
 export function TagFormScreen({ route }: Props) {
   const tag = route.params?.tag;
-  const { form, closeForm, screenProps } = useServerForm({
+  const { form, closeForm, screenProps } = useRecordForm('tag', tag, {
     schema,
     defaultValues: { name: tag?.name ?? '', color: tag?.color ?? DEFAULT_COLOR },
     sendRequest: (client, body) => saveTag(client, tag?.id, body),
-    successMessage: tag ? 'Tag saved' : 'Tag created',
   });
   const [name, color] = useWatch({ control: form.control, name: ['name', 'color'] });
 
   return (
-    <FormScreen
-      title={tag ? 'Edit tag' : 'New tag'}
-      submitLabel={tag ? 'Save' : 'Create tag'}
-      banner={<TagPreview name={name} color={color} />}
-      {...screenProps}
-    >
+    <FormScreen banner={<TagPreview name={name} color={color} />} {...screenProps}>
       <FormTextField
         control={form.control}
         name="name"

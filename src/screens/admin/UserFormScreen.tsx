@@ -12,7 +12,7 @@ import { UserAccessActions } from '../../components/admin/UserAccessActions';
 import { FormScreen } from '../../components/common/FormScreen';
 import { Hint } from '../../components/common/Hint';
 import { roleLabels } from '../../components/common/roles';
-import { useServerForm } from '../../hooks/common/useServerForm';
+import { useRecordForm } from '../../hooks/admin/useRecordForm';
 import { useQueues } from '../../hooks/directory/useDirectory';
 import { emailSchema, nameSchema, newPasswordSchema, PASSWORD_HINT } from '../../lib/fieldSchemas';
 import { pickChangedFields } from '../../lib/pickChangedFields';
@@ -39,7 +39,7 @@ export function UserFormScreen({ route }: Props) {
   const user = route.params?.user;
   const queues = useQueues();
   const defaultQueueIds = queues.length === 1 ? queues.map(({ id }) => id) : [];
-  const { form, closeForm, screenProps } = useServerForm({
+  const { form, closeForm, screenProps } = useRecordForm('user', user, {
     schema,
     defaultValues: {
       name: user?.name ?? '',
@@ -56,7 +56,6 @@ export function UserFormScreen({ route }: Props) {
             queue_ids: fields.queue_ids ?? defaultQueueIds,
             password: password || null,
           }),
-    successMessage: user ? 'User saved' : 'User created',
     getCloseAction: (savedUser) =>
       user || savedUser.has_password
         ? undefined
@@ -67,11 +66,7 @@ export function UserFormScreen({ route }: Props) {
   const queueIds = editedQueueIds ?? user?.queue_ids ?? defaultQueueIds;
 
   return (
-    <FormScreen
-      title={user ? 'Edit user' : 'New user'}
-      submitLabel={user ? 'Save' : 'Create user'}
-      {...screenProps}
-    >
+    <FormScreen {...screenProps}>
       <FormTextField
         control={control}
         name="name"

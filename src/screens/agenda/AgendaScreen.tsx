@@ -11,7 +11,7 @@ import { WeekList } from '../../components/agenda/WeekList';
 import { type AgendaFocus, useAgendaFocus } from '../../hooks/agenda/useAgendaFocus';
 import { useAgendaWeek } from '../../hooks/agenda/useAgendaWeek';
 import { useAppointmentSelection } from '../../hooks/agenda/useAppointmentSelection';
-import { useProfessionals } from '../../hooks/agenda/useProfessionals';
+import { useProfessionalsQuery } from '../../hooks/agenda/useProfessionalsQuery';
 import { getDefaultStart } from '../../lib/agenda/defaultStart';
 import type { LocalDate, LocalTime } from '../../lib/localDates';
 import { Screen } from '../../ui/Screen';
@@ -23,7 +23,7 @@ export function AgendaScreen({ route }: Props) {
   const { focus, localNow, setFocus, selectDate } = useAgendaFocus(route.params);
   const [view, setView] = useState<AgendaView>('day');
   const [professionalId, setProfessionalId] = useState<string>();
-  const { data: professionals = [] } = useProfessionals();
+  const { data: professionals = [] } = useProfessionalsQuery();
   const professional = professionals.find(({ id }) => id === professionalId);
   const { query, appointments, days } = useAgendaWeek(focus.date, professional?.id);
   const { selectedAppointment, selectAppointment, clearSelection } =

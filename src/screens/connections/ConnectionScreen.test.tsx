@@ -42,16 +42,6 @@ test('removes the QR code once the phone is linked', async () => {
   expect(screen.queryByLabelText('QR code for WhatsApp')).toBeNull();
 });
 
-test('gives a pairing code for a phone that cannot scan', async () => {
-  await renderConnection(unlinkedPhone);
-
-  await userEvent.press(await screen.findByRole('button', { name: 'Link with a code instead' }));
-  await userEvent.paste(screen.getByLabelText('WhatsApp number'), '415 555 0101');
-  await userEvent.press(screen.getByRole('button', { name: 'Get a code' }));
-
-  expect(await screen.findByText('K7QM-2XPD')).toBeOnTheScreen();
-});
-
 test('archives a connection after confirmation', async () => {
   await renderConnection(buildConnection());
 

@@ -1,19 +1,16 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import Archive from 'lucide-react-native/icons/archive';
-import Pencil from 'lucide-react-native/icons/pencil';
 
-import { getConnectionsQuery } from '../../api/connections';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { channelDetails } from '../../components/connections/channelDetails';
 import { ConnectionDetails } from '../../components/connections/ConnectionDetails';
 import { ConnectionManagement } from '../../components/connections/ConnectionManagement';
 import { ConnectionSummary } from '../../components/connections/ConnectionSummary';
 import { PairingSection } from '../../components/connections/PairingSection';
+import { useConnectionsQuery } from '../../hooks/directory/useDirectory';
 import { useIsAdmin } from '../../hooks/session/useCurrentUser';
-import { useApiClient } from '../../hooks/session/useRuntime';
+import { Button } from '../../ui/Button';
 import { EmptyView } from '../../ui/EmptyView';
-import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { StackHeader } from '../../ui/StackHeader';
@@ -23,7 +20,7 @@ type Props = StaticScreenProps<{ connectionId: string }>;
 export function ConnectionScreen({ route }: Props) {
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
-  const query = useQuery(getConnectionsQuery(useApiClient()));
+  const query = useConnectionsQuery();
   const connection = query.data?.find(({ id }) => id === route.params.connectionId);
 
   if (!connection) {
@@ -50,13 +47,23 @@ export function ConnectionScreen({ route }: Props) {
       <StackHeader
         title={connection.label}
         subtitle={channelDetails[connection.channel].name}
-        actions={onEdit && <IconButton icon={Pencil} label="Edit connection" onPress={onEdit} />}
+        actions={
+          onEdit && (
+            <Button
+              label="Edit"
+              aria-label="Edit connection"
+              variant="outlined"
+              size="pill"
+              onPress={onEdit}
+            />
+          )
+        }
         onBack={() => navigation.goBack()}
       />
       <ScrollContent>
         <ConnectionSummary connection={connection} />
-        {isAdmin && connection.channel === 'whatsapp_direct' && (
-          <PairingSection connection={connection} />
+        {isAdmin && connection.channel === 'whatsapp_direct' && connection.status === 'pending' && (
+          <PairingSection connectionId={connection.id} />
         )}
         <ConnectionDetails connection={connection} onEdit={onEdit} />
         {isAdmin && <ConnectionManagement connection={connection} />}

@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
-import { getConnectionsQuery } from '../../api/connections';
 import { ChannelSheet } from '../../components/connections/ChannelSheet';
 import { ConnectionList } from '../../components/connections/ConnectionList';
+import { useConnectionsQuery } from '../../hooks/directory/useDirectory';
 import { useIsAdmin } from '../../hooks/session/useCurrentUser';
-import { useApiClient } from '../../hooks/session/useRuntime';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { StackHeader } from '../../ui/StackHeader';
@@ -15,7 +13,7 @@ import { StackHeader } from '../../ui/StackHeader';
 export function ConnectionsScreen() {
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
-  const query = useQuery(getConnectionsQuery(useApiClient()));
+  const query = useConnectionsQuery();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const connections = query.data ?? [];
   const connectedCount = connections.filter(({ status }) => status === 'connected').length;

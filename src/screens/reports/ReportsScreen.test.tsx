@@ -63,13 +63,20 @@ test('refreshes the live panel once for a burst of events', async () => {
   expect(lines.filter((line) => line.includes('/reports'))).toEqual(['GET /reports/live']);
 });
 
-test('keeps the last values offline and disables the live panel', async () => {
+test('keeps the last values offline, with their time', async () => {
   const { phone } = await renderReports(createReportServer({ average_rating: 4.6 }));
 
   act(() => phone.setAirplaneMode(true));
 
   expect(await screen.findByText('As of Tue 13 Jan, 10:36')).toBeOnTheScreen();
   expect(screen.getByText('4.6')).toBeOnTheScreen();
+});
+
+test('disables the live panel offline', async () => {
+  const { phone } = await renderReports(createReportServer());
+
+  await act(async () => phone.setAirplaneMode(true));
+
   expect(screen.getByRole('button', { name: /1 agent online/ })).toBeDisabled();
 });
 

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { updateProfile } from '../../api/account';
+import { setProfilePhoto, updateProfile } from '../../api/account';
 import { FormScreen } from '../../components/common/FormScreen';
 import { Hint } from '../../components/common/Hint';
-import { ProfilePhoto } from '../../components/settings/ProfilePhoto';
+import { PhotoButton } from '../../components/common/PhotoButton';
 import { useServerForm } from '../../hooks/common/useServerForm';
 import { useCurrentUser } from '../../hooks/session/useCurrentUser';
 import { nameSchema } from '../../lib/fieldSchemas';
@@ -24,7 +24,10 @@ export function ProfileFormScreen() {
 
   return (
     <FormScreen title="Your profile" submitLabel="Save" {...screenProps}>
-      <ProfilePhoto />
+      <PhotoButton
+        person={user}
+        sendRequest={(client, mediaId) => setProfilePhoto(client, { media_id: mediaId })}
+      />
       <FormTextField
         control={form.control}
         name="name"

@@ -4,6 +4,6 @@ import { getProfessionalsQuery } from '../../api/professionals';
 import { sortByName } from '../../lib/sortByName';
 import { useApiClient } from '../session/useRuntime';
 
-export function useProfessionals() {
+export function useProfessionalsQuery() {
   return useQuery({ ...getProfessionalsQuery(useApiClient()), select: sortByName });
 }
