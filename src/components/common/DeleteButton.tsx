@@ -1,7 +1,8 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 
@@ -18,7 +19,7 @@ export function DeleteButton({ label, ...dialogProps }: Props) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   return (
-    <View>
+    <View style={styles.section}>
       <Button
         label={label}
         icon={Trash2}
@@ -37,3 +38,7 @@ export function DeleteButton({ label, ...dialogProps }: Props) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { paddingTop: spacing.sm },
+});

@@ -5,6 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ColumnHeader } from './ColumnHeader';
 import { DealCard, type DealCardControls } from './DealCard';
+import { EmptyColumn } from './EmptyColumn';
 import type { Stage } from '../../api/stages';
 import { useNextPage } from '../../hooks/common/useNextPage';
 import { useDeals } from '../../hooks/pipeline/useDeals';
@@ -13,7 +14,6 @@ import { sumAmounts } from '../../lib/money';
 import { useColors } from '../../theme/ThemeProvider';
 import { radius, spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
-import { Typography } from '../../ui/Typography';
 import { NextPageFooter } from '../common/NextPageFooter';
 import { StatusCard } from '../common/StatusCard';
 
@@ -41,9 +41,7 @@ export const BoardColumn = memo(function BoardColumn(props: Props) {
     : serverTotal;
 
   const emptyView = isFullyLoaded ? (
-    <Typography variant="secondary" color="textHint" align="center" style={styles.emptyMessage}>
-      No deals
-    </Typography>
+    <EmptyColumn stage={stage} />
   ) : (
     !query.data && <StatusCard query={query} />
   );
@@ -90,5 +88,4 @@ const styles = StyleSheet.create({
   column: { maxHeight: '100%', borderRadius: radius.xl },
   list: { flexGrow: 0 },
   cards: { gap: spacing.sm, paddingHorizontal: COLUMN_PADDING, paddingBottom: spacing.xxs },
-  emptyMessage: { paddingVertical: spacing.xxl },
 });

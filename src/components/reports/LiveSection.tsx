@@ -28,7 +28,7 @@ export function LiveSection({ panel, isLive }: Props) {
       </SectionHeading>
       <Card isFlush>
         <OnlineAgentsRow panel={panel} isDisabled={!isLive} />
-        <Divider style={styles.divider} />
+        <Divider inset={spacing.card} style={styles.divider} />
         <QueueBacklogs panel={panel} isDisabled={!isLive} />
       </Card>
     </View>
@@ -37,5 +37,5 @@ export function LiveSection({ panel, isLive }: Props) {
 
 const styles = StyleSheet.create({
   section: { paddingVertical: spacing.sm },
-  divider: { marginHorizontal: spacing.card },
+  divider: { marginRight: spacing.card },
 });

@@ -3,6 +3,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import Clock from 'lucide-react-native/icons/clock';
 import Globe from 'lucide-react-native/icons/globe';
 import { Controller } from 'react-hook-form';
+import { View } from 'react-native';
 import { z } from 'zod';
 
 import { getRegionOptionsQuery, updateCompany } from '../../api/admin';
@@ -14,6 +15,7 @@ import { useCompany } from '../../hooks/session/useCompany';
 import { useApiClient } from '../../hooks/session/useRuntime';
 import { nameSchema } from '../../lib/fieldSchemas';
 import { FormTextField } from '../../ui/FormTextField';
+import { SectionLabel } from '../../ui/SectionLabel';
 
 const schema = z.object({
   name: nameSchema,
@@ -83,7 +85,10 @@ export function CompanyFormScreen() {
           />
         ))
       ) : (
-        <StatusCard query={query} />
+        <View>
+          <SectionLabel title="Time zone, currency and country" />
+          <StatusCard query={query} />
+        </View>
       )}
     </FormScreen>
   );

@@ -58,7 +58,7 @@ textarea::placeholder,
 .target:not(:empty) {
   display: flex;
   align-items: center;
-  padding: 4px 4px 0;
+  padding: 4px 8px 0 4px;
 }
 
 .composer :is(.quote, .file) {

@@ -159,6 +159,11 @@ button.pill {
     var(--floating-shadow);
 }
 
+.emojis,
+.reactions {
+  font-family: 'Apple Color Emoji', 'Segoe UI Emoji', 'Noto Color Emoji', sans-serif;
+}
+
 .emojis {
   display: flex;
   font-size: 22px;
