@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
 
 import { AddButton } from './AddButton';
 import { type ComposerFeature, renderSlot } from './composerFeature';
@@ -9,11 +9,11 @@ import { countExcessCharacters, type TextLimit } from '../../api/messageRules';
 import { formatCount } from '../../lib/formatCount';
 import type { Mention } from '../../lib/mentions';
 import { useColors } from '../../theme/ThemeProvider';
-import { shadow, spacing } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE, shadow, spacing } from '../../theme/tokens';
 import { Typography } from '../../ui/Typography';
 import { BubbleToneContext } from '../bubble/bubbleTones';
 
-// Longer text takes the composer's full width, above the controls. An edit has only Save.
+// Longer or enlarged text takes the full width, above the controls. An edit has only Save.
 const MAX_INLINE_TEXT_LENGTH = 40;
 
 const modes = {
@@ -57,7 +57,8 @@ export function ComposerBar({
   const isDisabledByFeature = features.some((feature) => feature.isSendDisabled);
   const isEmpty = !text.trim() && !sendFeatureContent;
   const excessCount = countExcessCharacters(text, textLimit);
-  const isExpanded = !isEditing && text.length > MAX_INLINE_TEXT_LENGTH;
+  const isTextEnlarged = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
+  const isExpanded = !isEditing && (isTextEnlarged || text.length > MAX_INLINE_TEXT_LENGTH);
 
   const addButton = tiles.length > 0 && (
     <AddButton

@@ -5,8 +5,9 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '../../theme/ThemeProvider';
-import { spacing } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
 import { BackgroundContext } from '../../ui/BackgroundContext';
+import { MaxFontScaleContext } from '../../ui/MaxFontScaleContext';
 
 type Props = { children: ReactNode };
 
@@ -21,7 +22,7 @@ export function ComposerDock({ children }: Props) {
       style={[styles.dock, { backgroundColor, paddingBottom: insets.bottom + spacing.sm }]}
     >
       <LinearGradient colors={[`${backgroundColor}00`, backgroundColor]} style={styles.fade} />
-      {children}
+      <MaxFontScaleContext value={COMPACT_FONT_SCALE}>{children}</MaxFontScaleContext>
     </KeyboardStickyView>
   );
 }

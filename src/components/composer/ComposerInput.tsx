@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useServices } from '../../hooks/session/useAppContext';
 import { type Mention, splitAtMentions } from '../../lib/mentions';
 import { useColors } from '../../theme/ThemeProvider';
-import { controlSize, spacing } from '../../theme/tokens';
+import { controlSize, getHitSlop, MAX_FONT_SCALE, spacing } from '../../theme/tokens';
 import { fontFamily, textStyles } from '../../theme/typography';
 import { fieldStyles } from '../../ui/fieldStyles';
 import type { InputProps } from '../../ui/Input';
@@ -35,6 +35,8 @@ export function ComposerInput({ mentions, style, ...inputProps }: Props) {
         {...themeProps}
         {...inputProps}
         multiline
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        hitSlop={getHitSlop(controlSize.search)}
         spans={spans}
         placeholderTextColor={colors[hint]}
         style={[fieldStyles.input, styles.input, { color: colors[textColor] }]}

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.inline,
     marginBottom: -spacing.xs,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.inline,
     paddingLeft: spacing.card,
     paddingRight: spacing.sm,
   },
