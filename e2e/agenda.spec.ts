@@ -31,9 +31,9 @@ test('today’s agenda opens and takes a change offline without having been open
   customer,
 }) => {
   const agenda = await createAgenda(company, customer);
-  const { id } = await agenda.bookAppointment({ dayOffset: 0 });
+  await agenda.bookAppointment({ dayOffset: 0 });
   await app.signIn(company.agent);
-  await page.waitForFunction((text) => JSON.stringify(localStorage).includes(text), id);
+  await app.waitForPrefetch();
   await app.goOffline();
   await openAgenda(page);
 

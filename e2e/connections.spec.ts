@@ -1,4 +1,9 @@
-import { openConnections, openNewConnection, raiseConnectionError } from './support/connections';
+import {
+  openConnections,
+  openNewConnection,
+  raiseConnectionError,
+  scanQrCode,
+} from './support/connections';
 import { fillFields } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getRow } from './support/inbox';
@@ -36,10 +41,10 @@ test('an administrator links a phone by QR code', async ({ page, app, company })
 
   await fillFields(page, { Name: 'Billing phone' });
   await page.getByRole('button', { name: 'Continue' }).click();
-
   await expect(page.getByRole('img', { name: 'QR code for WhatsApp' })).toBeVisible();
-  // The fake gateway links the phone after it has served several codes.
-  await expect(page.getByText('+1 415-555-0101')).toBeVisible({ timeout: 45_000 });
+  await scanQrCode(company.admin, 'Billing phone');
+
+  await expect(page.getByText('+1 415-555-0101')).toBeVisible();
 });
 
 test('an administrator edits and reconnects a failed connection', async ({

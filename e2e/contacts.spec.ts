@@ -35,6 +35,7 @@ test('notes edited offline show at once and reach the server', async ({ app, pag
   await createContact(company.agent);
   await openContacts(app, company.agent);
   await page.getByRole('button', { name: 'Marina Costa' }).click();
+  await app.waitForPrefetch();
   await app.goOffline();
 
   await page.getByRole('button', { name: 'Add notes' }).click();

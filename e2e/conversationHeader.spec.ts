@@ -54,8 +54,10 @@ test('forwards a conversation out of the agent’s queues with a note', async ({
   await page.getByRole('button', { name: 'Forward', exact: true }).click();
 
   await expect(page.getByText('No conversations yet')).toBeVisible();
-  const conversation = await customer.getConversation();
-  expect(conversation).toMatchObject({ status: 'waiting', queue_id: billing.id });
-  expect(conversation.last_message).toMatchObject({ direction: 'note', body: 'Charged twice' });
+  await expect.poll(customer.getConversation).toMatchObject({
+    status: 'waiting',
+    queue_id: billing.id,
+    last_message: { direction: 'note', body: 'Charged twice' },
+  });
   expect(await customer.listReceivedTexts()).toEqual([]);
 });

@@ -94,12 +94,22 @@ test('tells the slower of two agents who claimed the conversation', async ({
 
   await Promise.all([app.goOnline(), otherApp.goOnline()]);
 
-  await expect.poll(async () => (await customer.getConversation()).status).toBe('open');
-  const isAgentAssigned = (await customer.getConversation()).assignee_id === company.agent.id;
-  const [assignee, assignedApp, refusedApp] = isAgentAssigned
-    ? [company.agent, app, otherApp]
-    : [company.colleague, otherApp, app];
-  await expect(refusedApp.page.getByText(`${assignee.name} has already taken`)).toBeVisible();
+  const outcomes = [
+    { assignee: company.agent, assignedApp: app, refusedApp: otherApp },
+    { assignee: company.colleague, assignedApp: otherApp, refusedApp: app },
+  ];
+  const { assignee, assignedApp, refusedApp } = await Promise.any(
+    outcomes.map(async (outcome) => {
+      await outcome.refusedApp.page
+        .getByText(`${outcome.assignee.name} has already taken`)
+        .waitFor();
+      return outcome;
+    }),
+  );
+  expect(await customer.getConversation()).toMatchObject({
+    status: 'open',
+    assignee_id: assignee.id,
+  });
   await expect(refusedApp.page.getByRole('tab', { name: 'Mine 0' })).toBeVisible();
   await expect(assignedApp.page.getByRole('tab', { name: 'Mine 1' })).toBeVisible();
 });

@@ -99,6 +99,7 @@ test('warns that WhatsApp shows a GIF as a still photo', async ({ page }) => {
 });
 
 test('sends an attachment that was queued before a restart', async ({ page, app, customer }) => {
+  await app.waitForPrefetch();
   await app.goOffline();
   await attachFiles(page, 'Document', buildPdf());
   await getButton(page, 'Send').click();
@@ -129,6 +130,7 @@ test('sends the next message after a stalled upload is cancelled', async ({ page
   await page.route(`${urls.api}/media?*`, () => undefined);
   await attachFiles(page, 'Gallery', buildPhoto());
   await getButton(page, 'Send').click();
+  await expect(getButton(page, 'Cancel upload')).toBeVisible();
   await sendText(page, 'Wrong photo, sorry');
 
   await getButton(page, 'Cancel upload').click();

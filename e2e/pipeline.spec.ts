@@ -60,6 +60,7 @@ test('a queued move whose response is lost is sent again and logged once', async
   const deal = await createDeal(company.agent);
   await openPipeline(app, company.agent);
   await page.getByRole('button', { name: 'Move Clear aligners' }).click();
+  await app.waitForPrefetch();
   await app.goOffline();
   await page.getByRole('radio', { name: 'Won' }).click();
   await expect(getDealCard(page, 'Won')).toBeVisible();
@@ -82,6 +83,7 @@ test('a deal and its new contact, both created offline, reach the server', async
 }) => {
   await openPipeline(app, company.agent);
   await expect(page.getByText('No deals')).toHaveCount(3);
+  await app.waitForPrefetch();
   await app.goOffline();
 
   await page.getByRole('button', { name: 'New deal' }).click();

@@ -18,6 +18,7 @@ test('a saved reply is typed with a slash and fills in both names', async ({
   await fillFields(page, { Shortcut: 'Greeting', Reply: 'Hi {{contact}}, this is ' });
   await getButton(page, 'Agent’s name').click();
   await getButton(page, 'Save').click();
+  await expect(page.getByRole('textbox', { name: 'Shortcut' })).toBeHidden();
   await getButton(page, 'Back').click();
 
   await getComposerInput(page).fill('/gre');

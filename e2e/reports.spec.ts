@@ -63,7 +63,8 @@ test('Reports shows its last values after an offline restart', async ({
   await customer.sendMessage('Hello');
   await app.signIn(company.supervisor);
   await openReports(page);
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('rating_distribution'));
+  await app.waitUntilStored('rating_distribution');
+  await app.waitForPrefetch();
 
   await app.goOffline();
   await app.launch();

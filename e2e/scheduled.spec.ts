@@ -15,6 +15,7 @@ test.beforeEach(({ openNewConversation }) => openNewConversation('Hello'));
 
 test('a photo is scheduled with its caption', async ({ page, company }) => {
   await attachFiles(page, 'Gallery', buildPhoto());
+  await expect(getButton(page, 'Remove Photo')).toBeVisible();
   await getComposerInput(page).fill('Your scan');
   await expect(getButton(page, 'Send')).toBeEnabled();
 

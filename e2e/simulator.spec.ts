@@ -43,8 +43,8 @@ test('starts a conversation as a new customer on the simulator page', async ({ p
   await page.getByRole('button', { name: 'Send' }).click();
 
   await expect(page.getByRole('log')).toContainText('Hello!');
-  const { data } = await company.agent.api.GET('/conversations', {
-    params: { query: { tab: 'queue' } },
-  });
-  expect(data?.items).toMatchObject([{ contact: { name: 'Iris Moreno' } }]);
+  const params = { query: { tab: 'queue' } } as const;
+  await expect
+    .poll(async () => (await company.agent.api.GET('/conversations', { params })).data?.items)
+    .toMatchObject([{ contact: { name: 'Iris Moreno' } }]);
 });

@@ -77,6 +77,7 @@ test('a message and a draft written offline survive a restart', async ({
   await openChannel(page, 'General');
   await otherApp.signIn(company.colleague);
   await openChannel(otherApp.page, 'General');
+  await app.waitForPrefetch();
   await app.goOffline();
   await sendText(page, 'On my way');
   await getComposerInput(page).fill('One more thing');
@@ -104,6 +105,7 @@ test('a forwarded photo names its source and is erased with the contact', async 
   await otherApp.signIn(company.colleague);
   await openChannel(otherApp.page, 'General');
   await openConversation(page, 'Marina Costa');
+  await expect(getButton(page, 'Open photo')).toBeVisible();
 
   await chooseMessageAction(page.getByLabel('Message history').getByText('My X-ray'), 'Forward');
   await page.getByRole('checkbox', { name: 'General' }).click();

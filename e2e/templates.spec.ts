@@ -11,11 +11,12 @@ import { openConversation } from './support/thread';
 
 test.beforeEach(async ({ page, app, company, customer }) => {
   await customer.startConversation('Hello', company.agent, buildExpiredDraft());
-  await Promise.all([page.waitForResponse('**/templates'), app.signIn(company.agent)]);
+  await app.signIn(company.agent);
   await openConversation(page, customer.name);
 });
 
 test('a template filled in offline is sent on reconnecting', async ({ page, app, customer }) => {
+  await app.waitForPrefetch();
   await app.goOffline();
   await openTemplate(page, 'Invoice ready');
   await fillFields(page, { 'First name': 'Marina', 'End of the “View invoice” link': '2041' });

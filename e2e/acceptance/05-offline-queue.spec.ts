@@ -10,6 +10,7 @@ for (const hasRestart of [false, true]) {
     await app.signIn(company.agent);
     await openConversation(page, customer.name);
     await expect(getBubble(page, 'Hello')).toBeVisible();
+    await app.waitForPrefetch();
 
     await app.goOffline();
     await sendText(page, 'First');

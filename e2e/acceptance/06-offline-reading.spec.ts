@@ -17,6 +17,7 @@ test('a viewed conversation opens offline with its history', async ({
   const bubbles = getBubble(page, /Hello|Is Friday free/);
   await expect(bubbles).toHaveCount(2);
   await page.getByRole('button', { name: 'Back' }).click();
+  await app.waitForPrefetch();
 
   await app.goOffline();
   await openConversation(page, customer.name);

@@ -1,16 +1,16 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { createNetworkControl } from './network';
+import { installRequestCounter, waitForPendingRequests } from './requests';
 import { urls } from './servers';
 import { storePreferences, storeSession } from './session';
-
-const LONG_PRESS_DURATION_MS = 700;
 
 export type App = Awaited<ReturnType<typeof installApp>>;
 
 /** Prepares `page` as one phone with the app installed and not yet started. */
 export async function installApp(page: Page) {
   const network = await createNetworkControl(page);
+  await installRequestCounter(page);
   // Any document on the app's origin gives access to its storage.
   const blankUrl = `${urls.app}/metadata.json`;
   await page.goto(blankUrl);
@@ -29,9 +29,34 @@ export async function installApp(page: Page) {
     await launch();
   }
 
-  return { page, launch, signIn, ...network };
+  async function waitUntilStored(text: string): Promise<void> {
+    await page.waitForFunction((value) => JSON.stringify(localStorage).includes(value), text);
+  }
+
+  /** Call it before goOffline, so that every run goes offline with the same data on the phone. */
+  async function waitForPrefetch(): Promise<void> {
+    // The agenda's weeks are requested after every other collection has arrived.
+    await waitUntilStored('starts_before');
+    await waitForPendingRequests(page);
+  }
+
+  return { page, launch, signIn, waitUntilStored, waitForPrefetch, ...network };
 }
 
-export function longPress(locator: Locator): Promise<void> {
-  return locator.click({ delay: LONG_PRESS_DURATION_MS });
+/** Leaves the mouse button down. A response can move the element, so they are awaited first. */
+export async function startPress(locator: Locator, position?: { x: number; y: number }) {
+  await locator.waitFor();
+  await waitForPendingRequests(locator.page());
+  await locator.hover({ position });
+  const box = (await locator.boundingBox())!;
+  await locator.page().mouse.down();
+  return box;
+}
+
+/** Holds until the menu opens: a busy page handles the release before its overdue timers. */
+export async function longPress(locator: Locator): Promise<void> {
+  const page = locator.page();
+  await startPress(locator);
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.mouse.up();
 }

@@ -10,9 +10,11 @@ type Account = Pick<Schemas['ConnectionCreate'], 'external_id' | 'credentials'>;
 export type EmptyCompany = Awaited<ReturnType<typeof createEmptyCompany>>;
 export type Company = Awaited<ReturnType<typeof createCompany>>;
 
-export async function createEmptyCompany() {
+/** Without `timezone`, the company is in this machine's zone. */
+export async function createEmptyCompany(timezone?: string) {
   const id = await callSimulator<string>('POST', '/e2e/companies');
   const admin = await createUser('Ana Reis', 'admin');
+  if (timezone) await admin.api.PATCH('/company', { body: { timezone } });
 
   async function createUser(
     name: string,
@@ -41,8 +43,8 @@ export async function createEmptyCompany() {
   return { id, admin, createUser, createQueue, createConnection };
 }
 
-export async function createCompany() {
-  const company = await createEmptyCompany();
+export async function createCompany(timezone?: string) {
+  const company = await createEmptyCompany(timezone);
   const queue = await company.createQueue('Reception');
   const [supervisor, agent, colleague, connection] = await Promise.all([
     company.createUser('Ben Cole', 'supervisor'),

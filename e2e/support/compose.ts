@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { addHours, subHours } from 'date-fns';
 
+import { fillPicker } from './agenda';
 import { getButton } from './controls';
 import type { TestUser } from './users';
 import { unwrapResponse } from '../../src/api/client';
@@ -20,8 +21,7 @@ export async function pickSendTime(page: Page, user: TestUser, instant: Date): P
   const { date, time } = convertToLocal(instant, timezone);
   for (const [label, value] of Object.entries({ Date: date, Time: time })) {
     await page.getByRole('button', { name: `${label}, ` }).click();
-    await page.getByLabel(`${label} picker`).fill(value);
-    await getButton(page, 'Done').click();
+    await fillPicker(page, value);
   }
 }
 

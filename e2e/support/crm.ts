@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import type { App } from './app';
+import { type App, startPress } from './app';
 import { openMoreCard } from './controls';
 import type { TestUser } from './users';
 import { unwrapResponse } from '../../src/api/client';
@@ -43,7 +43,6 @@ export function getDealCard(page: Page, stageName: string, title = 'Clear aligne
 
 /** Holds the card until its copy follows the pointer. The mouse button stays down. */
 export async function startCardDrag(page: Page, stageName: string, title: string): Promise<void> {
-  await getDealCard(page, stageName, title).hover();
-  await page.mouse.down();
+  await startPress(getDealCard(page, stageName, title));
   await expect(page.getByText(title, { exact: true })).toHaveCount(2);
 }

@@ -1,5 +1,4 @@
-import { expect } from '@playwright/test';
-import { randomInt } from 'node:crypto';
+import { expect, test } from '@playwright/test';
 
 import { callSimulator } from './servers';
 import type { TestUser } from './users';
@@ -35,13 +34,21 @@ type Draft = {
 
 export type Customer = ReturnType<typeof createCustomer>;
 
+let customerCount = 0;
+
+/** A valid phone number that no other customer of the run has. */
+function allocateDigits(): string {
+  customerCount += 1;
+  return String(16_285_550_100 + test.info().workerIndex * 10_000 + customerCount);
+}
+
 /** The customer acts through the channel's signed webhooks and reads what its fake received. */
 export function createCustomer(
   name: string,
   connection: Schemas['ConnectionRead'],
   admin: TestUser,
 ) {
-  const digits = `1628${randomInt(2_000_000, 10_000_000)}`;
+  const digits = allocateDigits();
   const id = connection.channel.startsWith('whatsapp') ? `+${digits}` : digits;
   const path = `/simulator/connections/${connection.id}/customers/${id}/messages`;
 

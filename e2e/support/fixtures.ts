@@ -31,8 +31,8 @@ export const test = base.extend<Fixtures>({
     await expectNoPageError(context, () => provide(app));
     await context.close();
   },
-  company: async ({}, provide) => provide(await createCompany()),
-  emptyCompany: async ({}, provide) => provide(await createEmptyCompany()),
+  company: async ({ timezoneId }, provide) => provide(await createCompany(timezoneId)),
+  emptyCompany: async ({ timezoneId }, provide) => provide(await createEmptyCompany(timezoneId)),
   customer: ({ company }, provide) => provide(company.createCustomer('Marina Costa')),
   openNewConversation: ({ page, app, company, customer }, provide) =>
     provide(async (text) => {

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { longPress } from './app';
+import { longPress, startPress } from './app';
 import { PASSWORD } from './users';
 
 export function getRows(page: Page): Locator {
@@ -45,10 +45,8 @@ export async function selectMenuAction(page: Page, name: string): Promise<void> 
 
 export async function swipeLeft(row: Locator): Promise<void> {
   const { mouse } = row.page();
-  await row.hover({ position: { x: 300, y: 40 } });
-  const box = await row.boundingBox();
-  await mouse.down();
-  await mouse.move(60, (box?.y ?? 0) + 40, { steps: 10 });
+  const { y } = await startPress(row, { x: 300, y: 40 });
+  await mouse.move(60, y + 40, { steps: 10 });
   await mouse.up();
 }
 

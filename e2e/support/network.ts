@@ -10,7 +10,7 @@ const NETWORK_STATE_KEY = 'network-state';
  */
 export async function createNetworkControl(page: Page) {
   const apiRequests = `${urls.api}/**`;
-  let sockets: WebSocketRoute[] = [];
+  const sockets: WebSocketRoute[] = [];
   let isOffline = false;
 
   await page.addInitScript((key) => {
@@ -27,7 +27,7 @@ export async function createNetworkControl(page: Page) {
     isOffline = true;
     await page.route(apiRequests, abortRequest);
     await reportNetworkState(page, 'offline');
-    await dropSockets();
+    await Promise.all(sockets.splice(0).map((socket) => socket.close()));
   }
 
   async function goOnline(): Promise<void> {
@@ -36,13 +36,7 @@ export async function createNetworkControl(page: Page) {
     await reportNetworkState(page, 'online');
   }
 
-  async function dropSockets(): Promise<void> {
-    const openSockets = sockets;
-    sockets = [];
-    await Promise.all(openSockets.map((socket) => socket.close()));
-  }
-
-  return { goOffline, goOnline, dropSockets };
+  return { goOffline, goOnline };
 }
 
 function abortRequest(route: Route): Promise<void> {

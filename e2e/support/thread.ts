@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { longPress } from './app';
+import { longPress, startPress } from './app';
 import { getRow } from './inbox';
 
 export async function openConversation(page: Page, contactName: string): Promise<void> {
@@ -31,9 +31,7 @@ export async function chooseMessageAction(bubble: Locator, name: string): Promis
 
 export async function swipeRight(bubble: Locator): Promise<void> {
   const { mouse } = bubble.page();
-  await bubble.hover();
-  const { x, y, width, height } = (await bubble.boundingBox())!;
-  await mouse.down();
+  const { x, y, width, height } = await startPress(bubble);
   await mouse.move(x + width / 2 + 100, y + height / 2, { steps: 5 });
   await mouse.up();
 }

@@ -13,6 +13,8 @@ from fastapi import FastAPI
 
 LOOPBACK_HOST = "127.0.0.1"
 STOP_TIMEOUT_SECONDS = 5
+# Longer than any client keeps an idle connection, so none is closed as a request is sent on it.
+KEEP_ALIVE_TIMEOUT_SECONDS = 600
 
 
 class EmbeddedServer(uvicorn.Server):
@@ -32,7 +34,12 @@ def get_listener_url(listener: socket.socket, scheme: str = "http") -> str:
 
 
 async def serve_app(app: FastAPI, listener: socket.socket) -> None:
-    config = uvicorn.Config(app, log_config=None, timeout_graceful_shutdown=STOP_TIMEOUT_SECONDS)
+    config = uvicorn.Config(
+        app,
+        log_config=None,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
+        timeout_graceful_shutdown=STOP_TIMEOUT_SECONDS,
+    )
     server = EmbeddedServer(config)
     task = asyncio.create_task(server.serve([listener]))
     try:

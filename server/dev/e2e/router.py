@@ -1,6 +1,7 @@
 """Shortcuts for the end-to-end tests' set-up. Only `python -m dev.e2e` serves them."""
 
-from secrets import randbelow, token_hex
+from itertools import count
+from secrets import token_hex
 from typing import Annotated
 from uuid import UUID
 
@@ -16,8 +17,10 @@ from ansero.models.users import User
 from dev.demo.seed import COMPANY_NAME, create_test_company, seed_demo
 from dev.demo.team import LOGINS, create_test_user
 from dev.simulator.registry import SIMULATORS
+from dev.simulator.router import ChannelDep
 
 router = APIRouter(prefix="/e2e")
+account_numbers = count(16_283_000_000)
 
 
 class Account(ResponseModel):
@@ -52,9 +55,14 @@ async def create_user(
 @router.post("/accounts/{channel}")
 async def create_account(channel: Channel) -> Account:
     """Return an unused account on the channel's fake. Its id is also a valid phone number."""
-    external_id = f"1628{2_000_000 + randbelow(8_000_000)}"
+    external_id = str(next(account_numbers))
     credentials = SIMULATORS[channel].build_credentials(external_id)
     return Account(external_id=external_id, credentials=credentials)
+
+
+@router.post("/connections/{connection_id}/qr-scan")
+async def scan_qr_code(channel: ChannelDep) -> None:
+    channel.state.gateway_sessions[channel.account.external_id]["status"] = "WORKING"
 
 
 @router.put("/demo")
