@@ -1,9 +1,6 @@
 import { createApiClient, REQUEST_TIMEOUT_MS } from './client';
 import { NetworkError } from './errors';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('times out when the body neither ends nor reacts to the abort', async () => {
   const response = { status: 200, headers: new Headers(), text: () => new Promise(jest.fn()) };
   const client = createApiClient({ fetch: async () => response, serverUrl: 'https://inbox.test' });

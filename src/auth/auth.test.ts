@@ -6,8 +6,6 @@ import { enqueueMessage, getBodies, openThread } from '../../test/runtimeHelpers
 
 const conversation = buildConversation();
 
-jest.useFakeTimers();
-
 async function startApp() {
   const messages = [buildMessage({ conversation_id: conversation.id, body: 'Hello' })];
   const server = createFakeServer({ conversations: [conversation], messages });

@@ -29,7 +29,7 @@ test.each([
   ['2027-01-19T09:00:00Z', 'Tue 09:00'],
   ['2027-01-20T09:00:00Z', '20 Jan 09:00'],
 ])('formats %s as %s', (instant, expected) => {
-  jest.spyOn(Date, 'now').mockReturnValueOnce(WEDNESDAY_MS);
+  jest.setSystemTime(WEDNESDAY_MS);
 
   expect(formatSendTime(instant, 'UTC')).toBe(expected);
 });

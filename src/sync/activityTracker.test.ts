@@ -6,9 +6,6 @@ import {
 } from './activityTracker';
 import type { ServerFrame } from '../api/sync';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function startTracker() {
   const controller = new AbortController();
   const sentStates: string[] = [];

@@ -7,8 +7,6 @@ const conversations = [buildConversation(), buildConversation()];
 const [olderId, newerId] = conversations.map(({ id }) => id);
 const messages = conversations.map(({ id }) => buildMessage({ conversation_id: id }));
 
-jest.useFakeTimers();
-
 /** Opens two threads and then goes offline. */
 async function startApp() {
   const phone = createFakePhone(createFakeServer({ conversations, messages }));

@@ -19,8 +19,6 @@ import { isOnline } from '../stores/syncStatus';
 const conversation = buildConversation();
 const transferredConversation = buildConversation();
 
-jest.useFakeTimers();
-
 async function startApp() {
   const server = createFakeServer({ conversations: [conversation, transferredConversation] });
   const phone = createFakePhone(server);

@@ -4,9 +4,6 @@ import { OverlayToast } from './OverlayToast';
 import { showToast } from './toast';
 import { ToastHost } from './ToastHost';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test.each([
   ['success', 2600],
   ['error', 5000],

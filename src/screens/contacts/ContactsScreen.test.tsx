@@ -5,9 +5,6 @@ import { buildContact } from '../../../test/crmFactories';
 import { createCrmServer } from '../../../test/fakeServer/crmRoutes';
 import { renderSignedIn } from '../../../test/render';
 
-// FlashList renders on a timer, which must fire inside act().
-jest.useFakeTimers();
-
 test('a contact that is added replaces the empty result of a matching search', async () => {
   const server = createCrmServer();
   await renderSignedIn(<ContactsScreen />, server);

@@ -6,9 +6,6 @@ import { createCrmServer } from '../../../test/fakeServer/crmRoutes';
 import { buildErrorResponse } from '../../../test/fakeServer/defineRoute';
 import { renderSignedIn } from '../../../test/render';
 
-// FlatList renders on a timer, which must fire inside act().
-jest.useFakeTimers();
-
 const deal = buildDeal();
 
 async function renderBoard(server = createCrmServer({ deals: [deal] })) {

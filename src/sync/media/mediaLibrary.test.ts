@@ -12,9 +12,6 @@ import type { Runtime } from '../runtime';
 
 const conversation = buildConversation();
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function launchPhone(storedMedia: Media[] = []) {
   const server = createFakeServer({ conversations: [conversation] });
   server.addRoutes(createMediaRoutes(storedMedia));

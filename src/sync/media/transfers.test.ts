@@ -2,9 +2,6 @@ import { createTransfers } from './transfers';
 import { REQUEST_TIMEOUT_MS } from '../../api/client';
 import type { Transfer } from '../../services/MediaServices';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function startEndlessTransfer(signal = new AbortController().signal) {
   const transfers = createTransfers({ serverUrl: 'https://ansero.test', token: 'token', signal });
   return new Promise<Transfer>((resolve) => {
