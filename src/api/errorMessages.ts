@@ -2,11 +2,11 @@ import { ApiError, type ErrorCode, NetworkError } from './errors';
 import { formatSentence } from '../lib/formatSentence';
 import { TOO_SOON_MESSAGE } from '../lib/scheduling';
 
-type Message = string | ((parameters: Record<string, string>) => string);
+type ErrorMessage = string | ((parameters: Record<string, string>) => string);
 
 const FALLBACK_MESSAGE = 'Something went wrong. Please try again.';
 
-const messages: Partial<Record<ErrorCode, Message>> = {
+const messagesByCode: Partial<Record<ErrorCode, ErrorMessage>> = {
   already_claimed: ({ assignee_name }) => `${assignee_name} has already taken this conversation.`,
   appointment_not_upcoming: 'This appointment has already started, or is cancelled or done.',
   body_too_large: 'This is too large to send.',
@@ -58,6 +58,6 @@ const messages: Partial<Record<ErrorCode, Message>> = {
 export function getErrorMessage(error: unknown): string {
   if (error instanceof NetworkError) return 'Can’t reach the server. Check your connection.';
   if (!(error instanceof ApiError)) return FALLBACK_MESSAGE;
-  const message = messages[error.code] ?? FALLBACK_MESSAGE;
+  const message = messagesByCode[error.code] ?? FALLBACK_MESSAGE;
   return typeof message === 'string' ? message : message(error.parameters);
 }

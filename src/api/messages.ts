@@ -35,6 +35,10 @@ export function getThreadQuery(
   });
 }
 
+export function getMessageParams(messageId: string) {
+  return { path: { message_id: messageId } };
+}
+
 export function buildMessagePreview(message: Message): MessagePreview {
   return {
     id: message.id,

@@ -1,6 +1,7 @@
 import { infiniteQueryOptions } from '@tanstack/react-query';
 
 import { type ApiClient, unwrapResponse } from './client';
+import { getMessageParams } from './messages';
 import { cursorPagination } from './pages';
 import { queryKeys } from './queryKeys';
 import type { Schemas } from './types';
@@ -24,12 +25,12 @@ export async function rescheduleMessage(
   scheduledFor: string,
 ): Promise<void> {
   await client.PATCH('/scheduled-messages/{message_id}', {
-    params: { path: { message_id: messageId } },
+    params: getMessageParams(messageId),
     body: { scheduled_for: scheduledFor },
   });
 }
 
 export async function cancelScheduledMessage(client: ApiClient, messageId: string): Promise<void> {
-  const params = { path: { message_id: messageId } };
+  const params = getMessageParams(messageId);
   await client.DELETE('/scheduled-messages/{message_id}', { params });
 }

@@ -14,3 +14,9 @@ export function getRemovedId(event: ChangeEvent, entityType: Schemas['EventType'
   const isRemoval = event.type === 'entity.removed' && event.data.entity_type === entityType;
   return isRemoval ? event.data.id : undefined;
 }
+
+export function getChangedMessage({ type, data }: ChangeEvent): Schemas['MessageRead'] | undefined {
+  return type === 'message.new' || type === 'message.status' || type === 'message.updated'
+    ? data
+    : undefined;
+}

@@ -4,6 +4,11 @@ export function isOlderVersion(candidate: Entity, current: Entity): boolean {
   return (candidate.version ?? 0) < (current.version ?? 0);
 }
 
+/** Returns `record` if it is a newer version of `current`, and otherwise `current`. */
+export function replaceIfOlder<Item extends Entity>(current: Item, record: Item): Item {
+  return current.id === record.id && isOlderVersion(current, record) ? record : current;
+}
+
 /** Returns the same array when it already holds a newer version of the record. */
 export function upsertRecord<Item extends Entity>(items: Item[], record: Item): Item[] {
   const current = items.find((item) => item.id === record.id);

@@ -1,7 +1,8 @@
 import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
 
-import { findCachedConversation } from './cachedRecords';
+import { findCachedConversation, getCachedDeals } from './cachedRecords';
 import type { Conversation } from '../api/conversations';
+import type { Deal } from '../api/deals';
 import { createTimer } from '../lib/timer';
 
 const REFRESH_DELAY_MS = 400;
@@ -10,6 +11,7 @@ const REFRESH_DELAY_MS = 400;
 export type CacheWriter = {
   userId: string;
   findConversation(conversationId: string): Conversation | undefined;
+  findDeal(dealId: string): Deal | undefined;
   /** `update` must be idempotent and return its argument when nothing changes. */
   updateQueries<Data>(key: QueryKey, update: (data: Data, queryKey: QueryKey) => Data): void;
   /** For data that only the server can compute. A burst of calls causes one request. */
@@ -37,6 +39,7 @@ export function createCacheWriter(
     userId,
 
     findConversation: (conversationId) => findCachedConversation(queryClient, conversationId),
+    findDeal: (dealId) => getCachedDeals(queryClient).find(({ id }) => id === dealId),
 
     updateQueries<Data>(key: QueryKey, update: (data: Data, queryKey: QueryKey) => Data) {
       for (const query of queryClient.getQueryCache().findAll({ queryKey: key })) {

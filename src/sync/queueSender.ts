@@ -76,7 +76,7 @@ export function createQueueSender(options: Options) {
     try {
       const events = await dispatcher.applyResponse(sendItem(item), (events) => events ?? []);
       // The item supplies its optimistic state, so it stays until the cache holds the real one.
-      if (events || (await options.catchUp())) await queue.removeItem(item.id);
+      if (events || (await options.catchUp())) await removeAnsweredItem(item);
       else await postponeItem(item);
     } catch (error) {
       if (isTransientError(error) || isSessionError(error)) await postponeItem(item);
@@ -108,9 +108,14 @@ export function createQueueSender(options: Options) {
     if (getDefinition(item).getTypedText) {
       await queue.updateItem(item.id, { state: 'failed', failureReason });
     } else {
-      await queue.removeItem(item.id);
+      await removeAnsweredItem(item);
     }
     for (const listener of refusalListeners) listener(item, failureReason);
+  }
+
+  /** If its entry cannot be deleted, the next launch repeats the request with the same key. */
+  function removeAnsweredItem(item: QueueItem): Promise<void> {
+    return queue.removeItem(item.id).catch(() => undefined);
   }
 
   function subscribeToRefusals(listener: RefusalListener): Unsubscribe {

@@ -1,6 +1,6 @@
 // An in-memory API that stores and returns records. Business rules are tested on the real server.
 
-import { type ChangeEvent, getRemovedId } from '../../src/api/sync';
+import { type ChangeEvent, getChangedMessage, getRemovedId } from '../../src/api/sync';
 import { removeRecord, upsertRecord } from '../../src/lib/records';
 import type { Fetch } from '../../src/services/Services';
 import {
@@ -43,13 +43,8 @@ export function createFakeServer(seed: Partial<ServerData> = {}) {
 
   /** Stores the change, logs it for /sync and sends it on the socket. */
   function publishEvent(event: ChangeEvent): void {
-    if (
-      event.type === 'message.new' ||
-      event.type === 'message.status' ||
-      event.type === 'message.updated'
-    ) {
-      data.messages = upsertRecord(data.messages, event.data);
-    }
+    const message = getChangedMessage(event);
+    if (message) data.messages = upsertRecord(data.messages, message);
     if (event.type === 'conversation.updated') {
       data.conversations = upsertRecord(data.conversations, event.data);
     }

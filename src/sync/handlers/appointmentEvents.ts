@@ -3,7 +3,7 @@ import { type Appointment, type AppointmentFilter, matchesFilter } from '../../a
 import type { Message } from '../../api/messages';
 import type { Professional } from '../../api/professionals';
 import { queryKeys } from '../../api/queryKeys';
-import { type ChangeEvent, getRemovedId } from '../../api/sync';
+import { type ChangeEvent, getChangedMessage, getRemovedId } from '../../api/sync';
 import { isOlderVersion, mapChanged, removeRecord, upsertRecord } from '../../lib/records';
 import type { CacheWriter } from '../cacheWriter';
 
@@ -18,6 +18,10 @@ export function applyAppointmentEvent(cache: CacheWriter, event: ChangeEvent): v
 }
 
 function getListUpdate(event: ChangeEvent): ListUpdate | undefined {
+  const message = getChangedMessage(event);
+  if (message) {
+    return (items) => mapChanged(items, (item) => updateConfirmationRequest(item, message));
+  }
   switch (event.type) {
     case 'appointment.updated':
       return (items, filter) => storeAppointment(items, event.data, filter);
@@ -25,10 +29,6 @@ function getListUpdate(event: ChangeEvent): ListUpdate | undefined {
       return (items) => mapChanged(items, (item) => updateEmbeddedContact(item, event.data));
     case 'professional.updated':
       return (items) => mapChanged(items, (item) => updateProfessionalName(item, event.data));
-    case 'message.new':
-    case 'message.status':
-    case 'message.updated':
-      return (items) => mapChanged(items, (item) => updateConfirmationRequest(item, event.data));
     default: {
       const removedId = getRemovedId(event, 'appointment.updated');
       return removedId ? (items) => removeRecord(items, removedId) : undefined;

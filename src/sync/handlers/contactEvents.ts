@@ -3,19 +3,18 @@ import { mapPageItems, type Pages, removeFromPages, upsertInPages } from '../../
 import { queryKeys } from '../../api/queryKeys';
 import { type ChangeEvent, getRemovedId } from '../../api/sync';
 import { matchesContactSearch } from '../../lib/contactMatching';
-import { isOlderVersion } from '../../lib/records';
+import { replaceIfOlder } from '../../lib/records';
 import type { CacheWriter } from '../cacheWriter';
 
 export function applyContactEvent(cache: CacheWriter, event: ChangeEvent): void {
   if (event.type === 'contact.updated') {
     const contact = event.data;
-    const replaceIfOlder = (current: Contact) =>
-      current.id === contact.id && isOlderVersion(current, contact) ? contact : current;
-    cache.updateQueries([...queryKeys.contact, contact.id], replaceIfOlder);
+    const update = (current: Contact) => replaceIfOlder(current, contact);
+    cache.updateQueries([...queryKeys.contact, contact.id], update);
     cache.updateQueries<Pages<Contact>>(queryKeys.contactLists, (pages, [, searchText]) =>
       matchesContactSearch(contact, searchText as string)
         ? upsertInPages(pages, contact)
-        : mapPageItems(pages, replaceIfOlder),
+        : mapPageItems(pages, update),
     );
     cache.refreshQueries(queryKeys.contactCount);
   }

@@ -32,19 +32,19 @@ function storeConversation(cache: CacheWriter, conversation: Conversation): void
   // Its screen may still be open after an earlier loss of access.
   if (!previous) cache.refreshQueries([...queryKeys.conversation, conversation.id]);
 
-  const replaceIfOlder = (current: Conversation) =>
+  const update = (current: Conversation) =>
     current.id === conversation.id && isOlderVersion(current, conversation)
       ? { ...conversation, search_match: current.search_match }
       : current;
 
   updateCounts(cache, previous, conversation);
-  cache.updateQueries([...queryKeys.conversation, conversation.id], replaceIfOlder);
+  cache.updateQueries([...queryKeys.conversation, conversation.id], update);
   updateLists(cache, (pages, query) => {
     if (!matchesInboxQuery(conversation, query, cache.userId)) {
       return removeFromPages(pages, conversation.id);
     }
     // Only the server can tell whether a conversation matches a search.
-    return query.q ? mapPageItems(pages, replaceIfOlder) : upsertInPages(pages, conversation);
+    return query.q ? mapPageItems(pages, update) : upsertInPages(pages, conversation);
   });
 }
 

@@ -4,8 +4,8 @@ import type { Message } from '../../api/messages';
 import { flattenPages, mapPageItems, type Pages, removeFromPages } from '../../api/pages';
 import { queryKeys } from '../../api/queryKeys';
 import type { ScheduledMessage } from '../../api/scheduledMessages';
-import { type ChangeEvent, getRemovedId } from '../../api/sync';
-import { isOlderVersion } from '../../lib/records';
+import { type ChangeEvent, getChangedMessage, getRemovedId } from '../../api/sync';
+import { isOlderVersion, replaceIfOlder } from '../../lib/records';
 import type { CacheWriter } from '../cacheWriter';
 
 type List = Pages<ScheduledMessage>;
@@ -25,17 +25,15 @@ function canChangeMembership(event: ChangeEvent, userId: string): boolean {
     case 'entity.removed':
       return event.data.entity_type === 'conversation.updated';
     default:
-      return Boolean(getMessage(event)?.scheduled_for);
+      return Boolean(getChangedMessage(event)?.scheduled_for);
   }
 }
 
 function updateList(list: List, event: ChangeEvent): List {
-  const message = getMessage(event);
+  const message = getChangedMessage(event);
   if (message) return storeMessage(list, message);
   if (event.type === 'conversation.updated') {
-    return mapConversations(list, (current) =>
-      current.id === event.data.id && isOlderVersion(current, event.data) ? event.data : current,
-    );
+    return mapConversations(list, (current) => replaceIfOlder(current, event.data));
   }
   if (event.type === 'contact.updated') {
     return mapConversations(list, (current) => updateEmbeddedContact(current, event.data));
@@ -44,12 +42,6 @@ function updateList(list: List, event: ChangeEvent): List {
   return flattenPages(list)
     .filter((item) => item.conversation_id === removedId)
     .reduce((pages, item) => removeFromPages(pages, item.id), list);
-}
-
-function getMessage({ type, data }: ChangeEvent): Message | undefined {
-  return type === 'message.new' || type === 'message.status' || type === 'message.updated'
-    ? data
-    : undefined;
 }
 
 function storeMessage(list: List, message: Message): List {

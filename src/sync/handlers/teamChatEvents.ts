@@ -38,7 +38,7 @@ export function applyReadMark(
     ...summary,
     read_sequence_number: sequenceNumber,
     unread_sequence_numbers: summary.unread_sequence_numbers.filter(
-      (number) => number > sequenceNumber,
+      (unreadNumber) => unreadNumber > sequenceNumber,
     ),
   };
 }
@@ -82,15 +82,15 @@ function setLastMessage(summary: TeamChannelSummary, message: TeamMessage): Team
 
 function addUnreadMessage(
   summary: TeamChannelSummary,
-  { sequence_number: number, author_id, mention_ids }: TeamMessage,
+  { sequence_number: sequenceNumber, author_id, mention_ids }: TeamMessage,
   userId: string,
 ): TeamChannelSummary {
-  const isUnread = author_id !== userId && number > summary.read_sequence_number;
-  if (!isUnread || summary.unread_sequence_numbers.includes(number)) return summary;
-  const mentionNumber = mention_ids.includes(userId) ? number : 0;
+  const isUnread = author_id !== userId && sequenceNumber > summary.read_sequence_number;
+  if (!isUnread || summary.unread_sequence_numbers.includes(sequenceNumber)) return summary;
+  const mentionNumber = mention_ids.includes(userId) ? sequenceNumber : 0;
   return {
     ...summary,
-    unread_sequence_numbers: [number, ...summary.unread_sequence_numbers],
+    unread_sequence_numbers: [sequenceNumber, ...summary.unread_sequence_numbers],
     mention_sequence_number: Math.max(summary.mention_sequence_number, mentionNumber),
   };
 }

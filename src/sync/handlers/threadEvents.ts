@@ -1,19 +1,14 @@
 import type { ConversationEvent, Message, Thread } from '../../api/messages';
 import { removeFromPages, updatePages, upsertInPages } from '../../api/pages';
 import { queryKeys } from '../../api/queryKeys';
-import type { ChangeEvent } from '../../api/sync';
+import { type ChangeEvent, getChangedMessage } from '../../api/sync';
 import { upsertRecord } from '../../lib/records';
 import type { CacheWriter } from '../cacheWriter';
 
 export function applyThreadEvent(cache: CacheWriter, event: ChangeEvent): void {
-  switch (event.type) {
-    case 'message.new':
-    case 'message.status':
-    case 'message.updated':
-      return updateThreads(cache, event.data, storeMessage);
-    case 'conversation.event':
-      return updateThreads(cache, event.data, storeConversationEvent);
-  }
+  const message = getChangedMessage(event);
+  if (message) updateThreads(cache, message, storeMessage);
+  if (event.type === 'conversation.event') updateThreads(cache, event.data, storeConversationEvent);
 }
 
 function updateThreads<Item extends { conversation_id: string }>(

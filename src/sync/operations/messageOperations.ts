@@ -3,7 +3,7 @@ import { defineOperation } from './defineOperation';
 import { unwrapResponse } from '../../api/client';
 import { getConversationParams } from '../../api/conversations';
 import type { Media } from '../../api/media';
-import type { MessagePreview } from '../../api/messages';
+import { getMessageParams, type MessagePreview } from '../../api/messages';
 import type { Schemas } from '../../api/types';
 
 type SendPayload = ConversationPayload<Schemas['MessageCreate']> & {
@@ -47,7 +47,7 @@ export const messageOperations = {
     getPartition: getConversationPartition,
     getTypedText: ({ body }) => body.body,
     send: async (client, { messageId, body }) => {
-      const params = { path: { message_id: messageId } };
+      const params = getMessageParams(messageId);
       const result = await client.PATCH('/messages/{message_id}', { params, body });
       return [{ type: 'message.updated', data: unwrapResponse(result) }];
     },
@@ -57,7 +57,7 @@ export const messageOperations = {
     actionLabel: 'react to the message',
     getPartition: getConversationPartition,
     send: async (client, { messageId, body }) => {
-      const params = { path: { message_id: messageId } };
+      const params = getMessageParams(messageId);
       const result = await client.PUT('/messages/{message_id}/reaction', { params, body });
       return [{ type: 'message.updated', data: unwrapResponse(result) }];
     },
@@ -68,7 +68,7 @@ export const messageOperations = {
     actionLabel: 'send the message again',
     getPartition: getConversationPartition,
     send: async (client, { messageId }) => {
-      const params = { path: { message_id: messageId } };
+      const params = getMessageParams(messageId);
       const result = await client.POST('/messages/{message_id}/retry', { params });
       return [{ type: 'message.updated', data: unwrapResponse(result) }];
     },
@@ -78,9 +78,7 @@ export const messageOperations = {
     actionLabel: 'delete the message',
     getPartition: getConversationPartition,
     send: async (client, { messageId }) => {
-      await client.DELETE('/messages/{message_id}', {
-        params: { path: { message_id: messageId } },
-      });
+      await client.DELETE('/messages/{message_id}', { params: getMessageParams(messageId) });
     },
   }),
 };
