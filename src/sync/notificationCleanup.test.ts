@@ -14,8 +14,6 @@ const teamFields = {
   channel_key: channel.key,
 } as const;
 
-jest.useFakeTimers();
-
 /** Returns whether a delivered notification is still on the phone after the event. */
 async function isKeptAfterEvent(fields: Partial<AppNotification>, event: ChangeEvent) {
   const server = createTeamChatServer([channel], { conversations: [conversation] });
