@@ -1,4 +1,5 @@
 import re
+from functools import lru_cache
 
 import phonenumbers
 
@@ -34,6 +35,7 @@ def get_phone_variants(phone: str) -> list[str]:
     return [phone]
 
 
+@lru_cache
 def format_phone(phone: str) -> str:
     """Group the digits of an E.164 number for display."""
     try:

@@ -77,9 +77,10 @@ class Conversation(CompanyRecord, Versioned):
     rating: Mapped[int | None]
     created_at: Mapped[datetime]
 
-    contact: Mapped[Contact] = relationship(lazy="joined", innerjoin=True)
-    identity: Mapped[ContactIdentity] = relationship(lazy="joined", innerjoin=True)
-    connection: Mapped[Connection] = relationship(lazy="joined", innerjoin=True)
+    # These never change, and a flush skips the tables behind viewonly relationships.
+    contact: Mapped[Contact] = relationship(lazy="joined", innerjoin=True, viewonly=True)
+    identity: Mapped[ContactIdentity] = relationship(lazy="joined", innerjoin=True, viewonly=True)
+    connection: Mapped[Connection] = relationship(lazy="joined", innerjoin=True, viewonly=True)
 
 
 class ConversationCycle(CompanyRecord):

@@ -1,4 +1,3 @@
-
 from ansero.features.inbound import service
 from ansero.features.inbound.tasks import retry_inbound_events
 from tests.support.api import list_only_thread_messages

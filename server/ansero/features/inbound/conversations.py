@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import raiseload
 
 from ansero.channels.events import Customer
 from ansero.core.queries import add_row_lock
@@ -21,7 +22,10 @@ CUSTOMER_IDENTITY_ID = (
     .scalar_subquery()
 )
 LOCK_CUSTOMER_CONVERSATION = add_row_lock(
-    select(Conversation).where(Conversation.identity_id == CUSTOMER_IDENTITY_ID), Conversation
+    select(Conversation)
+    .where(Conversation.identity_id == CUSTOMER_IDENTITY_ID)
+    .options(raiseload(Conversation.connection, sql_only=True)),
+    Conversation,
 )
 
 

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.channels.errors import ChannelFailure, FailureKind
 from ansero.core.enums import ConnectionStatus, EventType, FailureCode, MessageStatus
+from ansero.features.connections.queries import lock_connection_unscoped
 from ansero.features.connections.status import set_connection_status
 from ansero.features.messages.deletion import restore_deleted_message
 from ansero.features.messages.store import record_message_change
@@ -62,7 +63,7 @@ async def fail_message(session: AsyncSession, message: Message, failure: Channel
     notify_failed_send(session, message)
     await retract_response(session, message)
     if failure.kind == FailureKind.CONNECTION:
-        connection = message.conversation.connection
+        connection = await lock_connection_unscoped(session, message.connection_id)
         set_connection_status(session, connection, ConnectionStatus.ERROR, failure.reason)
 
 
