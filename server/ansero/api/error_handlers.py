@@ -43,7 +43,8 @@ async def _handle_auth_failure(request: Request, error: UnauthenticatedError) ->
 async def _handle_validation_error(request: Request, error: RequestValidationError) -> Response:
     first_error = error.errors()[0]
     source, *path = first_error["loc"]
-    field = ".".join(map(str, path))
+    # The path of a JSON syntax error is a character offset, not a field.
+    field = "" if first_error["type"] == "json_invalid" else ".".join(map(str, path))
     body = ErrorRead(
         code=ErrorCode.VALIDATION_ERROR,
         detail=f"{field or source}: {first_error['msg']}",

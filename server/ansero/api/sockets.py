@@ -4,6 +4,7 @@ import asyncio
 from collections.abc import Awaitable, Callable
 from contextlib import suppress
 
+import structlog
 from fastapi import WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
 
@@ -14,6 +15,8 @@ from ansero.core.local_rate_limiter import LocalRateLimiter
 from ansero.realtime.frames import AuthFrame, CloseCode, ControlFrame
 from ansero.realtime.hub import Hub
 from ansero.realtime.subscriber import Subscriber
+
+logger = structlog.get_logger()
 
 MAX_FRAME_SIZE_BYTES = 16 * 1024
 MAX_FRAMES_PER_MINUTE = 600
@@ -34,6 +37,7 @@ async def serve_socket(websocket: WebSocket, create_subscriber: SubscriberFactor
             close_code = subscriber
         else:
             close_code = await _exchange_frames(websocket, subscriber)
+        logger.info("socket_closed", close_code=close_code)
         await asyncio.wait_for(websocket.close(close_code), CLOSE_TIMEOUT_SECONDS)
 
 

@@ -76,6 +76,12 @@ async def test_nesting_above_recursion_limit_is_refused(post_content):
     assert (response.status_code, response.json()["code"]) == (400, "validation_error")
 
 
+async def test_json_syntax_error_names_no_field(post_content):
+    error = (await post_content('{"name":')).json()
+
+    assert (error["code"], error["field"]) == ("validation_error", None)
+
+
 def test_every_paged_route_has_the_same_page_size_limit():
     fields = [operation.fields.get("limit") for operation in OPERATIONS]
 

@@ -97,7 +97,8 @@ async def store_events(
 async def apply_stored_events(context: AppContext, event_ids: Sequence[int]) -> None:
     for event_id in event_ids:
         apply = partial(_apply_stored_event, event_id=event_id, now=context.clock())
-        await _try_transaction(context, apply)
+        with structlog.contextvars.bound_contextvars(event_id=event_id):
+            await _try_transaction(context, apply)
 
 
 async def _apply_stored_event(session: AsyncSession, event_id: int, now: datetime) -> None:
