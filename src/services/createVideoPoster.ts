@@ -5,9 +5,10 @@ const POSTER_SIZE = { maxWidth: 640, maxHeight: 640 };
 
 /** Unlike a paused VideoView, a player without a view leaves the iOS audio session as it is. */
 export async function createVideoPoster(videoUri: string): Promise<string> {
-  const player = createVideoPlayer(null);
+  // iOS applies the initial source asynchronously, so a null one could cancel a later replaceAsync.
+  const player = createVideoPlayer(videoUri);
   try {
-    await loadVideo(player, videoUri);
+    await waitUntilReady(player);
     const [frame] = await player.generateThumbnailsAsync([0], POSTER_SIZE);
     if (!frame) throw new Error(`generateThumbnailsAsync returned no frame for ${videoUri}`);
     const image = await ImageManipulator.manipulate(frame).renderAsync();
@@ -17,13 +18,12 @@ export async function createVideoPoster(videoUri: string): Promise<string> {
   }
 }
 
-/** On iOS, replaceAsync resolves before the player has the item that thumbnails are read from. */
-function loadVideo(player: VideoPlayer, uri: string): Promise<void> {
+/** On iOS, generateThumbnailsAsync returns no frame until the player has loaded its source. */
+function waitUntilReady(player: VideoPlayer): Promise<void> {
   return new Promise((resolve, reject) => {
     player.addListener('statusChange', ({ status, error }) => {
       if (status === 'readyToPlay') resolve();
-      if (status === 'error') reject(new Error(`loading ${uri} failed: ${error?.message}`));
+      if (status === 'error') reject(new Error(`loading the video failed: ${error?.message}`));
     });
-    player.replaceAsync(uri).catch(reject);
   });
 }
