@@ -8,7 +8,7 @@ export function NextPageFooter({ query }: Props) {
   if (!query.hasNextPage) return null;
   return (
     <Button
-      label={query.isPaused ? 'Connect to see more' : 'Show more'}
+      label={getLabel(query)}
       variant="plain"
       hue="blue"
       size="medium"
@@ -17,4 +17,9 @@ export function NextPageFooter({ query }: Props) {
       onPress={() => void query.fetchNextPage()}
     />
   );
+}
+
+function getLabel({ isPaused, isFetchNextPageError }: UseInfiniteQueryResult): string {
+  if (isPaused) return 'Connect to see more';
+  return isFetchNextPageError ? 'Couldn’t load more. Try again' : 'Show more';
 }

@@ -104,7 +104,7 @@ test('keeps the loaded rows when the next page fails, and loads it on retry', as
     ),
   ]);
   await renderInbox(server);
-  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  const retryButton = await screen.findByRole('button', { name: 'Couldn’t load more. Try again' });
   expect(screen.getByText('Marina')).toBeOnTheScreen();
 
   await userEvent.press(retryButton);
