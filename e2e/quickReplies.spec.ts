@@ -13,13 +13,11 @@ test('a saved reply is typed with a slash and fills in both names', async ({
   await app.signIn(company.agent);
   await openConversation(page, customer.name);
   await chooseTile(page, 'Quick reply');
-  await getButton(page, 'Manage quick replies').click();
-  await getButton(page, 'New quick reply').click();
+  await getButton(page, 'Add the first one').click();
   await fillFields(page, { Shortcut: 'Greeting', Reply: 'Hi {{contact}}, this is ' });
   await getButton(page, 'Agent’s name').click();
   await getButton(page, 'Save').click();
   await expect(page.getByRole('textbox', { name: 'Shortcut' })).toBeHidden();
-  await getButton(page, 'Back').click();
 
   await getComposerInput(page).fill('/gre');
   await page.getByRole('button', { name: '/greeting' }).click();

@@ -13,6 +13,8 @@ import { Sheet } from '../../ui/Sheet';
 import { useDeferredAction } from '../../ui/useDeferredAction';
 import { StatusCard } from '../common/StatusCard';
 
+const EMPTY_MESSAGE = 'None yet. Save the answers you give every day, then type / to use them.';
+
 type Props = {
   isOpen: boolean;
   replies: QuickReply[];
@@ -26,6 +28,7 @@ export function QuickReplySheet({ isOpen, replies, onSelect, onClose }: Props) {
   const [search, setSearch] = useState('');
   const { deferAction, runDeferredAction } = useDeferredAction();
   const matches = isOpen ? searchQuickReplies(replies, search) : [];
+  const isEmpty = query.data?.length === 0;
 
   function closeWithAction(action: () => void): void {
     deferAction(action);
@@ -40,17 +43,21 @@ export function QuickReplySheet({ isOpen, replies, onSelect, onClose }: Props) {
   return (
     <Sheet
       isFlush
-      isFullHeight
+      isFullHeight={!isEmpty}
       isOpen={isOpen}
       title="Quick replies"
       header={
-        <SearchField placeholder="Search quick replies" value={search} onChangeText={setSearch} />
+        !isEmpty && (
+          <SearchField placeholder="Search quick replies" value={search} onChangeText={setSearch} />
+        )
       }
       footer={
         <Button
-          label="Manage quick replies"
-          variant="tint"
-          onPress={() => closeWithAction(() => navigation.navigate('QuickReplies'))}
+          label={isEmpty ? 'Add the first one' : 'Manage quick replies'}
+          variant={isEmpty ? 'primary' : 'tint'}
+          onPress={() =>
+            closeWithAction(() => navigation.navigate(isEmpty ? 'QuickReplyForm' : 'QuickReplies'))
+          }
         />
       }
       onClose={onClose}
@@ -66,10 +73,7 @@ export function QuickReplySheet({ isOpen, replies, onSelect, onClose }: Props) {
           />
         ))}
         {matches.length === 0 && (
-          <StatusCard
-            query={query}
-            emptyMessage={replies.length > 0 ? 'No matches' : 'No quick replies yet'}
-          />
+          <StatusCard query={query} emptyMessage={isEmpty ? EMPTY_MESSAGE : 'No matches'} />
         )}
       </View>
     </Sheet>
