@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmojiKeyboard } from 'rn-emoji-keyboard';
 
 import { useColors } from '../../theme/ThemeProvider';
-import { iconSize, radius, spacing } from '../../theme/tokens';
+import { controlSize, iconSize, radius, spacing } from '../../theme/tokens';
 import { fontFamily } from '../../theme/typography';
 import { IconButton } from '../../ui/IconButton';
 import { Overlay } from '../../ui/Overlay';
@@ -73,8 +73,8 @@ const keyboardStyles = {
   container: { borderRadius: 0, shadowOpacity: 0, elevation: 0 },
   header: { fontFamily: fontFamily.semibold },
   searchBar: {
-    container: { marginTop: spacing.sm, borderWidth: 0, borderRadius: radius.sm },
-    text: { fontFamily: fontFamily.regular, fontSize: 16 },
+    container: { marginTop: spacing.sm, marginRight: 0, borderWidth: 0, borderRadius: radius.sm },
+    text: { minHeight: controlSize.touchTarget, fontFamily: fontFamily.regular, fontSize: 16 },
   },
 };
 
