@@ -1,3 +1,4 @@
+import { disableAutoDismiss } from './support/app';
 import { openMoreCard } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { submitSignIn } from './support/inbox';
@@ -17,6 +18,7 @@ import { getBubble } from './support/thread';
 
 test('a banner opens its conversation above Inbox', async ({ page, app, company, customer }) => {
   await signInWithNotifications(app, company.agent);
+  await disableAutoDismiss(page);
   await openMoreCard(page, 'Settings');
 
   await customer.sendMessage('Are you open?');
@@ -29,6 +31,7 @@ test('a banner opens its conversation above Inbox', async ({ page, app, company,
 
 test('a team message’s banner opens its channel', async ({ page, app, company }) => {
   await signInWithNotifications(app, company.agent);
+  await disableAutoDismiss(page);
 
   await sendTeamMessage(company.colleague, 'general', 'Lunch?');
   await getBanner(page).filter({ hasText: 'Cleo Diaz in General' }).click();
@@ -38,6 +41,7 @@ test('a team message’s banner opens its channel', async ({ page, app, company 
 
 test('a broken connection’s banner opens the connection', async ({ page, app, company }) => {
   await signInWithNotifications(app, company.admin);
+  await disableAutoDismiss(page);
 
   await callSimulator('POST', `/simulator/connections/${company.connection.id}/error`);
   await getBanner(page).filter({ hasText: 'Main line needs attention' }).click();

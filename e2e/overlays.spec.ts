@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 
-import { longPress } from './support/app';
+import { disableAutoDismiss, longPress } from './support/app';
 import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getBubble } from './support/thread';
@@ -20,17 +20,15 @@ async function dragDown(locator: Locator, distance: number): Promise<void> {
 test.beforeEach(({ openNewConversation }) => openNewConversation('Hello'));
 
 test('a toast appears below the Back button', async ({ page }) => {
+  await disableAutoDismiss(page);
   const backBox = (await getButton(page, 'Back').boundingBox())!;
   await longPress(getBubble(page, 'Hello'));
-  const isBelowButton = page.waitForFunction(
-    (minTop) =>
-      (document.querySelector('[role=alert]')?.getBoundingClientRect().top ?? 0) >= minTop,
-    backBox.y + backBox.height,
-  );
 
   await page.getByRole('menuitem', { name: 'Copy' }).click();
 
-  expect(await (await isBelowButton).jsonValue()).toBe(true);
+  await expect
+    .poll(async () => (await page.getByRole('alert').boundingBox())?.y)
+    .toBeGreaterThanOrEqual(backBox.y + backBox.height);
 });
 
 test('a slow drag of less than half its height closes a sheet', async ({ page }) => {

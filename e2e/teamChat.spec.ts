@@ -1,3 +1,4 @@
+import { disableAutoDismiss } from './support/app';
 import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { attachFiles, buildPdf, buildPhoto } from './support/media';
@@ -133,6 +134,7 @@ test('scrolling up loads messages beyond the first page', async ({ page, app, co
 
 test('only a chat that is not on screen shows a banner', async ({ page, app, company }) => {
   await signInWithNotifications(app, company.agent);
+  await disableAutoDismiss(page);
   await openChannel(page, 'Reception');
   await sendTeamMessage(company.admin, `queue:${company.queue.id}`, 'Room 2 is ready');
   await expect(getBubble(page, 'Room 2 is ready')).toBeVisible();

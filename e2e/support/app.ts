@@ -4,6 +4,7 @@ import { createNetworkControl } from './network';
 import { installRequestCounter, waitForPendingRequests } from './requests';
 import { urls } from './servers';
 import { storePreferences, storeSession } from './session';
+import { durationMs } from '../../src/theme/tokens';
 
 export type App = Awaited<ReturnType<typeof installApp>>;
 
@@ -41,6 +42,20 @@ export async function installApp(page: Page) {
   }
 
   return { page, launch, signIn, waitUntilStored, waitForPrefetch, ...network };
+}
+
+/** Until the next launch, banners and non-error toasts stay, so a stalled test cannot miss one. */
+export async function disableAutoDismiss(page: Page): Promise<void> {
+  await page.evaluate(
+    (ignoredDelaysMs: number[]) => {
+      const startTimer = window.setTimeout.bind(window);
+      Object.assign(window, {
+        setTimeout: (handler: TimerHandler, delayMs = 0, ...args: unknown[]) =>
+          ignoredDelaysMs.includes(delayMs) ? 0 : startTimer(handler, delayMs, ...args),
+      });
+    },
+    [durationMs.toast, durationMs.banner],
+  );
 }
 
 /** Leaves the mouse button down. A response can move the element, so they are awaited first. */

@@ -37,6 +37,9 @@ export const durationMs = {
   sheetOut: 220,
   pulse: 700,
   longPress: 350,
+  toast: 2600,
+  errorToast: 5000,
+  banner: 6000,
 } as const;
 
 export const springConfig = { damping: 20, stiffness: 200, mass: 1 } as const;

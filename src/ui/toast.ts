@@ -2,8 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
 
-const DURATION_MS = 2600;
-const ERROR_DURATION_MS = 5000;
+import { durationMs } from '../theme/tokens';
 
 export type ToastContent = {
   tone: 'success' | 'error' | 'warning' | 'info';
@@ -19,7 +18,7 @@ export function showToast(content: ToastContent): void {
   Toast.show({
     type: 'card',
     props: content,
-    visibilityTime: tone === 'error' ? ERROR_DURATION_MS : DURATION_MS,
+    visibilityTime: tone === 'error' ? durationMs.errorToast : durationMs.toast,
     onShow: () => useToastStore.setState({ content }),
     onHide: () => useToastStore.setState({ content: undefined }),
   });

@@ -3,8 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { type AppNotification, getThreadId } from '../../api/notifications';
 import { triggerHaptic } from '../../lib/haptics';
-
-const DURATION_MS = 6000;
+import { durationMs } from '../../theme/tokens';
 
 /** The notification that the banner shows. It is never one of the thread on screen. */
 export function useBannerNotification(visibleThreadId: string | undefined) {
@@ -15,7 +14,7 @@ export function useBannerNotification(visibleThreadId: string | undefined) {
     if (!notification) return;
     triggerHaptic('light');
     AccessibilityInfo.announceForAccessibility(`${notification.title}: ${notification.body}`);
-    const timeout = setTimeout(() => setNotification(undefined), DURATION_MS);
+    const timeout = setTimeout(() => setNotification(undefined), durationMs.banner);
     return () => clearTimeout(timeout);
   }, [notification]);
 
