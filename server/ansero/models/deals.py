@@ -52,7 +52,7 @@ class Deal(CompanyRecord, Versioned):
 class DealSubtotal(Record):
     """The rows of a stage and owner add up to their deals' exact count and value.
 
-    Only the trigger update_deal_subtotals writes them, in the transaction that changes a deal. It
+    Only the trigger function update_deal_subtotals writes them, after each change to deals. It
     merges the rows that no other transaction has locked, so writers never wait for each other.
     """
 

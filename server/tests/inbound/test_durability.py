@@ -38,3 +38,14 @@ async def test_batch_above_immediate_limit_is_applied_in_order(whatsapp, agent_c
     )
 
     assert [message["body"] for message in await list_only_thread_messages(agent_client)] == bodies
+
+
+async def test_next_message_does_not_overtake_stored_message(whatsapp, agent_client, monkeypatch):
+    with monkeypatch.context() as patch:
+        patch.setattr(service, "apply_event", raise_connection_error)
+        await whatsapp.post_text("First")
+
+    await whatsapp.post_text("Second")
+
+    messages = await list_only_thread_messages(agent_client)
+    assert [message["body"] for message in messages] == ["First", "Second"]

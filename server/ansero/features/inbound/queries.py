@@ -1,3 +1,4 @@
+from collections.abc import Collection, Sequence
 from typing import NamedTuple
 from uuid import UUID
 
@@ -6,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ansero.channels.events import NewMessage
 from ansero.features.messages.queries import find_message
+from ansero.models.connections import Connection
 from ansero.models.conversations import Conversation
 from ansero.models.jobs import InboundEvent
 from ansero.models.messages import Message
@@ -33,6 +35,22 @@ SELECT_STORAGE_STATE = select(
     exists().where(build_external_id_condition(CONNECTION_ID, EXTERNAL_ID)),
     exists().where(IS_RETAINED_UPDATE),
 )
+
+IS_IN_BACKLOG = InboundEvent.target_external_id.is_(None)
+# A column for any statement that selects from connections.
+HAS_BACKLOG = exists().where(InboundEvent.connection_id == Connection.id, IS_IN_BACKLOG)
+
+
+async def list_backlog_ids(
+    session: AsyncSession, connection_id: UUID, customer_ids: Collection[str]
+) -> Sequence[int]:
+    statement = (
+        select(InboundEvent.id)
+        .where(InboundEvent.connection_id == connection_id, IS_IN_BACKLOG)
+        .where(InboundEvent.payload["customer"]["external_id"].astext.in_(customer_ids))
+        .order_by(InboundEvent.id)
+    )
+    return (await session.scalars(statement)).all()
 
 
 async def get_storage_state(

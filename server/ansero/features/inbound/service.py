@@ -18,16 +18,18 @@ from ansero.channels.events import (
     MessageEchoed,
     MessageReceived,
     MessageUpdate,
+    NewMessage,
     TemplatesChanged,
     WatermarkReached,
 )
 from ansero.core.context import AppContext
-from ansero.core.transactions import open_transaction
+from ansero.core.transactions import open_read_session, open_transaction
 from ansero.features.connections.queries import lock_connection_unscoped
 from ansero.features.connections.status import apply_account_state, record_event_time
 from ansero.features.inbound.echoes import apply_echo
 from ansero.features.inbound.identity_changes import apply_identity_change
 from ansero.features.inbound.messages import store_inbound_message
+from ansero.features.inbound.queries import list_backlog_ids
 from ansero.features.inbound.updates import EVENT_ADAPTER, TargetNotStoredError, apply_update
 from ansero.features.inbound.watermarks import apply_watermark
 from ansero.features.templates.sync import enqueue_template_sync
@@ -92,6 +94,16 @@ async def store_events(
     async with open_transaction(context) as session:
         session.add_all(rows)
     return [row.id for row in rows]
+
+
+async def apply_earlier_messages(
+    context: AppContext, connection_id: UUID, events: Sequence[ChannelEvent]
+) -> None:
+    """Apply the stored messages of the customers in events, which would otherwise overtake them."""
+    customer_ids = {event.customer.external_id for event in events if isinstance(event, NewMessage)}
+    async with open_read_session(context) as session:
+        event_ids = await list_backlog_ids(session, connection_id, customer_ids)
+    await apply_stored_events(context, event_ids)
 
 
 async def apply_stored_events(context: AppContext, event_ids: Sequence[int]) -> None:

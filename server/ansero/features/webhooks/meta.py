@@ -10,14 +10,15 @@ from ansero.core.encryption import decrypt_credentials, derive_key
 from ansero.core.errors import ForbiddenError
 from ansero.core.settings import Settings
 from ansero.core.transactions import open_read_session
-from ansero.features.inbound.service import receive_events
+from ansero.features.inbound.queries import HAS_BACKLOG
+from ansero.features.inbound.service import apply_earlier_messages, receive_events
 from ansero.models.connections import Connection
 
 VERIFY_TOKEN_LENGTH = 32
 
 ACCOUNT_IDS = bindparam("account_ids", type_=ARRAY(Text))
 SELECT_ADDRESSED_CONNECTIONS = (
-    select(Connection)
+    select(Connection, HAS_BACKLOG)
     .where(Connection.channel == bindparam("channel"), Connection.archived_at.is_(None))
     .where(
         or_(
@@ -49,16 +50,17 @@ async def receive_webhook(context: AppContext, body: bytes, signature: str) -> N
     channel, batches = webhook
     parameters = {"channel": channel, "account_ids": list({batch.account_id for batch in batches})}
     async with open_read_session(context) as session:
-        connections = (await session.scalars(SELECT_ADDRESSED_CONNECTIONS, parameters)).all()
-    verified_connections = [
-        connection
-        for connection in connections
-        if _is_signed_for(context.settings, connection, body, signature)
+        rows = (await session.execute(SELECT_ADDRESSED_CONNECTIONS, parameters)).all()
+    verified_rows = [
+        row for row in rows if _is_signed_for(context.settings, row.Connection, body, signature)
     ]
-    if connections and not verified_connections:
+    if rows and not verified_rows:
         raise ForbiddenError("X-Hub-Signature-256 does not match the body")
-    for connection in verified_connections:
-        await receive_events(context, connection, _select_events(connection, batches))
+    for connection, has_backlog in verified_rows:
+        events = _select_events(connection, batches)
+        if has_backlog:
+            await apply_earlier_messages(context, connection.id, events)
+        await receive_events(context, connection, events)
 
 
 def _is_signed_for(settings: Settings, connection: Connection, body: bytes, signature: str) -> bool:

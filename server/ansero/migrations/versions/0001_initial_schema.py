@@ -7,39 +7,44 @@ from sqlalchemy.dialects import postgresql
 revision = "0001"
 down_revision = None
 
-CREATE_ADD_DEAL_SUBTOTAL = """
-    CREATE FUNCTION add_deal_subtotal(deal deals, count_delta integer) RETURNS void
-    LANGUAGE sql AS $$
-        WITH merged AS (
-            DELETE FROM deal_subtotals WHERE id IN (
-                SELECT id FROM deal_subtotals
-                WHERE company_id = deal.company_id
-                    AND stage_id = deal.stage_id AND owner_id = deal.owner_id
-                FOR UPDATE SKIP LOCKED
-            )
-            RETURNING deal_count, total_value
-        )
-        INSERT INTO deal_subtotals (id, company_id, stage_id, owner_id, deal_count, total_value)
-        SELECT gen_random_uuid(), deal.company_id, deal.stage_id, deal.owner_id,
-            coalesce(sum(deal_count), 0) + count_delta,
-            coalesce(sum(total_value), 0) + count_delta * deal.value
-        FROM merged
-    $$
-"""
 CREATE_UPDATE_DEAL_SUBTOTALS = """
     CREATE FUNCTION update_deal_subtotals() RETURNS trigger LANGUAGE plpgsql AS $$
+    DECLARE
+        sign integer := TG_ARGV[0];
     BEGIN
-        IF TG_OP <> 'INSERT' THEN PERFORM add_deal_subtotal(OLD, -1); END IF;
-        IF TG_OP <> 'DELETE' THEN PERFORM add_deal_subtotal(NEW, 1); END IF;
+        WITH deltas AS (
+            SELECT company_id, stage_id, owner_id,
+                sign * count(*) AS deal_count, sign * sum(value) AS total_value
+            FROM changed_deals
+            GROUP BY company_id, stage_id, owner_id
+        ), merged AS (
+            DELETE FROM deal_subtotals WHERE id IN (
+                SELECT id FROM deal_subtotals JOIN deltas USING (company_id, stage_id, owner_id)
+                FOR UPDATE OF deal_subtotals SKIP LOCKED
+            )
+            RETURNING company_id, stage_id, owner_id, deal_count, total_value
+        )
+        INSERT INTO deal_subtotals (id, company_id, stage_id, owner_id, deal_count, total_value)
+        SELECT gen_random_uuid(), company_id, stage_id, owner_id, sum(deal_count), sum(total_value)
+        FROM (TABLE deltas UNION ALL TABLE merged) AS parts
+        GROUP BY company_id, stage_id, owner_id;
         RETURN NULL;
     END
     $$
 """
-CREATE_DEAL_TRIGGER = """
-    CREATE TRIGGER update_deal_subtotals
-    AFTER INSERT OR DELETE OR UPDATE OF stage_id, owner_id, value ON deals
-    FOR EACH ROW EXECUTE FUNCTION update_deal_subtotals()
-"""
+CREATE_DEAL_TRIGGERS = [
+    f"""
+    CREATE TRIGGER {name} AFTER {operation} ON deals
+    REFERENCING {version} TABLE AS changed_deals
+    FOR EACH STATEMENT EXECUTE FUNCTION update_deal_subtotals('{sign}')
+    """
+    for name, operation, version, sign in [
+        ("add_inserted_deals", "INSERT", "NEW", 1),
+        ("add_updated_deals", "UPDATE", "NEW", 1),
+        ("subtract_updated_deals", "UPDATE", "OLD", -1),
+        ("subtract_deleted_deals", "DELETE", "OLD", -1),
+    ]
+]
 
 
 def upgrade() -> None:
@@ -433,9 +438,9 @@ def upgrade() -> None:
         ["company_id", "stage_id", "owner_id"],
         unique=False,
     )
-    op.execute(CREATE_ADD_DEAL_SUBTOTAL)
     op.execute(CREATE_UPDATE_DEAL_SUBTOTALS)
-    op.execute(CREATE_DEAL_TRIGGER)
+    for statement in CREATE_DEAL_TRIGGERS:
+        op.execute(statement)
     op.create_table(
         "idempotency_keys",
         sa.Column("user_id", sa.Uuid(), nullable=False),
