@@ -126,6 +126,11 @@ test.describe('without permissions', () => {
   test.use({ permissions: [] });
 
   test('denied media access', async ({ page, capture }) => {
+    // --use-fake-ui-for-media-stream would grant the camera's request.
+    await page.evaluate(() => {
+      navigator.mediaDevices.getUserMedia = () =>
+        Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+    });
     await getButton(page, 'Add to message').click();
     await expect(page.getByText('let Ansero use the microphone')).toBeVisible();
     await capture('media-microphone-denied');

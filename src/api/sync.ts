@@ -5,8 +5,8 @@ export type ChangeEvent = Schemas['ChangeEvent'];
 export type ServerFrame = Schemas['ServerFrame'];
 export type ClientFrame = Schemas['ClientFrame'];
 
-export async function fetchChanges(client: ApiClient, cursor: string | undefined) {
-  return unwrapResponse(await client.GET('/sync', { params: { query: { cursor } } }));
+export async function fetchChanges(client: ApiClient, cursor?: string, position?: string) {
+  return unwrapResponse(await client.GET('/sync', { params: { query: { cursor, position } } }));
 }
 
 /** The id of the record that the event removes, if its updates are announced as entityType. */

@@ -35,6 +35,10 @@ async function startApp() {
   return { server, phone, runtime, publishMessage, getCachedBodies };
 }
 
+function getLastSyncQuery(server) {
+  return server.requests.findLast(({ line }) => line === 'GET /sync').query;
+}
+
 test('fills a gap behind a live message after the first catch-up times out', async () => {
   const { server, runtime, publishMessage, getCachedBodies } = await startApp();
   publishMessage('1');
@@ -160,7 +164,29 @@ test('makes one request for a burst of 200 events', async () => {
   expect(server.requests.map(({ line }) => line)).toEqual(['GET /conversations/counts']);
 });
 
+test('sends the position of the latest socket event after a restart', async () => {
+  const { server, phone, publishMessage } = await startApp();
+  publishMessage('Hello');
+  await jest.advanceTimersByTimeAsync(100);
+
+  const { runtime } = await phone.launchSignedIn();
+  await runtime.catchUp();
+
+  expect(getLastSyncQuery(server).get('position')).toBe('1');
+});
+
 describe('an expired cursor', () => {
+  test('discards the position', async () => {
+    const { server, runtime, publishMessage } = await startApp();
+    publishMessage('Hello');
+    await jest.advanceTimersByTimeAsync(100);
+    server.failNextRequest(/GET \/sync/, buildErrorResponse(410, 'cursor_expired'));
+
+    await runtime.catchUp();
+
+    expect(getLastSyncQuery(server).has('position')).toBe(false);
+  });
+
   test('discards cached threads', async () => {
     const { server, runtime } = await startApp();
     server.failNextRequest(/GET \/sync/, buildErrorResponse(410, 'cursor_expired'));

@@ -13,7 +13,8 @@ import { createSyncStatusStore } from '../stores/syncStatus';
 
 const ENTRY_KEY = 'checkpoint';
 
-export type Checkpoint = { cursor: string; syncedAt: string };
+/** `position` is that of the latest socket event. The server refuses it after a restore to an earlier state. */
+export type Checkpoint = { cursor: string; position?: string; syncedAt: string };
 
 type Options = {
   client: ApiClient;
@@ -34,6 +35,7 @@ export async function loadCatchUp(options: Options) {
   const runSerially = createSerialExecutor();
   const retryTimer = createTimer(() => void catchUp(), signal);
   let cursor = checkpoint?.cursor;
+  let position = checkpoint?.position;
   let failureCount = 0;
   let waitingRun: Promise<boolean> | undefined;
 
@@ -45,16 +47,22 @@ export async function loadCatchUp(options: Options) {
     options.onCacheReload();
   }
 
+  async function storeCheckpoint(): Promise<void> {
+    if (signal.aborted || cursor === undefined) return;
+    // If this fails, the next launch repeats changes from the older cursor, which is safe.
+    await storage
+      .writeEntry(ENTRY_KEY, { cursor, position, syncedAt: new Date().toISOString() })
+      .catch(() => undefined);
+  }
+
   async function applyNextPage(): Promise<boolean> {
-    const page = await dispatcher.applyResponse(fetchChanges(client, cursor), ({ items }) => items);
+    const response = fetchChanges(client, cursor, position);
+    const page = await dispatcher.applyResponse(response, ({ items }) => items);
     if (cursor === undefined) await reloadCache();
     await persister.flushChanges();
     if (signal.aborted) return false;
     cursor = page.next_cursor;
-    // If this fails, the next launch repeats changes from the older cursor, which is safe.
-    await storage
-      .writeEntry(ENTRY_KEY, { cursor, syncedAt: new Date().toISOString() })
-      .catch(() => undefined);
+    await storeCheckpoint();
     return page.has_more;
   }
 
@@ -65,6 +73,7 @@ export async function loadCatchUp(options: Options) {
     } catch (error) {
       if (!hasErrorCode(error, 'cursor_expired')) throw error;
       cursor = undefined;
+      position = undefined;
       await applyNextPage();
     }
   }
@@ -93,5 +102,14 @@ export async function loadCatchUp(options: Options) {
     return waitingRun;
   }
 
-  return { syncStatus, catchUp };
+  /** Waits for a pending catch-up, which must still send the previous position. */
+  function recordPosition(newPosition: string): Promise<void> {
+    return runSerially(async () => {
+      if (failureCount > 0 || newPosition === position) return;
+      position = newPosition;
+      await storeCheckpoint();
+    });
+  }
+
+  return { syncStatus, catchUp, recordPosition };
 }

@@ -9,10 +9,16 @@ import { isOnline } from '../stores/syncStatus';
 const EVENT_BATCH_DELAY_MS = 30;
 
 /** Keeps the socket open and catches up whenever events may have been missed. */
-export function startLiveUpdates(runtime: Runtime, dispatcher: EventDispatcher): void {
+export function startLiveUpdates(
+  runtime: Runtime,
+  dispatcher: EventDispatcher,
+  recordPosition: (position: string) => Promise<void>,
+): void {
   const { services, socket, syncStatus, signal } = runtime;
   const pendingEvents: ChangeEvent[] = [];
   const batchTimer = createTimer(() => {
+    const position = pendingEvents.at(-1)?.position;
+    if (position) void recordPosition(position);
     dispatcher.applyEvents(pendingEvents.splice(0));
     if (isOnline(syncStatus.getState())) {
       syncStatus.setState({ lastSyncedAt: new Date().toISOString() });

@@ -104,7 +104,7 @@ export async function startRuntime(options: Options): Promise<Runtime> {
   }
 
   const clientOptions = { fetch: services.fetch, serverUrl, token, onError: handleRequestError };
-  const { syncStatus, catchUp } = await loadCatchUp({
+  const { syncStatus, catchUp, recordPosition } = await loadCatchUp({
     client: createApiClient({ ...clientOptions, onError: reportSessionError }),
     queryClient,
     dispatcher,
@@ -152,6 +152,6 @@ export async function startRuntime(options: Options): Promise<Runtime> {
     },
   };
   const prefetcher: Prefetcher = startPrefetching(runtime);
-  startLiveUpdates(runtime, dispatcher);
+  startLiveUpdates(runtime, dispatcher, recordPosition);
   return runtime;
 }

@@ -51,7 +51,7 @@ export function createFakeServer(seed: Partial<ServerData> = {}) {
     const removedId = getRemovedId(event, 'conversation.updated');
     if (removedId) data.conversations = removeRecord(data.conversations, removedId);
     data.changeLog.push(event);
-    socket.emitFrame(event);
+    socket.emitFrame({ ...event, position: String(data.changeLog.length) });
   }
 
   function runRoute({ pathname, searchParams: query }: URL, init: RequestInit): Response {

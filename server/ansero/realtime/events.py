@@ -22,13 +22,17 @@ class Event:
     data: BaseModel
     # None means every user of the company.
     recipient_ids: Collection[UUID] | None
+    position: str | None = None
 
     def is_visible_to(self, user_id: UUID) -> bool:
         return self.recipient_ids is None or user_id in self.recipient_ids
 
     @cached_property
     def frame(self) -> str:
-        return to_json({"type": self.type, "data": self.data}).decode()
+        fields = {"type": self.type, "data": self.data}
+        if self.position:
+            fields["position"] = self.position
+        return to_json(fields).decode()
 
 
 async def list_entries(

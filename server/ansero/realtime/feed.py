@@ -1,4 +1,5 @@
 import asyncio
+from dataclasses import replace
 from uuid import UUID
 
 import structlog
@@ -7,6 +8,7 @@ from ansero.core.context import AppContext
 from ansero.core.transactions import open_transaction
 from ansero.realtime.events import Event, build_events, list_entries
 from ansero.realtime.frames import CloseCode
+from ansero.realtime.positions import encode_position
 from ansero.realtime.subscriber import Subscriber
 
 logger = structlog.get_logger()
@@ -54,7 +56,7 @@ class CompanyFeed:
             )
             events = await build_events(session, entries)
         for event in events:
-            self.publish_event(event)
+            self.publish_event(replace(event, position=encode_position(entries[-1])))
         if entries:
             self._last_sequence_number = entries[-1].sequence_number
         if len(entries) == BATCH_SIZE:

@@ -14,9 +14,14 @@ router = APIRouter(tags=["realtime"])
 
 @router.get("/sync")
 async def get_changes(
-    session: SessionDep, user: UserDep, cursor: Annotated[str | None, Query(max_length=200)] = None
+    session: SessionDep,
+    user: UserDep,
+    cursor: Annotated[str | None, Query(max_length=200)] = None,
+    position: Annotated[
+        str | None, Query(max_length=200, description="That of the latest socket event applied.")
+    ] = None,
 ) -> SyncPage:
-    return await sync.get_changes(session, user, cursor)
+    return await sync.get_changes(session, user, cursor, position)
 
 
 @router.websocket("/ws")

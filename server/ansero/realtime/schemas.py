@@ -12,10 +12,16 @@ from ansero.realtime.frames import REMOVAL_EVENT_TYPE, ActivityEvent, ControlFra
 from ansero.realtime.sources import EVENT_SOURCES
 
 
+class BaseEvent(BaseModel):
+    position: str | None = Field(
+        default=None, description="Only on the socket.", exclude_if=lambda value: value is None
+    )
+
+
 def _create_event_schema(event_type: str, data_schema: type[BaseModel]) -> type[BaseModel]:
     name = re.sub(r"[._]", "", event_type.title()) + "Frame"
     fields: dict[str, Any] = {"type": Literal[str(event_type)], "data": data_schema}
-    return create_model(name, **fields)
+    return create_model(name, __base__=BaseEvent, **fields)
 
 
 EVENT_SCHEMAS = [
