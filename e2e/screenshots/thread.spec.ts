@@ -22,6 +22,9 @@ test('thread and its overlays', async ({ page, app, demo, capture }) => {
   await page.getByRole('button', { name: 'More reactions' }).click();
   await expect(page.getByRole('heading', { name: 'React' })).toBeVisible();
   await capture('thread-emoji-picker');
+  await page.getByRole('tab', { name: 'Food' }).click();
+  await expect(page.getByText('🍇')).toBeInViewport();
+  await capture('thread-emoji-category');
   await closeSheet(page);
 
   await page.getByRole('button', { name: 'Reactions: ❤️' }).click();
