@@ -55,6 +55,8 @@ test('inbox loading and error', async ({ page, app, demo, capture }) => {
 
   await page.route(listUrl, (route) => route.fulfill({ status: 500 }));
   await app.launch();
+  // The prefetch requests Mine again, which replaces its error with the skeleton.
+  await selectTab(page, 'Queue');
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await capture('inbox-error');
 });

@@ -47,7 +47,7 @@ export function ForwardConversationScreen({ route }: Props) {
         control={form.control}
         name="note"
         label="Note (optional)"
-        labelAccessory={<StatusLabel label="Only your team sees this" hue="yellow" icon={Lock} />}
+        labelAccessory={<StatusLabel label="Team only" hue="yellow" icon={Lock} />}
         placeholder="What should they know?"
         multiline
       />
